@@ -9,3 +9,13 @@ export const frameTimeMs = (frame: number): number => FRAME_MS / 2 + frame * HOP
 
 /** The frame whose centre is nearest. It may lie outside the take. */
 export const frameAt = (tMs: number): number => Math.round((tMs - FRAME_MS / 2) / HOP_MS);
+
+export const HOP_SAMPLES = (ANALYSIS_RATE_HZ * HOP_MS) / 1000;
+export const HOPS_PER_FRAME = FRAME_MS / HOP_MS;
+
+/** Only whole frames count. */
+export const frameCountOf = (sampleCount: number): number =>
+  Math.max(0, Math.floor(sampleCount / HOP_SAMPLES) - HOPS_PER_FRAME + 1);
+
+/** The level given to digital silence, about that of 16-bit rounding. */
+export const SILENCE_DBFS = -100;

@@ -1,0 +1,13 @@
+import { createEngine } from './engine';
+import { type Report, reportOf } from './report';
+import { runToEnd } from './steps';
+
+export { NO_CLEAR_SINGING, type Report, reportOf } from './report';
+export type * from './types';
+
+/** Analyzes mono samples at 16 kHz, within ±1, in one synchronous call. */
+export function analyze(samples: Float32Array): Report {
+  const engine = createEngine(samples.length);
+  engine.push(samples);
+  return reportOf(runToEnd(engine.finish()));
+}

@@ -22,7 +22,6 @@ const oneWayImports = LAYERS.flatMap((row, depth) =>
     const barred = LAYERS.slice(0, depth + 1).flat();
     // Only context wires device code in, and only services reach the database.
     if (depth < 2) barred.push('db', 'device');
-    if (folder === 'analysis') barred.push('constants');
     const upward = {
       group: barred.filter((other) => other !== folder).map((other) => `@/${other}/*`),
       allowTypeImports: depth < 2,

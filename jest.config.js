@@ -1,5 +1,6 @@
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
+  '^~drizzle/(.*)$': '<rootDir>/drizzle/$1',
   '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
 };
 

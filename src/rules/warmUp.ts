@@ -1,0 +1,48 @@
+import type { Exercise } from '@/constants/exercises';
+import { pitchAlong, type Tone } from '@/utils/tones';
+
+const MAX_RISE_SEMITONES = 12;
+/** C6. */
+const TOP_MIDI = 84;
+const BREATH_BEATS = 2;
+const MIN_BREATH_MS = 1_200;
+
+export interface WarmUpChoice {
+  exercise: Exercise;
+  startMidi: number;
+  bpm: number;
+}
+
+export interface WarmUpPlan {
+  tones: (Tone & { round: number })[];
+  rounds: number;
+  durationMs: number;
+}
+
+/** Each round is a semitone higher, for an octave or until a note would pass C6. */
+export function planWarmUp({ exercise, startMidi, bpm }: WarmUpChoice): WarmUpPlan {
+  const { intervals, glides, beatsPerStep } = exercise;
+  const beatMs = 60_000 / bpm;
+  const breathMs = Math.max(MIN_BREATH_MS, Math.round(BREATH_BEATS * beatMs));
+  const paths = glides ? [intervals] : intervals.map((interval) => [interval]);
+  const lengthMs = Math.round(beatsPerStep * beatMs * (glides ? intervals.length - 1 : 1));
+  const roundMs = paths.length * lengthMs + breathMs;
+  const rounds = 1 + Math.min(MAX_RISE_SEMITONES, TOP_MIDI - startMidi - Math.max(...intervals));
+
+  const tones = Array.from({ length: rounds }, (_, round) =>
+    paths.map((path, step) => ({
+      round,
+      startMs: round * roundMs + step * lengthMs,
+      lengthMs,
+      path: path.map((interval) => startMidi + round + interval),
+    })),
+  ).flat();
+  return { tones, rounds, durationMs: rounds * roundMs };
+}
+
+/** What is sounding at a moment of the plan. `midi` is null during a breath. */
+export function cueAt({ tones }: WarmUpPlan, positionMs: number): { round: number; midi: number | null } {
+  const tone = tones.findLast(({ startMs }) => startMs <= positionMs) ?? tones[0];
+  const share = (positionMs - tone.startMs) / tone.lengthMs;
+  return { round: tone.round, midi: share < 1 ? pitchAlong(tone.path, share) : null };
+}

@@ -1,0 +1,51 @@
+import { decode, encode } from 'base64-arraybuffer';
+import { createPacer } from './pacer';
+import { type ByteSource, readSamples, readWavLayout } from './wav';
+
+const PEAK_COUNT = 240;
+/** Every fourth sample gives the same picture, since each peak spans many cycles. */
+const STRIDE = 4;
+
+function loudest(samples: Int16Array): number {
+  let high = 0;
+  let low = 0;
+  for (let i = 0, length = samples.length; i < length; i += STRIDE) {
+    const sample = samples[i];
+    if (sample > high) high = sample;
+    else if (sample < low) low = sample;
+  }
+  return Math.max(high, -low);
+}
+
+/**
+ * A take's outline, as stored: base64 of 240 bytes, each 255 × √(peak / full scale) for an equal slice
+ * of the take. The root keeps the shape of a quiet take.
+ */
+export async function measurePeaks(source: ByteSource): Promise<string> {
+  const layout = await readWavLayout(source);
+  const edge = (slice: number): number => Math.floor((slice * layout.sampleCount) / PEAK_COUNT);
+  const peaks = new Uint8Array(PEAK_COUNT);
+  const pace = createPacer();
+  for (let slice = 0; slice < PEAK_COUNT; slice++) {
+    const samples = await readSamples(source, layout, edge(slice), edge(slice + 1) - edge(slice));
+    peaks[slice] = Math.round(255 * Math.sqrt(loudest(samples) / 32768));
+    await pace();
+  }
+  return encode(peaks.buffer);
+}
+
+/** A take whose loudest moment is under this (−42 dBFS) is not stretched to full height. */
+const QUIETEST_FULL_HEIGHT = 23;
+
+/** `count` bar heights from 0 to 1, relative to the take's loudest moment. */
+export function barHeights(stored: string | null, count: number): number[] {
+  const peaks = new Uint8Array(decode(stored ?? ''));
+  const top = Math.max(QUIETEST_FULL_HEIGHT, ...peaks);
+  return Array.from({ length: count }, (_, bar) => {
+    const first = Math.floor((bar * peaks.length) / count);
+    const end = Math.ceil(((bar + 1) * peaks.length) / count);
+    const slice = peaks.subarray(first, end);
+    const mean = slice.reduce((sum, peak) => sum + peak, 0) / Math.max(1, slice.length);
+    return (mean / top) ** 2;
+  });
+}

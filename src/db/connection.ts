@@ -1,0 +1,18 @@
+/** The part of a SQLite connection that this folder needs. */
+export interface Connection {
+  query(sql: string, params: (string | number | null)[]): Promise<unknown[][]>;
+  script(sql: string): Promise<void>;
+}
+
+export async function inTransaction<T>(connection: Connection, work: () => Promise<T>): Promise<T> {
+  await connection.script('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await connection.script('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has already rolled back, and its complaint about that would hide the cause.
+    await connection.script('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}

@@ -1,0 +1,38 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { type Connection, inTransaction } from './connection';
+import { migrate } from './migrate';
+
+export type Sql = SqliteRemoteDatabase;
+
+/** There is one connection, so work takes turns: a read never sees half of a transaction. */
+export interface Database {
+  read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** Runs `work` as one transaction. */
+  write<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** Called after every commit, whichever tables it touched. */
+  onChange(listener: () => void): () => void;
+}
+
+export async function openDatabase(connection: Connection): Promise<Database> {
+  await migrate(connection);
+  const sql = drizzle(async (text, params, method) => {
+    const rows = await connection.query(text, params);
+    return { rows: method === 'get' ? rows[0] : rows };
+  });
+  const turns = new Mutex();
+  const listeners = new Set<() => void>();
+
+  return {
+    read: (work) => turns.runExclusive(() => work(sql)),
+    async write(work) {
+      const result = await turns.runExclusive(() => inTransaction(connection, () => work(sql)));
+      listeners.forEach((listener) => listener());
+      return result;
+    },
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Sql } from './database';
+import { deletions, drafts, takes } from './schema';
+
+export type Draft = typeof drafts.$inferInsert;
+
+export const allDrafts = (db: Sql): Promise<Draft[]> => db.select().from(drafts);
+
+export const findDraft = (db: Sql, id: string): Promise<Draft | undefined> =>
+  db.select().from(drafts).where(eq(drafts.id, id)).get();
+
+export async function insertDraft(db: Sql, draft: Draft): Promise<void> {
+  await db.insert(drafts).values(draft);
+}
+
+export async function markJoining(
+  db: Sql,
+  id: string,
+  joiningName: string,
+  joiningAt: number,
+): Promise<void> {
+  await db.update(drafts).set({ joiningName, joiningAt }).where(eq(drafts.id, id));
+}
+
+export async function deleteDraft(db: Sql, id: string): Promise<void> {
+  await db.delete(drafts).where(eq(drafts.id, id));
+}
+
+/** Those of `names` that belong to no take and are not being deleted. */
+export async function unclaimedFiles(db: Sql, names: string[]): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    select value from json_each(${JSON.stringify(names)})
+    except select ${takes.filePath} from ${takes}
+    except select ${deletions.filePath} from ${deletions}`);
+  return rows.map(([name]) => name);
+}

@@ -1,0 +1,102 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Phrase, Summary } from '@/analysis/types';
+import type { FeedbackCategory, FeedbackStatus, TakeKind } from '@/constants/vocabulary';
+import type { MilestoneCode } from '@/rules/milestones';
+
+export const songs = sqliteTable('songs', {
+  id: text().primaryKey(),
+  title: text().notNull(),
+  titleKey: text().notNull().unique(),
+  titleSearch: text().notNull(),
+  createdAt: text().notNull(),
+});
+
+const whenSung = {
+  /** ISO time with the offset where it was sung. */
+  recordedAt: text().notNull(),
+  localDay: text().notNull(),
+};
+
+export const takes = sqliteTable(
+  'takes',
+  {
+    id: text().primaryKey(),
+    songId: text().references(() => songs.id, { onDelete: 'set null' }),
+    kind: text().$type<TakeKind>().notNull(),
+    /** Relative to the audio folder. */
+    filePath: text().notNull().unique(),
+    durationMs: integer().notNull(),
+    ...whenSung,
+    /** `recordedAt` as a number, because times with different offsets don't sort as text. */
+    recordedAtMs: integer().notNull(),
+    note: text().notNull(),
+    noteSearch: text().notNull(),
+    listenCount: integer().notNull().default(0),
+    lastListenedAt: text(),
+    analysisStatus: text({ enum: ['none', 'running', 'done', 'failed'] })
+      .notNull()
+      .default('none'),
+    peaks: text(),
+  },
+  (take) => [
+    index('takes_by_date').on(take.localDay, take.recordedAtMs, take.id),
+    index('takes_by_song').on(take.songId, take.localDay, take.recordedAtMs, take.id),
+  ],
+);
+
+/** A take from the press of Record until it is saved or discarded. */
+export const drafts = sqliteTable('drafts', {
+  id: text().primaryKey(),
+  ...whenSung,
+  /** The segment being appended, and the sample where it begins, so that a second try overwrites the first. */
+  joiningName: text(),
+  joiningAt: integer(),
+});
+
+/** Files that the singer has asked to delete, until they are gone. */
+export const deletions = sqliteTable('deletions', { filePath: text().primaryKey() });
+
+export const analyses = sqliteTable('analyses', {
+  id: text().primaryKey(),
+  takeId: text()
+    .notNull()
+    .unique()
+    .references(() => takes.id, { onDelete: 'cascade' }),
+  createdAt: text().notNull(),
+  freeGrant: integer({ mode: 'boolean' }).notNull(),
+  summary: text({ mode: 'json' }).$type<Summary>().notNull(),
+  phrases: text({ mode: 'json' }).$type<Phrase[]>().notNull(),
+});
+
+export const traceBlocks = sqliteTable(
+  'traceBlocks',
+  {
+    analysisId: text()
+      .notNull()
+      .references(() => analyses.id, { onDelete: 'cascade' }),
+    position: integer().notNull(),
+    data: text().notNull(),
+  },
+  (block) => [primaryKey({ columns: [block.analysisId, block.position] })],
+);
+
+/** Facts that outlive the takes they came from, and must change in the same transaction as them. */
+export const tallies = sqliteTable('tallies', {
+  name: text({ enum: ['takesSaved', 'freeAnalyses', 'unfinishedWipes'] }).primaryKey(),
+  count: integer().notNull(),
+});
+
+export const milestones = sqliteTable('milestones', {
+  code: text().$type<MilestoneCode>().primaryKey(),
+  earnedAt: text().notNull(),
+});
+
+export const feedback = sqliteTable('feedback', {
+  id: text().primaryKey(),
+  category: text().$type<FeedbackCategory>(),
+  message: text().notNull(),
+  createdAt: text().notNull(),
+  status: text().$type<FeedbackStatus>().notNull().default('queued'),
+  failures: integer().notNull().default(0),
+  dueAtMs: integer().notNull().default(0),
+});

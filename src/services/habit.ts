@@ -1,0 +1,56 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { type EarnedMilestones, earnedMilestones, insertMilestones } from '@/db/milestones';
+import { daysWithTakes } from '@/db/takes';
+import { readTally } from '@/db/tallies';
+import { type HabitCounts, MILESTONES, milestonesReached } from '@/rules/milestones';
+import { longestStreak } from '@/rules/streak';
+import type { Base } from './base';
+import { loadStoredValue } from './storedValue';
+
+export interface HabitState {
+  practiceDays: string[];
+}
+
+export interface Habit {
+  state: StoreApi<HabitState>;
+  /** Takes in the days and milestones of every saved take. Doing it twice changes nothing. */
+  catchUp(): Promise<void>;
+  reach(counts: Partial<HabitCounts>): Promise<void>;
+  progress(): Promise<{ earned: EarnedMilestones; takesSaved: number }>;
+  reset(): Promise<void>;
+}
+
+export async function loadHabit({ db, device, notices }: Base): Promise<Habit> {
+  const { state, update, reset } = await loadStoredValue<HabitState>(device.keyValue, 'habit', {
+    practiceDays: [],
+  });
+
+  async function reach(counts: Partial<HabitCounts>): Promise<void> {
+    const fresh = await db.write(async (sql) => {
+      const earned = await earnedMilestones(sql);
+      const codes = milestonesReached(counts).filter((code) => !earned[code]);
+      if (codes.length) await insertMilestones(sql, codes);
+      return codes;
+    });
+    for (const { code, title } of MILESTONES) {
+      if (fresh.includes(code)) notices.say(`Milestone: ${title}`);
+    }
+  }
+
+  async function catchUp(): Promise<void> {
+    await update(async (habit) => {
+      const days = new Set([...habit.practiceDays, ...(await db.read(daysWithTakes))]);
+      return days.size === habit.practiceDays.length ? habit : { practiceDays: [...days].sort() };
+    });
+    const takes = await db.read((sql) => readTally(sql, 'takesSaved'));
+    await reach({ takes, streak: longestStreak(state.getState().practiceDays) });
+  }
+
+  const progress: Habit['progress'] = () =>
+    db.read(async (sql) => ({
+      earned: await earnedMilestones(sql),
+      takesSaved: await readTally(sql, 'takesSaved'),
+    }));
+
+  return { state, catchUp, reach, progress, reset };
+}

@@ -1,0 +1,116 @@
+import { resetRunningAnalyses } from '@/db/analyses';
+import { openDatabase } from '@/db/database';
+import type { Device } from '@/device/types';
+import { messageOf, redoneAtLaunch } from '@/utils/errors';
+import type { Base } from './base';
+import type { Billing } from './billing/billing';
+import { loadLocalBilling } from './billing/localBilling';
+import { loadSubscription, type Subscription } from './billing/subscription';
+import { feedbackEndpoint } from './feedback/endpoint';
+import { createOutbox, type Outbox } from './feedback/outbox';
+import { type Habit, loadHabit } from './habit';
+import { createNotices } from './notices';
+import { clearTones } from './playback/warmUpPlayback';
+import { createRecorder, type Recorder } from './recording/recorder';
+import { recoverDrafts, recoverStrayAudio } from './recording/recovery';
+import { loadReminders, type Reminders } from './reminders';
+import { loadStoredValue, type StoredValue } from './storedValue';
+import { createStudio, type Studio } from './studio/studio';
+import { type Archive, createArchive } from './takes/archive';
+import { createWipe, type Wipe } from './wipe';
+
+interface Services {
+  archive: Archive;
+  recorder: Recorder;
+  studio: Studio;
+  habit: Habit;
+  subscription: Subscription;
+  reminders: Reminders;
+  outbox: Outbox;
+  onboarded: StoredValue<boolean>;
+  wipe: Wipe;
+  /** The follow-up to a new take. Never rejects. */
+  afterSave(takeId: string): Promise<void>;
+}
+
+export interface Journal extends Base, Services {
+  /** The launch work that no screen waits for. Never rejects. */
+  settled: Promise<void>;
+}
+
+export interface JournalOptions {
+  feedbackUrl?: string;
+  billing?: Billing;
+}
+
+async function loadServices(base: Base, { feedbackUrl, billing }: JournalOptions): Promise<Services> {
+  const { device } = base;
+  const [habit, reminders, onboarded, subscription] = await Promise.all([
+    loadHabit(base),
+    loadReminders(device),
+    loadStoredValue(device.keyValue, 'onboarded', false),
+    loadSubscription(device, billing ?? (await loadLocalBilling(device.keyValue))),
+  ]);
+  const archive = createArchive(base, habit);
+
+  async function afterSave(takeId: string): Promise<void> {
+    await habit.catchUp().catch(redoneAtLaunch);
+    await onboarded.update(() => true).catch(redoneAtLaunch);
+    archive.drawWaveform(takeId).catch(redoneAtLaunch);
+  }
+
+  return {
+    archive,
+    habit,
+    reminders,
+    onboarded,
+    subscription,
+    afterSave,
+    recorder: createRecorder(base, afterSave),
+    studio: createStudio(base, subscription),
+    outbox: createOutbox(base, feedbackEndpoint(feedbackUrl)),
+    wipe: createWipe(base, [reminders, habit, onboarded]),
+  };
+}
+
+/** Puts right what a kill left undone, before anything new can be recorded or analyzed. */
+async function repair(base: Base, { wipe, afterSave }: Services): Promise<void> {
+  await wipe.finish().catch(redoneAtLaunch);
+  await base.db.write(resetRunningAnalyses).catch(redoneAtLaunch);
+  for (const takeId of await recoverDrafts(base)) await afterSave(takeId);
+  await clearTones(base.device).catch(redoneAtLaunch);
+}
+
+async function settle(base: Base, services: Services): Promise<void> {
+  await services.subscription.check().catch(redoneAtLaunch);
+  await services.habit.catchUp().catch(redoneAtLaunch);
+  await services.reminders.renew().catch((error) => base.notices.say(messageOf(error), 'problem'));
+  for (const takeId of await recoverStrayAudio(base)) await services.afterSave(takeId);
+  await services.outbox.flush();
+}
+
+function watchDevice(
+  { shell, network, scheduler }: Device,
+  { subscription, outbox, recorder }: Services,
+): void {
+  shell.onForeground(() => {
+    subscription.check().catch(redoneAtLaunch);
+    void outbox.flush();
+  });
+  network.onReconnect(() => {
+    subscription.check().catch(redoneAtLaunch);
+    void outbox.flushNow();
+  });
+  recorder.state.subscribe(({ phase }, before) => {
+    if (phase !== before.phase) scheduler.setQuiet(phase !== 'idle');
+  });
+}
+
+/** Opens the stored journal and starts its services. It changes nothing if the database can't be opened. */
+export async function openJournal(device: Device, options: JournalOptions = {}): Promise<Journal> {
+  const base = { db: await openDatabase(await device.openSql()), device, notices: createNotices() };
+  const services = await loadServices(base, options);
+  await repair(base, services);
+  watchDevice(device, services);
+  return { ...base, ...services, settled: settle(base, services).catch(redoneAtLaunch) };
+}

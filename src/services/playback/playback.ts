@@ -1,0 +1,148 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Span } from '@/analysis/types';
+import type { Player, PlayerStatus, Speaker } from '@/device/types';
+import { messageOf } from '@/utils/errors';
+import { clamp } from '@/utils/numbers';
+
+export interface Sound {
+  uri: string;
+  durationMs: number;
+  release(): void;
+}
+
+export interface PlaybackState {
+  status: 'loading' | 'ready' | 'failed';
+  error: string | null;
+  playing: boolean;
+  positionMs: number;
+  durationMs: number;
+  /** The stretch being played on its own, if any. */
+  passage: (Span & { loop: boolean }) | null;
+}
+
+/** Commands given while the sound is loading apply once it has loaded. */
+export interface Playback {
+  state: StoreApi<PlaybackState>;
+  /** Loads the sound, and returns the function that stops and frees it. */
+  open(): () => void;
+  play(): void;
+  pause(): void;
+  seek(positionMs: number): Promise<void>;
+  playPassage(span: Span, loop: boolean): Promise<void>;
+  /** Fresher than `state`, for drawing on every frame. */
+  exactPositionMs(): number;
+}
+
+/** Told of audio that really played, which a seek is not. */
+export type HeardListener = (heardMs: number, ended: boolean, durationMs: number) => void;
+
+/** A bigger step between two updates is a jump, not playing. */
+const MAX_STEP_MS = 1_500;
+
+export function createPlayback(
+  speaker: Speaker,
+  locate: () => Promise<Sound>,
+  onHeard?: HeardListener,
+): Playback {
+  const state = createStore<PlaybackState>(() => ({
+    status: 'loading',
+    error: null,
+    playing: false,
+    positionMs: 0,
+    durationMs: 0,
+    passage: null,
+  }));
+  let player: Player | undefined;
+  let seeksUnderWay = 0;
+  /** Until the player confirms a Play, its reports of being stopped are stale. */
+  let confirmed = false;
+
+  const fail = (error: unknown): void =>
+    state.setState({ status: 'failed', error: messageOf(error), playing: false });
+
+  function play(): void {
+    if (state.getState().status === 'failed') return;
+    confirmed = false;
+    state.setState({ playing: true });
+    player?.play();
+  }
+
+  function pause(): void {
+    player?.pause();
+    state.setState({ playing: false, positionMs: exactPositionMs() });
+  }
+
+  async function moveTo(positionMs: number): Promise<void> {
+    state.setState({ positionMs });
+    seeksUnderWay++;
+    await player?.seek(positionMs).catch(fail);
+    seeksUnderWay--;
+  }
+
+  async function playPassage(span: Span, loop: boolean): Promise<void> {
+    state.setState({ passage: { startMs: span.startMs, endMs: span.endMs, loop } });
+    await moveTo(span.startMs);
+    play();
+  }
+
+  function exactPositionMs(): number {
+    const { playing, positionMs } = state.getState();
+    return player && playing && seeksUnderWay === 0 ? player.positionMs() : positionMs;
+  }
+
+  function onStatus({ playing, positionMs, ended, error }: PlayerStatus): void {
+    if (error) return fail(error);
+    const before = state.getState();
+    if (seeksUnderWay > 0 || !before.playing) return;
+
+    const stepMs = positionMs - before.positionMs;
+    onHeard?.(stepMs > 0 && stepMs <= MAX_STEP_MS ? stepMs : 0, ended, before.durationMs);
+
+    const { passage } = before;
+    if (ended || (passage && positionMs >= passage.endMs)) {
+      if (passage?.loop) return void moveTo(passage.startMs).then(() => state.getState().playing && play());
+      pause();
+      state.setState({ passage: null });
+      if (ended) void moveTo(0);
+      return;
+    }
+    confirmed ||= playing;
+    // The system stops a player by itself for a call or unplugged headphones.
+    if (confirmed) state.setState({ positionMs, playing });
+  }
+
+  function open(): () => void {
+    let closed = false;
+    let sound: Sound | undefined;
+    const loading = (async () => {
+      sound = await locate();
+      const loaded = await speaker.load(sound.uri, (status) => closed || onStatus(status));
+      if (closed) return loaded.release();
+      player = loaded;
+      state.setState({ status: 'ready', durationMs: sound.durationMs });
+      if (state.getState().positionMs > 0) await moveTo(state.getState().positionMs);
+      if (state.getState().playing) play();
+    })().catch((error) => closed || fail(error));
+
+    return () => {
+      closed = true;
+      player?.release();
+      player = undefined;
+      state.setState({ status: 'loading', error: null, playing: false, passage: null });
+      void loading.then(() => sound?.release());
+    };
+  }
+
+  return {
+    state,
+    open,
+    play,
+    pause,
+    seek(positionMs) {
+      state.setState({ passage: null });
+      return moveTo(clamp(positionMs, 0, state.getState().durationMs || Infinity));
+    },
+    playPassage,
+    exactPositionMs,
+  };
+}

@@ -1,0 +1,50 @@
+import { LISTEN_MS } from '@/constants/limits';
+import type { Take } from '@/db/takes';
+import type { Device } from '@/device/types';
+import type { Archive } from '@/services/takes/archive';
+import { withAudioFile } from '@/services/takes/audioFile';
+import { messageOf } from '@/utils/errors';
+import { durationMsOf, readWavLayout, WavError } from '@/utils/wav';
+import { createPlayback, type HeardListener, type Playback, type Sound } from './playback';
+
+export type PlayableTake = Pick<Take, 'id' | 'filePath'>;
+
+/** One listen a visit: after 5 s really played, or at the end of a shorter take. */
+function listenCounter(onListen: () => void): HeardListener {
+  let totalMs = 0;
+  let counted = false;
+  return (heardMs, ended, durationMs) => {
+    totalMs += heardMs;
+    // A take of exactly 5 s ends a hair before 5 s of it have been reported.
+    const heardShortTake = ended && totalMs > 0 && durationMs <= LISTEN_MS + 200;
+    if (counted || !(totalMs >= LISTEN_MS || heardShortTake)) return;
+    counted = true;
+    onListen();
+  };
+}
+
+/** A visit to a take's player. */
+export function createTakePlayback(
+  { files, speaker }: Device,
+  archive: Archive,
+  take: PlayableTake,
+): Playback {
+  // The visit's bookkeeping is not worth interrupting the music for, and the next visit does it again.
+  const quietly = (work: Promise<void>): void => void work.catch((error) => console.warn(messageOf(error)));
+
+  async function locate(): Promise<Sound> {
+    const layout = await withAudioFile(files.audio, take.filePath, 'read', readWavLayout).catch((error) => {
+      throw error instanceof WavError ? new Error(`The audio file is damaged. ${error.message}`) : error;
+    });
+    if (layout.sampleCount === 0) throw new Error('The audio file is damaged. It holds no audio.');
+    const located = await files.audio.locate(take.filePath);
+    quietly(archive.markOpened(take.id).then(() => archive.drawWaveform(take.id)));
+    return { ...located, durationMs: durationMsOf(layout) };
+  }
+
+  return createPlayback(
+    speaker,
+    locate,
+    listenCounter(() => quietly(archive.countListen(take.id))),
+  );
+}

@@ -1,0 +1,47 @@
+import type { CaptureFault, CaptureProgress, Device } from '@/device/types';
+
+const STALL_CHECK_MS = 500;
+/** Silent checks in a row. Counting them, not clock time, keeps a busy JS thread from looking like a stall. */
+const STALL_CHECKS = 3;
+/** A Bluetooth microphone can take this long to deliver its first audio. */
+const FIRST_AUDIO_CHECKS = 6;
+
+export type Interruption = CaptureFault | 'background' | 'stalled';
+
+export interface SegmentListener {
+  onProgress(progress: CaptureProgress): void;
+  onInterrupted(cause: Interruption): void;
+}
+
+/** Records one unbroken stretch, and watches for everything that ends it early. Resolves to its stop. */
+export async function recordSegment(
+  { microphone, shell }: Device,
+  name: string,
+  withTones: boolean,
+  listener: SegmentListener,
+): Promise<() => Promise<void>> {
+  let checksLeft = FIRST_AUDIO_CHECKS;
+  const capture = await microphone.start(
+    name,
+    { withTones },
+    {
+      onProgress(progress) {
+        checksLeft = STALL_CHECKS;
+        listener.onProgress(progress);
+      },
+      onFault: listener.onInterrupted,
+    },
+  );
+  const watchdog = setInterval(() => {
+    if (--checksLeft === 0) listener.onInterrupted('stalled');
+  }, STALL_CHECK_MS);
+  const unwatch = shell.onBackground(() => listener.onInterrupted('background'));
+  shell.keepAwake(true);
+
+  return () => {
+    clearInterval(watchdog);
+    unwatch();
+    shell.keepAwake(false);
+    return capture.stop();
+  };
+}

@@ -1,0 +1,55 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Device } from '@/device/types';
+import { loadStoredValue } from './storedValue';
+
+export interface Reminder {
+  enabled: boolean;
+  /** Local HH:mm. */
+  time: string;
+  /** 1 is Monday and 7 is Sunday. */
+  weekdays: number[];
+  scheduledIds: string[];
+}
+
+export interface Reminders {
+  state: StoreApi<Reminder>;
+  /** Rejects, with the reminder turned off, when notifications are not allowed. */
+  change(edit: (reminder: Reminder) => Partial<Reminder>): Promise<void>;
+  /** Schedules again, since the time zone may have changed. */
+  renew(): Promise<void>;
+  reset(): Promise<void>;
+}
+
+const OFF: Reminder = { enabled: false, time: '18:00', weekdays: [1, 2, 3, 4, 5, 6, 7], scheduledIds: [] };
+
+export async function loadReminders({ keyValue, scheduler }: Device): Promise<Reminders> {
+  const { state, update } = await loadStoredValue(keyValue, 'reminder', OFF);
+
+  const change: Reminders['change'] = async (edit) => {
+    let refused = false;
+    await update(async (old) => {
+      const wanted = { ...old, ...edit(old), scheduledIds: [] };
+      if (wanted.weekdays.length === 0) throw new Error('Keep at least one day, or turn the reminder off.');
+      refused = wanted.enabled && (await scheduler.permission()) !== 'granted';
+      await scheduler.cancel(old.scheduledIds);
+      if (refused || !wanted.enabled) return { ...wanted, enabled: false };
+      return { ...wanted, scheduledIds: await scheduler.schedule(wanted.time, wanted.weekdays) };
+    });
+    if (refused) {
+      throw new Error(
+        'Notifications are off for this app, so it can’t remind you. Allow them, then try again.',
+      );
+    }
+  };
+
+  return {
+    state,
+    change,
+    renew: async () => (state.getState().enabled ? change(() => ({})) : undefined),
+    reset: () =>
+      update(async ({ scheduledIds }) => {
+        await scheduler.cancel(scheduledIds);
+        return OFF;
+      }),
+  };
+}

@@ -1,0 +1,95 @@
+import type { Sql } from '@/db/database';
+import { deleteTakes } from '@/db/deletions';
+import * as songs from '@/db/songs';
+import * as takes from '@/db/takes';
+import { refuse, titleProblem } from '@/rules/writing';
+import type { Base } from '@/services/base';
+import type { Habit } from '@/services/habit';
+import { redoneAtLaunch } from '@/utils/errors';
+import { measurePeaks } from '@/utils/peaks';
+import { withAudioFile } from './audioFile';
+import { storedLabel, type TakeLabel } from './label';
+import { emptyTrash } from './trash';
+
+const SUGGESTIONS = 8;
+
+/** The saved takes and their songs. */
+export interface Archive {
+  take(id: string): Promise<takes.Take | null>;
+  takes(filter: takes.TakeFilter, limit: number, after?: takes.Take): Promise<takes.Take[]>;
+  song(id: string): Promise<songs.Song | null>;
+  /** A to Z in the user's locale, then the unlabeled takes. */
+  songs(query: string): Promise<songs.SongCount[]>;
+  suggestSongs(typed: string): Promise<songs.Song[]>;
+  relabel(takeId: string, label: TakeLabel): Promise<void>;
+  renameSong(song: songs.Song): Promise<void>;
+  markOpened(takeId: string): Promise<void>;
+  countListen(takeId: string): Promise<void>;
+  /** Measures and stores the take's waveform, unless it has one. */
+  drawWaveform(takeId: string): Promise<void>;
+  deleteTake(id: string): Promise<void>;
+  deleteSong(id: string, itsTakes: 'delete' | 'keep'): Promise<void>;
+}
+
+export function createArchive(base: Base, habit: Habit): Archive {
+  const { db, device } = base;
+  const drawing = new Set<string>();
+  const take: Archive['take'] = async (id) => (await db.read((sql) => takes.findTake(sql, id))) ?? null;
+
+  async function remove(work: (sql: Sql) => Promise<void>): Promise<void> {
+    // A take may be the only record of its practice day until the habit has caught up.
+    await habit.catchUp();
+    await db.write(work);
+    await emptyTrash(base).catch(redoneAtLaunch);
+  }
+
+  return {
+    take,
+    takes: (filter, limit, after) => db.read((sql) => takes.pageOfTakes(sql, filter, limit, after)),
+    song: async (id) => (await db.read((sql) => songs.findSong(sql, id))) ?? null,
+    async songs(query) {
+      const found = await db.read((sql) => songs.countTakesBySong(sql, query));
+      const { compare } = new Intl.Collator(undefined, { numeric: true });
+      return found.sort((a, b) => (a.title === null ? 1 : b.title === null ? -1 : compare(a.title, b.title)));
+    },
+    suggestSongs: (typed) => db.read((sql) => songs.suggestSongs(sql, typed, SUGGESTIONS)),
+
+    relabel: (takeId, label) =>
+      db.write(async (sql) =>
+        takes.relabelTake(sql, takeId, await storedLabel(sql, label, device.shell.newId)),
+      ),
+    renameSong: (song) =>
+      db.write(async (sql) => {
+        refuse(titleProblem(song.title));
+        const other = await songs.findSongByTitle(sql, song.title);
+        if (other && other.id !== song.id)
+          throw new Error(`You already have a song called “${other.title}”.`);
+        await songs.retitleSong(sql, song);
+      }),
+
+    markOpened: (id) =>
+      db.write((sql) => takes.updateTake(sql, id, { lastListenedAt: new Date().toISOString() })),
+    async countListen(id) {
+      await db.write((sql) => takes.countListen(sql, id));
+      await habit.reach({ listens: 1 });
+    },
+    async drawWaveform(id) {
+      const found = await take(id);
+      if (!found || found.peaks || drawing.has(id)) return;
+      drawing.add(id);
+      try {
+        const peaks = await withAudioFile(device.files.audio, found.filePath, 'read', measurePeaks);
+        await db.write((sql) => takes.updateTake(sql, id, { peaks }));
+      } finally {
+        drawing.delete(id);
+      }
+    },
+
+    deleteTake: (id) => remove((sql) => deleteTakes(sql, takes.withId(id))),
+    deleteSong: (id, itsTakes) =>
+      remove(async (sql) => {
+        if (itsTakes === 'delete') await deleteTakes(sql, takes.ofSong(id));
+        await songs.deleteSong(sql, id);
+      }),
+  };
+}

@@ -114,8 +114,9 @@ export interface KeyValueStore {
 export interface Scheduler {
   /** Asks the user when they have not yet been asked. */
   permission(): Promise<Permission>;
-  /** `time` is local HH:mm; weekdays run from 1 (Monday) to 7 (Sunday). */
+  /** `time` is local HH:mm; weekdays run from 1 (Monday) to 7 (Sunday). Replaces any earlier schedule. */
   schedule(time: string, weekdays: number[]): Promise<string[]>;
+  /** Also cancels reminders missing from `ids`, as after a kill before their ids were stored. */
   cancel(ids: string[]): Promise<void>;
   /** Also called for a tap that launched the app. */
   onTap(listener: () => void): Unsubscribe;

@@ -1,0 +1,64 @@
+import { Mutex } from 'async-mutex';
+import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
+import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+
+import type { Files, Folder, OpenFile } from './types';
+
+/** Found anew for each use, and made again if the system has removed it. */
+type Place = () => Directory;
+
+function ensured(parent: Directory, name: string): Directory {
+  const directory = new Directory(parent, name);
+  directory.create({ idempotent: true, intermediates: true });
+  return directory;
+}
+
+/** The only folder in Documents that the iOS recorder will write to. Android takes any, so it uses the same. */
+const audioPlace: Place = () => ensured(Paths.document, 'ExpoAudio');
+const scratchPlace: Place = () => ensured(Paths.cache, 'scratch');
+
+export const audioFile = (name: string): File => new File(audioPlace(), name);
+
+function openFile(handle: FileHandle, size: number): OpenFile {
+  // A handle has one cursor, and reads and writes move it on another thread.
+  const cursor = new Mutex();
+  const at = <T>(offset: number, transfer: () => Promise<T>): Promise<T> =>
+    cursor.runExclusive(() => {
+      handle.offset = offset;
+      return transfer();
+    });
+  return {
+    size,
+    read: (offset, length) => at(offset, () => handle.readBytes(length)),
+    write: (offset, bytes) => at(offset, () => handle.writeBytes(bytes)),
+    close: () => cursor.runExclusive(() => handle.close()),
+  };
+}
+
+function folder(place: Place): Folder {
+  return {
+    // The legacy calls walk the folder off the JS thread; `Directory.list` and `.size` block it.
+    names: async () => readDirectoryAsync(place().uri),
+    async usedBytes() {
+      const info = await getInfoAsync(place().uri);
+      return info.exists ? info.size : 0;
+    },
+    async open(name, access) {
+      const file = new File(place(), name);
+      if (!file.exists) return null;
+      return openFile(file.open(access === 'read' ? FileMode.ReadOnly : FileMode.ReadWrite), file.size);
+    },
+    put: async (name, bytes) => new File(place(), name).write(bytes),
+    async remove(name) {
+      const file = new File(place(), name);
+      if (file.exists) file.delete();
+    },
+    locate: async (name) => ({ uri: new File(place(), name).uri, release() {} }),
+  };
+}
+
+export const files: Files = {
+  audio: folder(audioPlace),
+  scratch: folder(scratchPlace),
+  freeBytes: async () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,25 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { SqlConnection, SqlValue } from './types';
+
+const FILE_NAME = 'journal.db';
+
+async function query(database: SQLiteDatabase, sql: string, params: SqlValue[]): Promise<SqlValue[][]> {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+    return await result.getAllAsync();
+  } finally {
+    // Finalizing fails only to repeat the statement's own error, in vaguer words.
+    await statement.finalizeAsync().catch(() => {});
+  }
+}
+
+export async function connect(): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(FILE_NAME);
+  await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL;');
+  return {
+    query: (sql, params) => query(database, sql, params),
+    script: (sql) => database.execAsync(sql),
+  };
+}

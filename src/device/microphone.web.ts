@@ -124,6 +124,7 @@ export const microphone: Microphone = {
   },
 
   async requestPermission() {
+    if ((await microphone.permission()) === 'granted') return 'granted';
     try {
       endTracks(await navigator.mediaDevices.getUserMedia(UNPROCESSED));
     } catch (error) {

@@ -8,7 +8,7 @@ import { Linking } from 'react-native';
 
 import { enterPlaybackMode, enterRecordingMode } from './audio-session';
 import { audioFile, files } from './files';
-import type { Microphone } from './types';
+import type { Microphone, Permission } from './types';
 
 const MICROPHONE_BUSY = 'The microphone could not be opened. A call or another app may be using it.';
 
@@ -24,10 +24,14 @@ export function inputWatcher(recorder: AudioRecorder): () => boolean {
   return () => inputs() !== atStart;
 }
 
+const permission = async (): Promise<Permission> => (await getRecordingPermissionsAsync()).status;
+
 export function phoneMicrophone(capture: Microphone['start']): Microphone {
   return {
-    permission: async () => (await getRecordingPermissionsAsync()).status,
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+    permission,
+    // Even a needless request can send an Android app to the background for a moment.
+    requestPermission: async () =>
+      (await permission()) === 'granted' ? 'granted' : (await requestRecordingPermissionsAsync()).status,
     openSettings: () => Linking.openSettings(),
     async start(name, options, listener) {
       // iOS would overwrite the file, and Android would append to it.

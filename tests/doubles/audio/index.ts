@@ -1,0 +1,33 @@
+/** expo-audio. */
+import { permissionResponse, promptFor } from '../permissions';
+import { isIos, native } from '../process';
+import { DEFAULT_MODE, session } from './hardware';
+import { AudioPlayer } from './player';
+import { AudioRecorder } from './recorder';
+import { AudioStream } from './stream';
+
+export const AudioModule = { AudioRecorder, AudioStream };
+export const AudioQuality = { MAX: 127 };
+export const IOSOutputFormat = { LINEARPCM: 'lpcm' };
+
+export const createAudioPlayer = ({ uri }: { uri: string }, { updateInterval = 500 } = {}) =>
+  new AudioPlayer(uri, updateInterval);
+
+/** Fields that are left out go back to their defaults. */
+export const setAudioModeAsync = (fields: Partial<typeof DEFAULT_MODE>) =>
+  native(() => {
+    const mode = { ...DEFAULT_MODE, ...fields };
+    if (isIos && mode.allowsRecording && !mode.playsInSilentMode) {
+      throw new Error('playsInSilentMode == false and allowsRecording == true cannot be set on iOS');
+    }
+    session.mode = mode;
+    for (const component of session.components) component.onModeChange?.();
+  });
+
+export const getRecordingPermissionsAsync = () => native(() => permissionResponse('microphone'));
+
+export const requestRecordingPermissionsAsync = () =>
+  native(() => {
+    promptFor('microphone');
+    return permissionResponse('microphone');
+  });

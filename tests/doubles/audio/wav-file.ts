@@ -1,0 +1,43 @@
+/** The systems' own WAV handling, kept apart from the app's so that each checks the other. */
+import type { DiskFile } from '../disk';
+
+function chunk(tag: string, body: Buffer) {
+  const head = Buffer.alloc(8, tag);
+  head.writeUInt32LE(body.length, 4);
+  return Buffer.concat([head, body]);
+}
+
+/** A header that claims no audio. Past 44 bytes it is padded with a filler chunk, as on iOS. */
+export function emptyHeader(rateHz: number, length: number) {
+  const format = Buffer.alloc(16);
+  format.writeUInt16LE(1, 0);
+  format.writeUInt16LE(1, 2);
+  format.writeUInt32LE(rateHz, 4);
+  format.writeUInt32LE(rateHz * 2, 8);
+  format.writeUInt16LE(2, 12);
+  format.writeUInt16LE(16, 14);
+  const filler = length > 44 ? [chunk('FLLR', Buffer.alloc(length - 52))] : [];
+  const body = [Buffer.from('WAVE'), chunk('fmt ', format), ...filler, chunk('data', Buffer.alloc(0))];
+  return chunk('RIFF', Buffer.concat(body));
+}
+
+export function patchSizes(file: DiskFile, headerLength: number) {
+  file.write(4, new Uint8Array(Uint32Array.of(file.size - 8).buffer));
+  file.write(headerLength - 4, new Uint8Array(Uint32Array.of(file.size - headerLength).buffer));
+}
+
+/** Reads as a player does, believing the header's size. Null if there is nothing to play. */
+export function decode(bytes: Uint8Array) {
+  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  if (file.toString('latin1', 0, 4) !== 'RIFF') return null;
+  let rateHz = 0;
+  for (let at = 12; at + 8 <= file.length; at += 8 + file.readUInt32LE(at + 4)) {
+    const tag = file.toString('latin1', at, at + 4);
+    if (tag === 'fmt ' && at + 16 <= file.length) rateHz = file.readUInt32LE(at + 12);
+    if (tag !== 'data') continue;
+    const count = Math.min(file.readUInt32LE(at + 4), file.length - at - 8) >> 1;
+    if (!rateHz || !count) return null;
+    return { rateHz, samples: new Int16Array(bytes.buffer, bytes.byteOffset + at + 8, count) };
+  }
+  return null;
+}

@@ -1,0 +1,55 @@
+/** Puts the doubles in place of the native modules, and gives each test a fresh phone. */
+import { phone } from './phone';
+import { loadEngine } from './sqlite';
+
+jest.mock('expo-audio', () => require('./audio'));
+jest.mock('expo-file-system', () => require('./file-system'));
+jest.mock('expo-file-system/legacy', () => require('./file-system'));
+jest.mock('expo-sqlite', () => require('./sqlite'));
+jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-haptics', () => require('./shell'));
+jest.mock('expo-keep-awake', () => require('./shell'));
+jest.mock('expo-crypto', () => require('./shell'));
+jest.mock('@react-native-async-storage/async-storage', () => require('./key-value'));
+jest.mock('@react-native-community/netinfo', () => require('./net-info'));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: require('./shell').AppState }));
+
+// What screens need in order to render.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+  loadAsync: async () => {},
+}));
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(async () => true),
+  hideAsync: jest.fn(async () => {}),
+  hide: jest.fn(),
+  setOptions: jest.fn(),
+}));
+
+/** A Wednesday morning, local time. */
+const START = new Date(2027, 2, 10, 9, 0);
+
+beforeAll(loadEngine);
+
+beforeEach(async () => {
+  // React schedules its own work with these, and a kill must not drop it.
+  jest.useFakeTimers({
+    now: START,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  });
+  await phone.reset();
+  jest.setSystemTime(START);
+});
+
+afterAll(() => jest.useRealTimers());

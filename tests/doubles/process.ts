@@ -61,6 +61,7 @@ export async function native<T>(work: () => T): Promise<T> {
   const { launch } = app;
   const survive = () => (app.dying || app.launch !== launch ? new Promise<never>(() => {}) : null);
   await survive();
+  // Again, for a kill that came while the first check yielded.
   await survive();
   try {
     return work();

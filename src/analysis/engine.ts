@@ -1,7 +1,10 @@
+import { measureLevels } from './levels';
+import { choosePath } from './path';
 import type { Steps } from './steps';
 import { summarize } from './summary';
 import { createTracker } from './tracker';
 import type { VoiceAnalysis } from './types';
+import { voicingCosts } from './voicing';
 
 export interface Engine {
   /** Takes the next samples, in chunks of any size. None is kept for long. */
@@ -13,5 +16,13 @@ export interface Engine {
 /** Analyzes a take of `sampleCount` mono samples at 16 kHz that swing within ±`fullScale`. */
 export function createEngine(sampleCount: number, fullScale = 1): Engine {
   const tracker = createTracker(sampleCount, fullScale);
-  return { push: tracker.push, finish: () => summarize(tracker.finish()) };
+  return {
+    push: tracker.push,
+    *finish() {
+      const evidence = tracker.finish();
+      const levels = yield* measureLevels(evidence);
+      const midi = yield* choosePath(evidence, yield* voicingCosts(evidence, levels));
+      return yield* summarize({ midi, dbfs: evidence.dbfs }, levels.sungDbfs);
+    },
+  };
 }

@@ -19,3 +19,5 @@ export const frameCountOf = (sampleCount: number): number =>
 
 /** The level given to digital silence, about that of 16-bit rounding. */
 export const SILENCE_DBFS = -100;
+/** Without a pitch, anything under this level is silence. */
+export const QUIET_DBFS = -45;

@@ -5,9 +5,10 @@ import { runToEnd } from './steps';
 export { NO_CLEAR_SINGING, type Report, reportOf } from './report';
 export type * from './types';
 
-/** Analyzes mono samples at 16 kHz, within ±1, in one synchronous call. */
+/** Analyzes mono samples at 16 kHz, within ±1, in one synchronous call. NaN and ±Infinity count as 0. */
 export function analyze(samples: Float32Array): Report {
   const engine = createEngine(samples.length);
-  engine.push(samples);
+  const damaged = [NaN, Infinity, -Infinity].some((value) => samples.includes(value));
+  engine.push(damaged ? samples.map((sample) => (Number.isFinite(sample) ? sample : 0)) : samples);
   return reportOf(runToEnd(engine.finish()));
 }

@@ -1,58 +1,95 @@
-import { correlate, normalize } from './correlation';
-import { frameCountOf, HOP_SAMPLES, SILENCE_DBFS } from './framing';
-import { createLowBandFilter, LOW_RATE_HZ } from './lowBand';
+import { createFullBandCorrelator, createLowBandCorrelator, createPowerMeter, FRAME_SAMPLES } from './bands';
+import { fullBandCandidate, lowBandCandidates } from './candidates';
+import { createEvidence, type Evidence, keepCandidates } from './evidence';
+import { frameCountOf, HOP_SAMPLES, HOPS_PER_FRAME, SILENCE_DBFS } from './framing';
+import { createLowBandFilter, DECIMATION } from './lowBand';
 import { midiOfHz } from './notes';
-import type { Traces } from './types';
 
 export interface Tracker {
   push(samples: Float32Array): void;
-  finish(): Traces;
+  finish(): Evidence;
 }
 
-/** Measures each frame of a take of `sampleCount` samples at 16 kHz, in which `fullScale` is 0 dBFS. */
-export function createTracker(sampleCount: number, fullScale: number): Tracker {
-  const count = frameCountOf(sampleCount);
-  const midi = new Float32Array(count).fill(NaN);
-  const dbfs = new Float32Array(count);
-  const filter = createLowBandFilter();
-  const full = new Float32Array(8 * HOP_SAMPLES);
-  const low = new Float64Array(2 * HOP_SAMPLES);
-  const curve = new Float64Array(64);
-  let filled = 0;
-  let frame = -3;
+/** Samples are worked on in fixed blocks, so the caller's chunks can't change the result. */
+const BLOCK = 32 * HOP_SAMPLES;
+/** A frame and its longest lag, kept in front of each block. */
+const HISTORY = FRAME_SAMPLES + 2 * HOP_SAMPLES;
+/** The filter and the lags both look back. Reading the low band 2 ms ahead keeps pitch on the frame's centre. */
+const LEAD = 32;
 
-  function measure(): void {
-    filter(full, 1120, 1280, low);
-    if (frame < 0) return;
-    let energy = 0;
-    for (let i = 640; i < 1280; i++) energy += full[i] * full[i];
-    dbfs[frame] = Math.max(SILENCE_DBFS, 10 * Math.log10(energy / 640 / fullScale ** 2));
-    correlate(low, 160, 320, curve);
-    normalize(low, 160, 320, curve);
-    let best = 0.75;
-    for (let lag = 4; lag < 59; lag++) {
-      const [a, b, c] = [curve[lag - 1], curve[lag], curve[lag + 1]];
-      if (!(b > a && b >= c && dbfs[frame] > -70)) continue;
-      const shift = (a - c) / (2 * (a - 2 * b + c));
-      const height = b - ((a - c) * shift) / 4;
-      if (height < best) continue;
-      best = height + 0.05;
-      midi[frame] = midiOfHz(LOW_RATE_HZ / (lag + shift));
+/** A few steps of 16-bit audio. Nothing fainter is searched for a pitch. */
+const FAINTEST_DBFS = -78;
+/** The low band alone can't be trusted when it is this far under the whole, or holds one high partial. */
+const WEAK_BAND_DB = 12;
+const LONE_PARTIAL_MIDI = midiOfHz(750);
+/** Further under the whole, the low band holds only what leaked through its filter. */
+const EMPTY_BAND_DB = 40;
+
+/** The first pass: levels and pitch candidates for each frame of `sampleCount` samples within ±`fullScale`. */
+export function createTracker(sampleCount: number, fullScale: number): Tracker {
+  const evidence = createEvidence(frameCountOf(sampleCount));
+  const full = new Float32Array(HISTORY + BLOCK);
+  const low = new Float64Array(full.length / DECIMATION);
+  const filter = createLowBandFilter();
+  const powerAt = createPowerMeter();
+  const lowBand = createLowBandCorrelator(low);
+  const fullBandCurve = createFullBandCorrelator(full);
+
+  // The first hop holds only the lead, and three more pass before a frame is whole.
+  let filled = HISTORY + HOP_SAMPLES - LEAD;
+  let frame = -HOPS_PER_FRAME;
+
+  const fullPower = fullScale * fullScale;
+  const silentPower = fullPower * 10 ** (SILENCE_DBFS / 10);
+  const dbfsOf = (power: number): number =>
+    power > silentPower ? 10 * Math.log10(power / fullPower) : SILENCE_DBFS;
+
+  function findPitches(end: number, dbfs: number, lowDbfs: number): void {
+    let candidates = dbfs - lowDbfs < EMPTY_BAND_DB ? lowBandCandidates(lowBand.curve(end / DECIMATION)) : [];
+    if (dbfs - lowDbfs > WEAK_BAND_DB || candidates[0]?.midi > LONE_PARTIAL_MIDI) {
+      const better = fullBandCandidate(fullBandCurve(end - LEAD - FRAME_SAMPLES / 2), candidates[0]);
+      if (better) {
+        candidates = [better];
+        evidence.bandDbfs[frame] = dbfs;
+      }
     }
+    keepCandidates(evidence, frame, candidates);
+  }
+
+  function measureBlock(): void {
+    filter(full, HISTORY, full.length, low);
+    const { frameCount } = evidence;
+    for (
+      let end = HISTORY + HOP_SAMPLES;
+      end <= full.length && frame < frameCount;
+      end += HOP_SAMPLES, frame++
+    ) {
+      const dbfs = dbfsOf(powerAt(full, end - LEAD));
+      const lowDbfs = dbfsOf(lowBand.addHop(end / DECIMATION));
+      if (frame < 0) continue;
+      evidence.dbfs[frame] = dbfs;
+      evidence.bandDbfs[frame] = lowDbfs;
+      if (dbfs > FAINTEST_DBFS) findPitches(end, dbfs, lowDbfs);
+    }
+    full.copyWithin(0, BLOCK);
+    low.copyWithin(0, BLOCK / DECIMATION);
+    filled = HISTORY;
   }
 
   return {
     push(samples) {
-      for (const sample of samples) {
-        full[1120 + filled++] = sample;
-        if (filled < HOP_SAMPLES) continue;
-        measure();
-        full.copyWithin(0, 160);
-        low.copyWithin(0, 40);
-        filled = 0;
-        frame++;
+      for (let at = 0; at < samples.length;) {
+        const part = samples.subarray(at, at + full.length - filled);
+        full.set(part, filled);
+        at += part.length;
+        filled += part.length;
+        if (filled === full.length) measureBlock();
       }
     },
-    finish: () => ({ midi, dbfs }),
+    finish() {
+      full.fill(full[filled - 1], filled);
+      measureBlock();
+      return evidence;
+    },
   };
 }

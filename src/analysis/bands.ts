@@ -9,10 +9,12 @@ const LOW_FRAME = FRAME_SAMPLES / DECIMATION;
 
 /** 70 Hz is lag 57 at 4 kHz. */
 const LOW_LAGS = 64;
-/** Down to 380 Hz. Below that, the low band holds enough harmonics. */
-const FULL_LAGS = 48;
-/** 8 ms, three periods or more. */
-const FULL_WINDOW = 128;
+/** Down to 320 Hz. Below that, the low band holds enough harmonics. */
+const FULL_LAGS = 56;
+/** 7 ms, two periods or more. */
+const FULL_WINDOW = 112;
+/** A high-pass near 400 Hz. */
+const MEAN_RATE = 0.15;
 
 /** Call it at the end of every hop. It returns the power, without DC, of the frame that ends there. */
 export function createPowerMeter(): (signal: Float32Array, end: number) => number {
@@ -69,13 +71,16 @@ export function createFullBandCorrelator(signal: Float32Array): (centre: number)
   const excerpt = new Float64Array(length);
   const curve = new Float64Array(FULL_LAGS);
   return (centre) => {
-    // x[i] + x[i−1] − x[i−2] − x[i−3] passes the harmonics around 3 kHz, and neither DC nor the top of the band.
+    // Smoothing tames hiss and distortion; taking away a trailing mean removes DC and rumble.
     let at = centre - FULL_LAGS - FULL_WINDOW / 2;
-    let [x1, x2, x3] = [signal[at - 1], signal[at - 2], signal[at - 3]];
+    let x1 = signal[at - 1];
+    let x2 = signal[at - 2];
+    let mean = 4 * x1;
     for (let i = 0; i < length; i++) {
       const x = signal[at++];
-      excerpt[i] = x + x1 - x2 - x3;
-      x3 = x2;
+      const swing = x + 2 * x1 + x2 - mean;
+      excerpt[i] = swing;
+      mean += MEAN_RATE * swing;
       x2 = x1;
       x1 = x;
     }

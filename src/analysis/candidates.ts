@@ -14,7 +14,7 @@ export interface Candidate {
 
 /**
  * A voice also repeats at every multiple of its period, so a lower octave has to be clearly better.
- * With these values the fundamental still wins under a second harmonic 18 dB stronger.
+ * With these values the fundamental still wins under a second harmonic 15 dB stronger.
  */
 const OCTAVE_COST = 0.3;
 /** Aperiodicity (1 − clarity) that is put down to measurement. The full band holds more noise and distortion. */
@@ -22,7 +22,7 @@ const LOW_BAND_SLACK = 0.08;
 const FULL_BAND_SLACK = 0.2;
 
 const MIN_FULL_BAND_CLARITY = 0.75;
-const CLARITY_MARGIN = 0.02;
+const CLARITY_MARGIN = 0.012;
 
 /** The likeliest peaks of a clarity curve, best first. */
 function rank(curve: Float64Array, minLag: number, rateHz: number, slack: number): Candidate[] {
@@ -53,7 +53,8 @@ export const lowBandCandidates = (curve: Float64Array): Candidate[] =>
 export function fullBandCandidate(curve: Float64Array, rival: Candidate | undefined): Candidate | null {
   const [best] = rank(curve, 2, ANALYSIS_RATE_HZ, FULL_BAND_SLACK);
   if (!best || best.clarity < MIN_FULL_BAND_CLARITY) return null;
-  const isLower = !rival || best.midi < rival.midi - 1;
-  // A higher and less clear pitch is only a strong harmonic or a formant.
-  return isLower || best.clarity > rival.clarity - CLARITY_MARGIN ? best : null;
+  if (!rival || best.midi < rival.midi - 1) return best;
+  // On the same note the clearer band is the more precise. A higher, less clear pitch is a harmonic or a formant.
+  const margin = best.midi > rival.midi + 1 ? CLARITY_MARGIN : 0;
+  return best.clarity > rival.clarity - margin ? best : null;
 }

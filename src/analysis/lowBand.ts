@@ -19,7 +19,8 @@ export type LowBandFilter = (input: Float32Array, from: number, to: number, outp
 
 /**
  * Keeps the band of sung fundamentals and takes it to 4 kHz: three two-pole low-pass sections (a, b, c) with
- * Butterworth's Q values, then a high-pass (h) for DC and rumble. Recursive filters suit an interpreter,
+ * Butterworth's Q values, then a section (h) with zeros at DC, against rumble, and at 2 kHz, against aliases.
+ * Recursive filters suit an interpreter,
  * since they read each sample once and keep their state in registers.
  */
 export function createLowBandFilter(): LowBandFilter {
@@ -27,13 +28,13 @@ export function createLowBandFilter(): LowBandFilter {
     ...[0.518, 0.707, 1.932].flatMap((q) => poles(MAX_HZ, ANALYSIS_RATE_HZ, q)),
     ...poles(RUMBLE_HZ, LOW_RATE_HZ, 0.707),
   ];
-  let state = new Array<number>(10).fill(0);
+  let state = new Array<number>(11).fill(0);
 
   return (input, from, to, output) => {
     const [pa, qa, pb, qb, pc, qc, ph, qh] = coefficients;
-    const gain = ((1 - pa - qa) * (1 - pb - qb) * (1 - pc - qc) * (1 + ph - qh)) / 4;
+    const gain = ((1 - pa - qa) * (1 - pb - qb) * (1 - pc - qc) * (1 + ph - qh)) / 8;
     const bias = BIAS;
-    let [a1, a2, b1, b2, c1, c2, x1, x2, h1, h2] = state;
+    let [a1, a2, b1, b2, c1, c2, x1, x2, x3, h1, h2] = state;
     for (let i = from, at = from / DECIMATION; i < to; i += 4, at++) {
       // Each output overwrites the older of its section's two, so none has to be moved along.
       a2 = input[i] + pa * a1 + qa * a2 + bias;
@@ -49,13 +50,14 @@ export function createLowBandFilter(): LowBandFilter {
       b1 = a1 + pb * b2 + qb * b1;
       c1 = b1 + pc * c2 + qc * c1;
 
-      const h = gain * (c1 - 2 * x1 + x2) + ph * h1 + qh * h2 + bias;
+      const h = gain * (c1 - x1 - x2 + x3) + ph * h1 + qh * h2 + bias;
+      x3 = x2;
       x2 = x1;
       x1 = c1;
       h2 = h1;
       h1 = h;
       output[at] = h;
     }
-    state = [a1, a2, b1, b2, c1, c2, x1, x2, h1, h2];
+    state = [a1, a2, b1, b2, c1, c2, x1, x2, x3, h1, h2];
   };
 }

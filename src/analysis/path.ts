@@ -85,6 +85,10 @@ function cheapestState(totals: Float64Array, candidateCount: number, voicedExtra
   return cheapest;
 }
 
+function steadyEdge(midi: Float32Array, outer: number, inner: number): void {
+  if (midi[outer] > 0 && midi[inner] > 0) midi[outer] = midi[inner];
+}
+
 /** The pitch of each frame, NaN where unvoiced: the cheapest way through the whole take's candidates. */
 export function* choosePath(evidence: Evidence, voicingCosts: Float32Array): Steps<Float32Array> {
   const { frameCount, candidateCount, candidateMidi } = evidence;
@@ -104,5 +108,9 @@ export function* choosePath(evidence: Evidence, voicingCosts: Float32Array): Ste
       state = origins[frame * STATES + state];
     }
   });
+  // The outermost frames' lags reach past the take, which bends a note that the take cuts into.
+  steadyEdge(midi, 1, 2);
+  steadyEdge(midi, 0, 1);
+  steadyEdge(midi, frameCount - 1, frameCount - 2);
   return midi;
 }

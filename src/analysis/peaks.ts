@@ -8,10 +8,10 @@ export interface Peak {
 
 const PHASES = 8;
 const KERNELS = Array.from({ length: PHASES }, (_, phase) =>
-  sincKernel({ taps: 8, cutoff: 1, beta: 5 }, phase / PHASES),
+  sincKernel({ taps: 10, cutoff: 1, beta: 6.5 }, phase / PHASES),
 );
 /** Interpolation reads this far past a peak's sample. */
-const MARGIN_LAGS = 5;
+const MARGIN_LAGS = 6;
 const MIN_CLARITY = 0.2;
 /** A longer lag than this is precise enough as it is. */
 const PRECISE_LAG = 24;
@@ -21,14 +21,16 @@ function interpolate(curve: Float64Array, position: number): number {
   const kernel = KERNELS[position & 7];
   const lag = position >> 3;
   return (
-    kernel[0] * curve[lag < 3 ? 3 - lag : lag - 3] +
-    kernel[1] * curve[lag < 2 ? 2 - lag : lag - 2] +
-    kernel[2] * curve[lag - 1] +
-    kernel[3] * curve[lag] +
-    kernel[4] * curve[lag + 1] +
-    kernel[5] * curve[lag + 2] +
-    kernel[6] * curve[lag + 3] +
-    kernel[7] * curve[lag + 4]
+    kernel[0] * curve[lag < 4 ? 4 - lag : lag - 4] +
+    kernel[1] * curve[lag < 3 ? 3 - lag : lag - 3] +
+    kernel[2] * curve[lag < 2 ? 2 - lag : lag - 2] +
+    kernel[3] * curve[lag - 1] +
+    kernel[4] * curve[lag] +
+    kernel[5] * curve[lag + 1] +
+    kernel[6] * curve[lag + 2] +
+    kernel[7] * curve[lag + 3] +
+    kernel[8] * curve[lag + 4] +
+    kernel[9] * curve[lag + 5]
   );
 }
 

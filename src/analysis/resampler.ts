@@ -9,12 +9,14 @@ export interface Resampler {
 
 /** `span` is the filter's length in samples of the lower rate, `cutoff` a share of half that rate. */
 const FILTERS = {
+  // Flat to 0.8 of the band, with aliases and images 80 dB down.
   listening: { span: 48, cutoff: 0.9, beta: 8 },
-  analysis: { span: 8, cutoff: 1, beta: 7 },
+  // Flat to 4 kHz. Pitch is found below that, and what would fold to there is 70 dB down.
+  analysis: { span: 10, cutoff: 1, beta: 7.5 },
 };
 
 /** Common rates need fewer. Rates with no large common divisor are read at the nearest of this many. */
-const MAX_PHASES = 2048;
+const MAX_PHASES = 1280;
 
 const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
 
@@ -26,6 +28,43 @@ function dot(kernel: Float64Array, taps: number, signal: Float32Array, at: numbe
   let sum = 0;
   for (let tap = 0; tap < taps; tap++) sum += kernel[tap] * signal[at + tap];
   return sum;
+}
+
+/**
+ * Fills `output[first]`, `output[first + stride]` and so on, which share a kernel and lie `hop` input samples
+ * apart. It takes four at a time so that each weight is read once for them all: reads are what Hermes is slow at.
+ */
+function convolve(
+  kernel: Float64Array,
+  signal: Float32Array,
+  at: number,
+  hop: number,
+  output: Float32Array,
+  first: number,
+  stride: number,
+): void {
+  const taps = kernel.length;
+  const count = output.length;
+  let i = first;
+  for (; i + 3 * stride < count; i += 4 * stride, at += 4 * hop) {
+    let a = 0,
+      b = 0,
+      c = 0,
+      d = 0;
+    for (let tap = 0, j = at, hop2 = 2 * hop, hop3 = 3 * hop; tap < taps; tap++, j++) {
+      const weight = kernel[tap];
+      if (weight === 0) continue;
+      a += weight * signal[j];
+      b += weight * signal[j + hop];
+      c += weight * signal[j + hop2];
+      d += weight * signal[j + hop3];
+    }
+    output[i] = a;
+    output[i + stride] = b;
+    output[i + 2 * stride] = c;
+    output[i + 3 * stride] = d;
+  }
+  for (; i < count; i += stride, at += hop) output[i] = dot(kernel, taps, signal, at);
 }
 
 /** A streaming windowed-sinc resampler. It keeps the samples' scale and timing, whatever the chunk size. */
@@ -56,12 +95,14 @@ export function createResampler(
     signal.set(samples, pending.length);
     const count = Math.max(0, Math.ceil(((signal.length - taps + 1) * up - position) / down));
     const output = new Float32Array(count);
-    for (let i = 0; i < count; i++, position += down) {
-      const rest = position % up;
+    for (let first = 0; first < count && first < up; first++) {
+      const start = position + first * down;
+      const rest = start % up;
       const phase = Math.round((rest * phases) / up);
       kernels[phase] ??= sincKernel(shape, phase / phases);
-      output[i] = dot(kernels[phase], taps, signal, (position - rest) / up);
+      convolve(kernels[phase], signal, (start - rest) / up, down, output, first, up);
     }
+    position += count * down;
     pending = signal.slice(Math.floor(position / up));
     position %= up;
     return output;

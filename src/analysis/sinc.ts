@@ -25,6 +25,8 @@ export function sincKernel({ taps, cutoff, beta }: SincShape, fraction: number):
   for (let tap = 0; tap < taps; tap++) {
     const distance = tap - (half - 1) - fraction;
     const angle = Math.PI * cutoff * distance;
+    // The sinc's zeros are left exact, so that a filter can skip them.
+    if (distance !== 0 && Number.isInteger(cutoff * distance)) continue;
     const taper = bessel(beta * Math.sqrt(Math.max(0, 1 - (distance / half) ** 2)));
     kernel[tap] = taper * (angle === 0 ? 1 : Math.sin(angle) / angle);
     sum += kernel[tap];

@@ -22,7 +22,9 @@ const LOW_BAND_SLACK = 0.08;
 const FULL_BAND_SLACK = 0.2;
 
 const MIN_FULL_BAND_CLARITY = 0.75;
-const CLARITY_MARGIN = 0.012;
+const HIGHER_APERIODICITY_SHARE = 0.25;
+/** Lets a pure whistle win against its own, equally pure, subharmonics. */
+const CLARITY_MARGIN = 0.01;
 
 /** The likeliest peaks of a clarity curve, best first. */
 function rank(curve: Float64Array, minLag: number, rateHz: number, slack: number): Candidate[] {
@@ -54,7 +56,7 @@ export function fullBandCandidate(curve: Float64Array, rival: Candidate | undefi
   const [best] = rank(curve, 2, ANALYSIS_RATE_HZ, FULL_BAND_SLACK);
   if (!best || best.clarity < MIN_FULL_BAND_CLARITY) return null;
   if (!rival || best.midi < rival.midi - 1) return best;
-  // On the same note the clearer band is the more precise. A higher, less clear pitch is a harmonic or a formant.
-  const margin = best.midi > rival.midi + 1 ? CLARITY_MARGIN : 0;
-  return best.clarity > rival.clarity - margin ? best : null;
+  if (best.midi < rival.midi + 1) return best.clarity > rival.clarity ? best : null;
+  // A soprano's second harmonic or a formant can drown the rest, so a higher pitch has to be far clearer.
+  return 1 - best.clarity < HIGHER_APERIODICITY_SHARE * (1 - rival.clarity) + CLARITY_MARGIN ? best : null;
 }

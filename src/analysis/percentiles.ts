@@ -34,7 +34,7 @@ export function* percentilesOf(
   return (share) => {
     let bin = 0;
     for (let under = bins[0]; under < share * total && bin < last; under += bins[bin]) bin++;
-    return min + bin / perUnit;
+    return (min * perUnit + bin) / perUnit;
   };
 }
 

@@ -1,0 +1,26 @@
+import { analyze } from '@/analysis';
+
+export function analyzeSinging(samples) {
+  const report = analyze(samples);
+  if (report.status !== 'done') throw new Error(report.message);
+  return report;
+}
+
+export const centsBetween = (hz, referenceHz) => 1200 * Math.log2(hz / referenceHz);
+
+export const between = (trace, fromMs, toMs) => trace.filter(({ tMs }) => tMs >= fromMs && tMs <= toMs);
+
+export const sungHz = (trace) => trace.map(({ hz }) => hz).filter((hz) => hz !== null);
+
+/** Infinity if a frame is unvoiced. */
+export const worstCents = (trace, hzAt) =>
+  Math.max(...trace.map(({ tMs, hz }) => Math.abs(centsBetween(hz ?? 0, hzAt(tMs / 1000)))));
+
+/** Evenly spaced in pitch, both ends included. */
+export const pitchesFrom = (lowHz, highHz, count) =>
+  Array.from({ length: count }, (_, i) => lowHz * (highHz / lowHz) ** (i / (count - 1)));
+
+export function expectWithin(value, expected, tolerance) {
+  expect(value).toBeGreaterThanOrEqual(expected - tolerance);
+  expect(value).toBeLessThanOrEqual(expected + tolerance);
+}

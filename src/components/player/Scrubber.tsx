@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { adjustable } from '@/components/ui/adjustable';
+import { Text } from '@/components/ui/text';
+import { useWidth } from '@/components/ui/use-width';
+import type { Take } from '@/db/takes';
+import type { Playback } from '@/services/playback/playback';
+import { formatClock } from '@/utils/format';
+import { clamp } from '@/utils/numbers';
+import { skip } from './Transport';
+import { Waveform } from './Waveform';
+
+interface Props {
+  take: Pick<Take, 'peaks' | 'durationMs'>;
+  playback: Playback;
+  label: string;
+  height: number;
+}
+
+export function Scrubber({ take: { peaks, durationMs }, playback, label, height }: Props): ReactNode {
+  const [width, onLayout] = useWidth();
+  const playedMs = useStore(playback.state, (state) => state.positionMs);
+  /** The playhead follows the finger, and the audio follows when it lifts. */
+  const [draggedMs, setDraggedMs] = useState<number | null>(null);
+  const positionMs = Math.min(durationMs, draggedMs ?? playedMs);
+  const msAt = (x: number): number => clamp(x / width, 0, 1) * durationMs;
+
+  const drag = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-4, 4],
+    onUpdate: ({ x }) => setDraggedMs(msAt(x)),
+    onDeactivate: ({ x, canceled }) => {
+      if (!canceled) void playback.seek(msAt(x));
+      setDraggedMs(null);
+    },
+  });
+  const tap = useTapGesture({
+    runOnJS: true,
+    maxDistance: 10,
+    onActivate: ({ x }) => void playback.seek(msAt(x)),
+  });
+
+  const slider = adjustable({
+    label,
+    now: positionMs / 1000,
+    max: durationMs / 1000,
+    text: `${formatClock(positionMs)} of ${formatClock(durationMs)}`,
+    onStep: (direction) => skip(playback, direction),
+  });
+  return (
+    <View className="gap-2">
+      <GestureDetector gesture={useCompetingGestures(drag, tap)} touchAction="pan-y">
+        <View {...slider} onLayout={onLayout} style={{ height }}>
+          <View style={{ pointerEvents: 'none' }}>
+            <Waveform peaks={peaks} width={width} height={height} played={positionMs / durationMs} />
+            <View
+              className="absolute bottom-0 top-0 w-0.5 rounded-full bg-red"
+              style={{ left: (positionMs / durationMs) * Math.max(0, width - 2) }}
+            />
+          </View>
+        </View>
+      </GestureDetector>
+      <View className="flex-row justify-between">
+        <Text kind="digits">{formatClock(positionMs)}</Text>
+        <Text kind="digits">{formatClock(durationMs)}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { cva } from 'class-variance-authority';
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+import { classes } from '@/lib/classes';
+import type { Glyph } from '@/lib/icons';
+import type { Tone } from '@/lib/palette';
+import { usePalette } from '@/lib/theme';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const INKS = {
+  filled: 'on-primary',
+  red: 'on-red',
+  outline: 'foreground',
+  secondary: 'foreground',
+  ghost: 'foreground',
+  danger: 'red-text',
+} satisfies Record<string, Tone>;
+
+const surface = cva('flex-row items-center justify-center gap-2 active:opacity-70', {
+  variants: {
+    look: {
+      filled: 'bg-primary',
+      red: 'bg-red',
+      outline: 'border border-border bg-background',
+      secondary: 'bg-secondary',
+      ghost: '',
+      danger: 'border border-border bg-background',
+    },
+    disabled: { true: 'opacity-40' },
+  },
+});
+
+export interface ButtonProps extends Omit<PressableProps, 'children' | 'onPress'> {
+  /** Also the accessible name. */
+  label: string;
+  onPress(): unknown;
+  icon?: Glyph;
+  /** Draws the icon solid, as for Play and Stop. */
+  solid?: boolean;
+  look?: keyof typeof INKS;
+  large?: boolean;
+}
+
+export function Button({
+  label,
+  icon,
+  solid,
+  look = 'filled',
+  large,
+  className,
+  onPress,
+  ...props
+}: ButtonProps): ReactNode {
+  const color = usePalette()[INKS[look]];
+  const size = large ? 'min-h-14' : 'min-h-12';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={classes(
+        surface({ look, disabled: props.disabled }),
+        'rounded-md px-4 py-2',
+        size,
+        className,
+      )}
+      onPress={() => onPress()}
+      {...props}
+    >
+      {icon && <Icon of={icon} tone={INKS[look]} filled={solid} />}
+      <Text kind={large ? 'row' : 'label'} className="shrink text-center" style={{ color }}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** Round, with only an icon. */
+export function IconButton(button: ButtonProps & { icon: Glyph }): ReactNode {
+  const { label, icon, solid, look = 'ghost', large, className, onPress, ...props } = button;
+  const size = large ? 'h-16 w-16' : 'h-12 w-12';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={classes(surface({ look, disabled: props.disabled }), 'rounded-full', size, className)}
+      onPress={() => onPress()}
+      {...props}
+    >
+      <Icon of={icon} tone={INKS[look]} filled={solid} size={large ? 28 : 22} />
+    </Pressable>
+  );
+}

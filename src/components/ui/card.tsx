@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, View, type ViewProps } from 'react-native';
+import { classes } from '@/lib/classes';
+import { Chevron } from '@/lib/icons';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const CARD = 'rounded-lg border border-border bg-background shadow-sm shadow-black/5';
+
+export function Card({ className, ...props }: ViewProps): ReactNode {
+  return <View className={classes(CARD, 'gap-3 p-4', className)} {...props} />;
+}
+
+export interface RowCardProps extends Omit<PressableProps, 'children'> {
+  title: string;
+  detail: string;
+  /** A third line, cut to fit. */
+  extra?: string;
+  leading?: ReactNode;
+  /** A chevron, unless given. */
+  trailing?: ReactNode;
+}
+
+/** A list row that leads somewhere. */
+export function RowCard({
+  title,
+  detail,
+  extra,
+  leading,
+  trailing,
+  className,
+  ...props
+}: RowCardProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      className={classes(CARD, 'flex-row items-center gap-3 p-3 active:opacity-70', className)}
+      {...props}
+    >
+      {leading}
+      <View className="flex-1">
+        <Text kind="row" numberOfLines={2} className="leading-6">
+          {title}
+        </Text>
+        <Text kind="caption">{detail}</Text>
+        {extra ? (
+          <Text kind="caption" numberOfLines={1}>
+            {extra}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ?? <Icon of={Chevron} tone="muted" />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, View } from 'react-native';
+import { classes } from '@/lib/classes';
+import { Text } from './text';
+
+interface ChipProps extends Omit<PressableProps, 'children'> {
+  label: string;
+  chosen?: boolean;
+}
+
+export function Chip({ label, chosen, className, ...props }: ChipProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      className={classes(
+        'min-h-11 min-w-11 items-center justify-center rounded-full px-4 active:opacity-70',
+        chosen ? 'bg-primary' : 'bg-secondary',
+        className,
+      )}
+      {...props}
+    >
+      <Text kind="label" numberOfLines={1} className={classes('text-sm', chosen && 'text-on-primary')}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** A fact in a pill. It can't be pressed. */
+export function Tag({ label }: { label: string }): ReactNode {
+  return (
+    <View className="rounded-full bg-secondary px-3 py-1">
+      <Text kind="label" className="text-sm">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface ChoiceProps<Value extends string> {
+  label: string;
+  /** Each value with its wording. */
+  options: Record<Value, string>;
+  value: Value | null;
+  onChange(value: Value): void;
+}
+
+const entriesOf = <Value extends string>(options: Record<Value, string>): [Value, string][] =>
+  Object.entries(options) as [Value, string][];
+
+export function ChipChoice<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <View className="gap-2">
+      <Text kind="label">{label}</Text>
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+        {entriesOf(options).map(([option, wording]) => (
+          <Chip
+            key={option}
+            role="radio"
+            aria-checked={option === value}
+            label={wording}
+            chosen={option === value}
+            className="px-3"
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <View role="tablist" aria-label={label} className="flex-row rounded-md bg-secondary p-1">
+      {entriesOf(options).map(([option, wording]) => (
+        <Pressable
+          key={option}
+          role="tab"
+          aria-selected={option === value}
+          className={classes(
+            'min-h-11 flex-1 items-center justify-center rounded px-2 active:opacity-70',
+            option === value ? 'bg-raised' : 'bg-secondary',
+          )}
+          onPress={() => onChange(option)}
+        >
+          <Text kind="label" className={classes('text-center text-sm', option !== value && 'text-muted')}>
+            {wording}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

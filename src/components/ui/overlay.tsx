@@ -1,0 +1,82 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { classes } from '@/lib/classes';
+import { Close } from '@/lib/icons';
+import { IconButton } from './button';
+import { Heading } from './text';
+
+/** An overlay takes no touches while it arrives, so the second half of a double tap can't answer it. */
+const ARRIVAL_MS = 300;
+const SLIDE_PX = 120;
+
+interface Props {
+  title: string;
+  /** Called for the backdrop, the close button, Android's Back and Escape. */
+  onDismiss(): void;
+  /** Pinned under the content, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function useArrival(): { slide: Animated.Value; arrived: boolean } {
+  const [slide] = useState(() => new Animated.Value(SLIDE_PX));
+  const [arrived, setArrived] = useState(false);
+  useEffect(() => {
+    const motion = Animated.timing(slide, { toValue: 0, duration: ARRIVAL_MS, useNativeDriver: false });
+    motion.start(({ finished }) => setArrived(finished));
+    return motion.stop;
+  }, [slide]);
+  return { slide, arrived };
+}
+
+function Overlay({ title, onDismiss, footer, children, sheet }: Props & { sheet: boolean }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { slide, arrived } = useArrival();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className={classes('flex-1 bg-black/60', sheet ? 'justify-end' : 'justify-center p-4')}
+          style={{ paddingTop: insets.top + 16 }}
+        >
+          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
+          <Animated.View style={{ flexShrink: 1, transform: sheet ? [{ translateY: slide }] : [] }}>
+            <View
+              className={classes(
+                'w-full shrink self-center border border-border bg-background',
+                sheet ? 'max-w-2xl rounded-t-2xl' : 'max-w-md rounded-lg',
+              )}
+              style={{ paddingBottom: sheet ? insets.bottom : 0 }}
+            >
+              <View className="min-h-14 flex-row items-center pl-4 pr-1 pt-1">
+                <Heading className="flex-1 py-2">{title}</Heading>
+                {sheet && <IconButton label="Close" icon={Close} onPress={onDismiss} />}
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                tabIndex={0}
+                contentContainerClassName="gap-4 px-4 pb-4"
+              >
+                {children}
+              </ScrollView>
+              {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
+            </View>
+          </Animated.View>
+          {!arrived && <View className="absolute inset-0" />}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** A form that slides up. It is open for as long as it is rendered. */
+export const Sheet = (props: Props): ReactNode => <Overlay sheet {...props} />;
+
+export const Dialog = (props: Props): ReactNode => <Overlay sheet={false} {...props} />;

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStack } from '@/context/routes';
+import { classes } from '@/lib/classes';
+import { Back } from '@/lib/icons';
+import { IconButton } from './button';
+import { Heading } from './text';
+
+/** Caps and centres content on wide screens. */
+export const COLUMN = 'w-full max-w-2xl self-center';
+
+/** For the content container of a list that is a screen's body. */
+export const LIST_CONTENT = `${COLUMN} gap-3 px-4 pb-6 pt-2`;
+
+function BackButton(): ReactNode {
+  return <IconButton label="Back" icon={Back} onPress={useStack().goBack} />;
+}
+
+export interface ScreenFrameProps {
+  title?: string;
+  /** A tab has no back arrow, and the tab bar takes the bottom inset. */
+  tab?: boolean;
+  actions?: ReactNode;
+  /** Pinned under the body. */
+  footer?: ReactNode;
+  /** The body is a list that scrolls itself. */
+  list?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ title, tab, actions, footer, list, children }: ScreenFrameProps): ReactNode {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View
+        className="flex-1 bg-background"
+        style={{ paddingTop: top, paddingBottom: tab ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+      >
+        {title && (
+          <View
+            className={classes(COLUMN, 'min-h-14 flex-row items-center gap-1', tab ? 'px-4 pt-3' : 'px-1')}
+          >
+            {!tab && <BackButton />}
+            <Heading aria-level={1} kind={tab ? 'title' : 'section'} numberOfLines={1} className="flex-1">
+              {title}
+            </Heading>
+            {actions}
+          </View>
+        )}
+        {list ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerClassName={`${COLUMN} grow gap-5 px-4 pb-6 pt-2`}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <View className="border-t border-border">
+            <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

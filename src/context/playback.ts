@@ -1,0 +1,27 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo } from 'react';
+import type { WarmUpPlan } from '@/rules/warmUp';
+import type { Playback } from '@/services/playback/playback';
+import { createTakePlayback, type PlayableTake } from '@/services/playback/takePlayback';
+import { createWarmUpPlayback } from '@/services/playback/warmUpPlayback';
+import { useJournal } from './journal';
+
+/** Keeps the sound loaded while the screen exists, and silent while it is out of sight. */
+function useOpened(playback: Playback): Playback {
+  useEffect(() => playback.open(), [playback]);
+  useFocusEffect(useCallback(() => playback.pause, [playback]));
+  return playback;
+}
+
+export function useTakePlayback({ id, filePath }: PlayableTake): Playback {
+  const { device, archive } = useJournal();
+  return useOpened(
+    useMemo(() => createTakePlayback(device, archive, { id, filePath }), [device, archive, id, filePath]),
+  );
+}
+
+/** `plan` and `onEnded` must be stable: a new one renders the tones again. */
+export function useWarmUpPlayback(plan: WarmUpPlan, onEnded?: () => void): Playback {
+  const { device } = useJournal();
+  return useOpened(useMemo(() => createWarmUpPlayback(device, plan, onEnded), [device, plan, onEnded]));
+}

@@ -1,0 +1,25 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = { Home: undefined; Archive: undefined; WarmUps: undefined; Settings: undefined };
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Recorder: { first?: boolean; exerciseId?: string; startMidi?: number; bpm?: number } | undefined;
+  Take: { takeId: string };
+  Analysis: { takeId: string };
+  Song: { songId: string };
+  Compare: { a: string; b: string };
+  WarmUp: { exerciseId: string };
+  Milestones: undefined;
+  Paywall: undefined;
+  Feedback: undefined;
+};
+
+/** Stands for a song's id in the route that lists the takes without one. */
+export const UNLABELED_ID = 'unlabeled';
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useStack = (): NativeStackNavigationProp<Routes> =>
+  useNavigation<NativeStackNavigationProp<Routes>>();

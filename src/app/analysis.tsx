@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ANALYSIS_TITLE } from '@/components/studio/AnalysisFrame';
+import { AnalysisResult } from '@/components/studio/AnalysisResult';
+import { AnalysisFailed, AnalysisOffer, AnalysisRunning } from '@/components/studio/AnalysisStates';
+import { WithTake } from '@/components/takes/WithTake';
+import { useAnalysisProgress } from '@/context/analysis';
+import type { ScreenProps } from '@/context/routes';
+import type { Take } from '@/db/takes';
+
+function Analysis({ take }: { take: Take }): ReactNode {
+  const progress = useAnalysisProgress(take.id);
+  const status = take.analysisStatus;
+  if (status === 'done') return <AnalysisResult take={take} />;
+  // The stored status lags a moment behind the end of a run.
+  if (progress !== undefined || status === 'running') {
+    return <AnalysisRunning takeId={take.id} share={progress ?? 1} />;
+  }
+  return status === 'failed' ? <AnalysisFailed /> : <AnalysisOffer take={take} />;
+}
+
+export function AnalysisScreen({ route }: ScreenProps<'Analysis'>): ReactNode {
+  return (
+    <WithTake takeId={route.params.takeId} title={ANALYSIS_TITLE}>
+      {(take) => <Analysis take={take} />}
+    </WithTake>
+  );
+}

@@ -1,0 +1,89 @@
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
+import { useStore } from 'zustand';
+import { adjustable } from '@/components/ui/adjustable';
+import { useWidth } from '@/components/ui/use-width';
+import { usePalette } from '@/lib/theme';
+import { ribbonPath } from '@/utils/chartPaths';
+import { extremesOf, type Pyramid } from '@/utils/chartPyramid';
+import { pitchScale } from '@/utils/chartScales';
+import { endOf, panned, placed, shows, timeAt, type Viewport, wholeTake } from '@/utils/chartViewport';
+import { formatClock, formatFineClock } from '@/utils/format';
+import { clamp } from '@/utils/numbers';
+import { Playhead } from './Playhead';
+import { GUTTER } from './Plot';
+import type { Timeline } from './timeline';
+import { Trace } from './Trace';
+import { useDragOrTap } from './use-steering';
+
+const HEIGHT = 44;
+const MIN_FRAME_WIDTH = 12;
+
+/** Marks the part that the charts show, and moves it for keyboards and screen readers. */
+function Frame({ timeline, width }: { timeline: Timeline; width: number }): ReactNode {
+  const view = useStore(timeline.view);
+  const { startMs, spanMs, takeMs } = view;
+  const frameWidth = Math.max(MIN_FRAME_WIDTH, (width * spanMs) / takeMs);
+  const x = clamp((width * timeAt(view, 0.5)) / takeMs - frameWidth / 2, 0, width - frameWidth);
+  const slider = adjustable({
+    label: 'Part of the take in view',
+    now: startMs / 1000,
+    max: takeMs / 1000,
+    text: `${formatFineClock(startMs)} to ${formatFineClock(endOf(view))} of ${formatClock(takeMs)}`,
+    onStep: (direction) => timeline.steer((now) => panned(now, direction / 2)),
+  });
+  return (
+    <View {...slider} className="absolute inset-0">
+      <View
+        className="h-full rounded-md border-2 border-foreground"
+        style={{ width: frameWidth, transform: [{ translateX: x }], pointerEvents: 'none' }}
+      />
+    </View>
+  );
+}
+
+/** A finger on the frame carries it along; one beside it fetches it. */
+function dragged(view: Viewport, by: number, at: number): Viewport {
+  const { takeMs, spanMs } = view;
+  return shows(view, (at - by) * takeMs)
+    ? panned(view, (by * takeMs) / spanMs)
+    : placed(view, at * takeMs, 0.5);
+}
+
+/** The whole take in small. A drag moves the view, and a tap seeks. */
+export function Overview({ timeline, pitches }: { timeline: Timeline; pitches: Pyramid }): ReactNode {
+  const ink = usePalette().muted;
+  const [width, onLayout] = useWidth();
+  const takeMs = useStore(timeline.view, (view) => view.takeMs);
+  const canvas = useMemo(() => ({ view: wholeTake(takeMs), width }), [takeMs, width]);
+  const gesture = useDragOrTap(timeline, width, {
+    onDrag: (by, at) => timeline.steer((view) => dragged(view, by, at)),
+    onTap: (at) => timeline.seek(at * takeMs),
+  });
+  return (
+    <View style={{ paddingLeft: GUTTER }}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} onLayout={onLayout} style={{ height: HEIGHT }}>
+          {width > 0 && (
+            <>
+              <View aria-hidden className="overflow-hidden rounded-md bg-secondary">
+                <Svg width={width} height={HEIGHT}>
+                  <Trace
+                    path={ribbonPath(pitches, canvas, pitchScale(extremesOf(pitches), HEIGHT))}
+                    ink={ink}
+                    weight={1}
+                    fillOpacity={0.5}
+                  />
+                </Svg>
+                <Playhead timeline={timeline} {...canvas} />
+              </View>
+              <Frame timeline={timeline} width={width} />
+            </>
+          )}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
+import { useStore } from 'zustand';
+import { useWidth } from '@/components/ui/use-width';
+import type { Canvas } from '@/utils/chartPaths';
+import { type Scale, yOf } from '@/utils/chartScales';
+import { Label } from './Label';
+import { Playhead } from './Playhead';
+import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
+import type { Timeline } from './timeline';
+import { useSteering } from './use-steering';
+import { useWheel } from './use-wheel';
+
+/** The room for the names of values, left of every plot. */
+export const GUTTER = 28;
+/** Lets the top and bottom names stand out past the plot. */
+const OVERHANG = 6;
+
+interface Props {
+  timeline: Timeline;
+  /** What the chart shows, for screen readers. */
+  summary: string;
+  scale: Scale;
+  marks: { value: number; name: string; strong?: boolean }[];
+  /** What stays still while the view moves. */
+  grid(width: number): ReactNode;
+  children(canvas: Canvas): ReactNode;
+}
+
+type MovingProps = Pick<Props, 'timeline' | 'children'> & { width: number; height: number };
+
+/** All that is drawn again when the view moves. */
+function Moving({ timeline, width, height, children }: MovingProps): ReactNode {
+  const canvas = { view: useStore(timeline.view), width };
+  return (
+    <>
+      <View className="overflow-hidden">
+        <Svg width={width} height={height}>
+          {children(canvas)}
+        </Svg>
+        <Playhead timeline={timeline} {...canvas} />
+      </View>
+      <TimeAxis {...canvas} />
+    </>
+  );
+}
+
+/** A chart of something over time, on the shared view and with the shared playhead. */
+export function Plot({ timeline, summary, scale, marks, grid, children }: Props): ReactNode {
+  const [width, onLayout] = useWidth();
+  const wheel = useWheel(timeline);
+  const { height } = scale;
+  return (
+    <View accessible role="img" aria-label={summary} style={{ paddingLeft: GUTTER }}>
+      <View className="absolute left-0" style={{ top: -OVERHANG }}>
+        <Svg width={GUTTER} height={height + 2 * OVERHANG}>
+          {marks.map(({ value, name, strong }) => (
+            <Label
+              key={value}
+              x={GUTTER - 5}
+              y={OVERHANG + yOf(scale, value)}
+              textAnchor="end"
+              strong={strong}
+            >
+              {name}
+            </Label>
+          ))}
+        </Svg>
+      </View>
+      <GestureDetector gesture={useSteering(timeline, width)} touchAction="pan-y">
+        <View
+          ref={wheel}
+          collapsable={false}
+          onLayout={onLayout}
+          style={{ height: height + TIME_AXIS_HEIGHT }}
+        >
+          {width > 0 && (
+            <View style={{ pointerEvents: 'none' }}>
+              <View className="absolute">
+                <Svg width={width} height={height}>
+                  {grid(width)}
+                </Svg>
+              </View>
+              <Moving timeline={timeline} width={width} height={height}>
+                {children}
+              </Moving>
+            </View>
+          )}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}

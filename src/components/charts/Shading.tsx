@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+import type { Span } from '@/analysis/types';
+import { usePalette } from '@/lib/theme';
+import { type Canvas, spansPath } from '@/utils/chartPaths';
+
+/** A wash over stretches of time. Where two overlap, it is deeper. */
+export function Shading({ spans, height, ...canvas }: Canvas & { spans: Span[]; height: number }): ReactNode {
+  return <Path d={spansPath(spans, canvas, height)} fill={usePalette().faint} fillOpacity={0.14} />;
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Meter } from '@/components/ui/meter';
+import { Panel, Spinner } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useJournal } from '@/context/journal';
+import { useStack } from '@/context/routes';
+import { useFreeAnalysisUsed } from '@/context/subscription';
+import type { Take } from '@/db/takes';
+import { Mic, MicOff, Trace } from '@/lib/icons';
+import { AnalysisFrame } from './AnalysisFrame';
+import { AnalyzeButton } from './AnalyzeButton';
+
+export function AnalysisRunning({ takeId, share }: { takeId: string; share: number }): ReactNode {
+  const { studio } = useJournal();
+  const stack = useStack();
+
+  function cancel(): void {
+    studio.cancel(takeId);
+    stack.goBack();
+  }
+
+  return (
+    <AnalysisFrame footer={<Button large label="Cancel" look="outline" onPress={cancel} />}>
+      <View className="w-full max-w-xs grow items-center justify-center gap-3 self-center">
+        <Spinner label="Analyzing" />
+        <Text kind="row">Analyzing your take</Text>
+        <Meter label="Analysis progress" share={share} />
+        <Text kind="digits">{`${Math.round(100 * share)}%`}</Text>
+        <Text kind="caption" className="text-center">
+          It all happens on this device.
+        </Text>
+      </View>
+    </AnalysisFrame>
+  );
+}
+
+export function AnalysisFailed(): ReactNode {
+  const stack = useStack();
+  const stillFree = useFreeAnalysisUsed() === false;
+  return (
+    <AnalysisFrame
+      footer={
+        <Button large icon={Mic} label="Record another take" onPress={() => stack.replace('Recorder')} />
+      }
+    >
+      <Panel
+        alert
+        icon={MicOff}
+        text="No clear singing found."
+        detail="Sing on your own in a quiet room, about an arm’s length from the microphone, and keep long silences out of the take."
+      >
+        {stillFree && <Text className="text-center text-sm">Your free analysis was not spent.</Text>}
+      </Panel>
+    </AnalysisFrame>
+  );
+}
+
+export function AnalysisOffer({ take }: { take: Take }): ReactNode {
+  return (
+    <AnalysisFrame footer={<AnalyzeButton take={take} />}>
+      <Panel
+        icon={Trace}
+        text="This take has not been analyzed."
+        detail="An analysis shows its pitch trace, range, dynamics, sustain and phrases."
+      />
+    </AnalysisFrame>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { frameAt } from '@/analysis/framing';
+import { noteName } from '@/analysis/notes';
+import type { Traces } from '@/analysis/types';
+import { Text } from '@/components/ui/text';
+import type { Playback } from '@/services/playback/playback';
+import { formatCents, formatLevel } from '@/utils/chartWords';
+import { formatFineClock } from '@/utils/format';
+import { clamp } from '@/utils/numbers';
+
+/** The note, cents and level at the playhead. It changes at the player's pace, slowly enough to be read. */
+export function Readout({ playback, traces }: { playback: Playback; traces: Traces }): ReactNode {
+  const positionMs = useStore(playback.state, (state) => state.positionMs);
+  const frame = clamp(frameAt(positionMs), 0, traces.midi.length - 1);
+  const midi = traces.midi[frame];
+  const note = midi > 0 ? noteName(midi) : null;
+  const cents = note ? formatCents(midi) : 'No pitch';
+  const level = formatLevel(traces.dbfs[frame]);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`At ${formatFineClock(positionMs)}: ${[note, cents, level].filter(Boolean).join(', ')}`}
+      className="flex-1 flex-row flex-wrap items-center gap-x-2"
+    >
+      <Text kind="hero" className={note ? 'min-w-20' : 'min-w-20 text-muted'}>
+        {note ?? '–'}
+      </Text>
+      <View>
+        <Text kind="digits" className="text-foreground">
+          {cents}
+        </Text>
+        <Text kind="digits">{level}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { VoiceAnalysis } from '@/analysis/types';
+import { useJournal } from './journal';
+
+/** From 0 to 1 while the take is being analyzed or waits its turn. */
+export const useAnalysisProgress = (takeId: string): number | undefined =>
+  useStore(useJournal().studio.progress, (progress) => progress[takeId]);
+
+/** Read once, not after each write: a saved analysis never changes, and its traces are large. */
+export function useSavedAnalysis(takeId: string): UseQueryResult<VoiceAnalysis> {
+  const { studio } = useJournal();
+  return useQuery({
+    queryKey: ['analysis', takeId],
+    async queryFn() {
+      const analysis = await studio.load(takeId);
+      if (!analysis) throw new Error('The saved analysis is missing.');
+      return analysis;
+    },
+  });
+}

@@ -1,0 +1,41 @@
+/** The least and greatest value in each bucket of frames. Both are NaN where every frame is. */
+export interface Tier {
+  framesPerBucket: number;
+  low: Float32Array;
+  high: Float32Array;
+}
+
+/** A trace at every resolution, from one frame a bucket to one bucket in all. */
+export type Pyramid = Tier[];
+
+function halved({ framesPerBucket, low, high }: Tier): Tier {
+  const count = Math.ceil(low.length / 2);
+  const last = low.length - 1;
+  const lows = new Float32Array(count);
+  const highs = new Float32Array(count);
+  for (let bucket = 0; bucket < count; bucket++) {
+    const left = 2 * bucket;
+    const right = left < last ? left + 1 : left;
+    // A comparison with NaN is false, so a gap gives way to its neighbour on either side.
+    const leftIsGap = low[left] !== low[left];
+    lows[bucket] = leftIsGap || low[right] < low[left] ? low[right] : low[left];
+    highs[bucket] = leftIsGap || high[right] > high[left] ? high[right] : high[left];
+  }
+  return { framesPerBucket: 2 * framesPerBucket, low: lows, high: highs };
+}
+
+/** Buckets count from the take's start, so panning never changes what they hold. */
+export function buildPyramid(values: Float32Array): Pyramid {
+  const tiers = [{ framesPerBucket: 1, low: values, high: values }];
+  while (tiers[tiers.length - 1].low.length > 1) tiers.push(halved(tiers[tiers.length - 1]));
+  return tiers;
+}
+
+/** The finest tier with at most one bucket a point. */
+export const tierFor = (pyramid: Pyramid, framesPerPoint: number): Tier =>
+  pyramid.find((tier) => tier.framesPerBucket >= framesPerPoint) ?? pyramid[pyramid.length - 1];
+
+export function extremesOf(pyramid: Pyramid): { low: number; high: number } {
+  const { low, high } = pyramid[pyramid.length - 1];
+  return { low: low[0], high: high[0] };
+}

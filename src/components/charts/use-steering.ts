@@ -20,7 +20,7 @@ interface Touches {
 }
 
 const holding = (timeline: Timeline) => ({
-  runOnJS: true,
+  disableReanimated: true,
   onActivate: () => timeline.hold(true),
   onDeactivate: () => timeline.hold(false),
 });
@@ -32,7 +32,11 @@ export function useDragOrTap(timeline: Timeline, width: number, { onDrag, onTap 
     averageTouches: true,
     onUpdate: ({ changeX, x }) => onDrag(changeX / width, x / width),
   });
-  const tap = useTapGesture({ runOnJS: true, maxDistance: SLOP, onActivate: ({ x }) => onTap(x / width) });
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: SLOP,
+    onActivate: ({ x }) => onTap(x / width),
+  });
   return useCompetingGestures(drag, tap);
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { analyze, reportOf } from '@/analysis';
 import { createEngine } from '@/analysis/engine';

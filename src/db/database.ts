@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { type Connection, inTransaction } from './connection';
 import { migrate } from './migrate';
@@ -14,6 +15,11 @@ export interface Database {
   onChange(listener: () => void): () => void;
 }
 
+/** Drizzle wraps what went wrong in the text of its query, which is no message for a singer. */
+function throwCause(error: unknown): never {
+  throw error instanceof DrizzleQueryError ? error.cause : error;
+}
+
 export async function openDatabase(connection: Connection): Promise<Database> {
   await migrate(connection);
   const sql = drizzle(async (text, params, method) => {
@@ -21,12 +27,13 @@ export async function openDatabase(connection: Connection): Promise<Database> {
     return { rows: method === 'get' ? rows[0] : rows };
   });
   const turns = new Mutex();
+  const inTurn = <T>(work: () => Promise<T>): Promise<T> => turns.runExclusive(work).catch(throwCause);
   const listeners = new Set<() => void>();
 
   return {
-    read: (work) => turns.runExclusive(() => work(sql)),
+    read: (work) => inTurn(() => work(sql)),
     async write(work) {
-      const result = await turns.runExclusive(() => inTransaction(connection, () => work(sql)));
+      const result = await inTurn(() => inTransaction(connection, () => work(sql)));
       listeners.forEach((listener) => listener());
       return result;
     },

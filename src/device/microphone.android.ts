@@ -2,9 +2,9 @@
 import { AudioModule, type AudioStreamBuffer } from 'expo-audio';
 
 import { RECORDING_RATE_HZ } from '@/constants/limits';
-import { durationMsOf } from '@/utils/wav';
+import { durationMsOf, endOfSignal, readWavLayout, writeSizes } from '@/utils/wav';
 
-import { audioFile } from './files';
+import { audioFile, files } from './files';
 import { meter, SILENCE_DB } from './metering';
 import { inputWatcher, phoneMicrophone } from './phone-microphone';
 import type { Capture, CaptureFault, CaptureListener } from './types';
@@ -25,9 +25,22 @@ function bufferReader(listener: CaptureListener): (buffer: AudioStreamBuffer) =>
     const recordedMs = durationMsOf({ sampleCount, rateHz: sampleRate });
     const level = meter(samples);
     if (level.levelDb > SILENCE_DB) lastSignalMs = recordedMs;
-    if (recordedMs - lastSignalMs >= SILENCED_MS) listener.onFault('interrupted');
-    else listener.onProgress({ recordedMs, ...level });
+    const silenced = recordedMs - lastSignalMs >= SILENCED_MS;
+    listener.onProgress({ recordedMs: silenced ? lastSignalMs : recordedMs, ...level });
+    if (silenced) listener.onFault('interrupted');
   };
+}
+
+/** Ends a segment where a call took the microphone. A file can't be shortened, so only its header changes. */
+async function dropSilencedTail(name: string): Promise<void> {
+  const file = await files.audio.open(name, 'write');
+  if (!file) return;
+  try {
+    const layout = await readWavLayout(file);
+    await writeSizes(file, { ...layout, sampleCount: await endOfSignal(file, layout) });
+  } finally {
+    await file.close();
+  }
 }
 
 export const microphone = phoneMicrophone(async (name, _options, listener): Promise<Capture> => {
@@ -48,6 +61,7 @@ export const microphone = phoneMicrophone(async (name, _options, listener): Prom
   // Never prepared, so it holds no microphone. Only a recorder can list the inputs.
   const probe = new AudioModule.AudioRecorder({ extension: '.wav' });
   const inputsChanged = inputWatcher(probe);
+  let silenced = false;
   const timer = setInterval(() => inputsChanged() && onFault('route'), ROUTE_POLL_MS);
   const buffers = stream.addListener(
     'audioStreamBuffer',
@@ -60,6 +74,7 @@ export const microphone = phoneMicrophone(async (name, _options, listener): Prom
   }
 
   function onFault(fault: CaptureFault): void {
+    silenced = fault === 'interrupted';
     unwatch();
     listener.onFault(fault);
   }
@@ -75,6 +90,7 @@ export const microphone = phoneMicrophone(async (name, _options, listener): Prom
         stream.release();
         probe.release();
       }
+      if (silenced) await dropSilencedTail(name);
     },
   };
 });

@@ -19,6 +19,7 @@ export const shell: Shell = {
   onForeground: (listener) => onState('active', listener),
   // Not iOS's 'inactive': under Control Centre or a banner the microphone keeps running.
   onBackground: (listener) => onState('background', listener),
+  isInBackground: () => AppState.currentState === 'background',
   keepAwake(awake) {
     (awake ? activateKeepAwakeAsync : deactivateKeepAwake)(AWAKE_TAG).catch(ignore);
   },

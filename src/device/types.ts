@@ -46,7 +46,7 @@ export interface CaptureProgress {
 export type CaptureFault = 'interrupted' | 'route' | 'write-failed';
 
 export interface CaptureListener {
-  /** About ten times a second, and only when `recordedMs` has grown. */
+  /** About ten times a second while `recordedMs` grows. It steps back once if a call's silence is taken off. */
   onProgress(progress: CaptureProgress): void;
   /** The segment is no longer getting good audio. The listener is expected to stop it. */
   onFault(fault: CaptureFault): void;
@@ -134,6 +134,7 @@ export interface Network {
 export interface Shell {
   onForeground(listener: () => void): Unsubscribe;
   onBackground(listener: () => void): Unsubscribe;
+  isInBackground(): boolean;
   /** Neither this nor `haptic` ever throws. */
   keepAwake(awake: boolean): void;
   haptic(): void;

@@ -1,7 +1,7 @@
 import { resetRunningAnalyses } from '@/db/analyses';
 import { openDatabase } from '@/db/database';
 import type { Device } from '@/device/types';
-import { messageOf, redoneAtLaunch } from '@/utils/errors';
+import { messageOf, warnAndCarryOn } from '@/utils/errors';
 import type { Base } from './base';
 import type { Billing } from './billing/billing';
 import { loadLocalBilling } from './billing/localBilling';
@@ -54,9 +54,9 @@ async function loadServices(base: Base, { feedbackUrl, billing }: JournalOptions
   const archive = createArchive(base, habit);
 
   async function afterSave(takeId: string): Promise<void> {
-    await habit.catchUp().catch(redoneAtLaunch);
-    await onboarded.update(() => true).catch(redoneAtLaunch);
-    archive.drawWaveform(takeId).catch(redoneAtLaunch);
+    await habit.catchUp().catch(warnAndCarryOn);
+    await onboarded.update(() => true).catch(warnAndCarryOn);
+    archive.drawWaveform(takeId).catch(warnAndCarryOn);
   }
 
   return {
@@ -75,15 +75,15 @@ async function loadServices(base: Base, { feedbackUrl, billing }: JournalOptions
 
 /** Puts right what a kill left undone, before anything new can be recorded or analyzed. */
 async function repair(base: Base, { wipe, afterSave }: Services): Promise<void> {
-  await wipe.finish().catch(redoneAtLaunch);
-  await base.db.write(resetRunningAnalyses).catch(redoneAtLaunch);
+  await wipe.finish().catch(warnAndCarryOn);
+  await base.db.write(resetRunningAnalyses).catch(warnAndCarryOn);
   for (const takeId of await recoverDrafts(base)) await afterSave(takeId);
-  await clearTones(base.device).catch(redoneAtLaunch);
+  await clearTones(base.device).catch(warnAndCarryOn);
 }
 
 async function settle(base: Base, services: Services): Promise<void> {
-  await services.subscription.check().catch(redoneAtLaunch);
-  await services.habit.catchUp().catch(redoneAtLaunch);
+  await services.subscription.check().catch(warnAndCarryOn);
+  await services.habit.catchUp().catch(warnAndCarryOn);
   await services.reminders.renew().catch((error) => base.notices.say(messageOf(error), 'problem'));
   for (const takeId of await recoverStrayAudio(base)) await services.afterSave(takeId);
   await services.outbox.flush();
@@ -94,11 +94,11 @@ function watchDevice(
   { subscription, outbox, recorder }: Services,
 ): void {
   shell.onForeground(() => {
-    subscription.check().catch(redoneAtLaunch);
+    subscription.check().catch(warnAndCarryOn);
     void outbox.flush();
   });
   network.onReconnect(() => {
-    subscription.check().catch(redoneAtLaunch);
+    subscription.check().catch(warnAndCarryOn);
     void outbox.flushNow();
   });
   recorder.state.subscribe(({ phase }, before) => {
@@ -112,5 +112,5 @@ export async function openJournal(device: Device, options: JournalOptions = {}):
   const services = await loadServices(base, options);
   await repair(base, services);
   watchDevice(device, services);
-  return { ...base, ...services, settled: settle(base, services).catch(redoneAtLaunch) };
+  return { ...base, ...services, settled: settle(base, services).catch(warnAndCarryOn) };
 }

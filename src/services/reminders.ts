@@ -15,7 +15,7 @@ export interface Reminders {
   state: StoreApi<Reminder>;
   /** Rejects, with the reminder turned off, when notifications are not allowed. */
   change(edit: (reminder: Reminder) => Partial<Reminder>): Promise<void>;
-  /** Schedules again, since the time zone may have changed. */
+  /** Makes the system's schedule match the stored reminder, after a change of time zone or a kill. */
   renew(): Promise<void>;
   reset(): Promise<void>;
 }
@@ -42,10 +42,16 @@ export async function loadReminders({ keyValue, scheduler }: Device): Promise<Re
     }
   };
 
+  const cancelLeftovers = (): Promise<void> =>
+    update(async (reminder) => {
+      if (!reminder.enabled) await scheduler.cancel([]);
+      return reminder;
+    });
+
   return {
     state,
     change,
-    renew: async () => (state.getState().enabled ? change(() => ({})) : undefined),
+    renew: () => (state.getState().enabled ? change(() => ({})) : cancelLeftovers()),
     reset: () =>
       update(async ({ scheduledIds }) => {
         await scheduler.cancel(scheduledIds);

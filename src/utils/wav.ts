@@ -9,6 +9,7 @@ const MIN_RATE_HZ = 8_000;
 const MAX_RATE_HZ = 192_000;
 /** iOS pads its header to 4 KB; no recorder puts its audio this far in. */
 const MAX_HEADER_BYTES = 65_536;
+const SEARCH_SAMPLES = 32_768;
 
 export interface ByteSource {
   readonly size: number;
@@ -41,11 +42,8 @@ function readRate(view: DataView, at: number, size: number): number {
   return rateHz;
 }
 
-/**
- * Finds the audio in a file, or throws a WavError. A recorder that was killed leaves a stale data size,
- * so for an `unfinished` file, or a size of 0, the audio runs to the end of the file.
- */
-export async function readWavLayout(source: ByteSource, { unfinished = false } = {}): Promise<WavLayout> {
+/** Finds the audio in a file, or throws a WavError. With a data size of 0, it runs to the end of the file. */
+export async function readWavLayout(source: ByteSource): Promise<WavLayout> {
   const head = await source.read(0, Math.min(source.size, MAX_HEADER_BYTES));
   if (tagAt(head, 0) !== 'RIFF' || tagAt(head, 8) !== 'WAVE') throw new WavError('This is not a WAV file.');
   const view = new DataView(head.buffer, head.byteOffset, head.byteLength);
@@ -58,7 +56,7 @@ export async function readWavLayout(source: ByteSource, { unfinished = false } =
     if (tag === 'fmt ') rateHz = readRate(view, at, size);
     if (tag === 'data' && rateHz) {
       const present = source.size - at;
-      const dataBytes = unfinished || size === 0 ? present : Math.min(size, present);
+      const dataBytes = size === 0 ? present : Math.min(size, present);
       return { rateHz, dataOffset: at, sampleCount: Math.floor(dataBytes / BYTES_PER_SAMPLE) };
     }
     at += size + (size % 2);
@@ -79,6 +77,23 @@ export async function readSamples(
   return new Int16Array(bytes.buffer, bytes.byteOffset, length / BYTES_PER_SAMPLE);
 }
 
+/** The sample after the last one that is not zero, looking back no further than sample `earliest`. */
+export async function endOfSignal(source: ByteSource, layout: WavLayout, earliest = 0): Promise<number> {
+  for (let end = layout.sampleCount; end > earliest; end -= SEARCH_SAMPLES) {
+    const first = Math.max(earliest, end - SEARCH_SAMPLES);
+    const samples = await readSamples(source, layout, first, end - first);
+    for (let i = samples.length; i > 0; i--) if (samples[i - 1] !== 0) return first + i;
+  }
+  return earliest;
+}
+
+/** For a file whose data size a kill may have left stale: any sound beyond that size is audio too. */
+export async function readUnfinishedLayout(source: ByteSource): Promise<WavLayout> {
+  const stated = await readWavLayout(source);
+  const whole = { ...stated, sampleCount: Math.floor((source.size - stated.dataOffset) / BYTES_PER_SAMPLE) };
+  return { ...stated, sampleCount: await endOfSignal(source, whole, stated.sampleCount) };
+}
+
 export const bytesOf = (values: ArrayBufferView): Uint8Array =>
   new Uint8Array(values.buffer, values.byteOffset, values.byteLength);
 
@@ -92,6 +107,13 @@ export function sizeFields({ dataOffset, sampleCount }: WavLayout): { offset: nu
     { offset: 4, bytes: bytesOf(Uint32Array.of(dataOffset - 8 + dataBytes)) },
     { offset: dataOffset - 4, bytes: bytesOf(Uint32Array.of(dataBytes)) },
   ];
+}
+
+export async function writeSizes(
+  file: { write(offset: number, bytes: Uint8Array): Promise<void> },
+  layout: WavLayout,
+): Promise<void> {
+  for (const { offset, bytes } of sizeFields(layout)) await file.write(offset, bytes);
 }
 
 export function wavHeader(rateHz: number, sampleCount: number): Uint8Array {

@@ -4,7 +4,7 @@ import * as rows from '@/db/feedback';
 import { retryWaitMs } from '@/rules/retry';
 import { feedbackProblem, refuse } from '@/rules/writing';
 import type { Base } from '@/services/base';
-import { redoneAtLaunch } from '@/utils/errors';
+import { warnAndCarryOn } from '@/utils/errors';
 import { tidyParagraphs } from '@/utils/text';
 import type { PostFeedback } from './endpoint';
 
@@ -58,7 +58,7 @@ export function createOutbox({ db, device }: Base, post: PostFeedback | null): O
     }
   }
 
-  const flush = (): Promise<void> => turns.runExclusive(sendDue).catch(redoneAtLaunch);
+  const flush = (): Promise<void> => turns.runExclusive(sendDue).catch(warnAndCarryOn);
 
   return {
     canSend: post !== null,
@@ -74,6 +74,6 @@ export function createOutbox({ db, device }: Base, post: PostFeedback | null): O
       void flush();
     },
     flush,
-    flushNow: () => db.write(rows.makeQueuedFeedbackDue).then(flush, redoneAtLaunch),
+    flushNow: () => db.write(rows.makeQueuedFeedbackDue).then(flush, warnAndCarryOn),
   };
 }

@@ -34,7 +34,9 @@ export function createComparison(pair: [Playback, Playback]): Comparison {
     ...pair[side],
     play() {
       state.setState({ side });
-      if (isSync()) return void startBoth(pair[side].exactPositionMs());
+      // From the end of a take, Play starts over.
+      if (isSync())
+        return void startBoth(pair[side].exactPositionMs() % pair[side].state.getState().durationMs || 0);
       pair[otherOf(side)].pause();
       pair[side].play();
     },

@@ -60,11 +60,22 @@ export function createPlayback(
   const fail = (error: unknown): void =>
     state.setState({ status: 'failed', error: messageOf(error), playing: false });
 
+  function isAtEnd(positionMs = state.getState().positionMs): boolean {
+    const { status, durationMs } = state.getState();
+    return status === 'ready' && positionMs >= durationMs;
+  }
+
   function play(): void {
     if (state.getState().status === 'failed') return;
+    if (isAtEnd()) void moveTo(0);
     confirmed = false;
     state.setState({ playing: true });
-    player?.play();
+    startWhenInPlace();
+  }
+
+  /** Started before a seek has landed, a player would sound the old place, or nothing at its end. */
+  function startWhenInPlace(): void {
+    if (seeksUnderWay === 0 && !confirmed && state.getState().playing) player?.play();
   }
 
   function pause(): void {
@@ -77,12 +88,14 @@ export function createPlayback(
     seeksUnderWay++;
     await player?.seek(positionMs).catch(fail);
     seeksUnderWay--;
+    startWhenInPlace();
   }
 
-  async function playPassage(span: Span, loop: boolean): Promise<void> {
+  function playPassage(span: Span, loop: boolean): Promise<void> {
     state.setState({ passage: { startMs: span.startMs, endMs: span.endMs, loop } });
-    await moveTo(span.startMs);
+    const moved = moveTo(span.startMs);
     play();
+    return moved;
   }
 
   function exactPositionMs(): number {
@@ -100,15 +113,16 @@ export function createPlayback(
 
     const { passage } = before;
     if (ended || (passage && positionMs >= passage.endMs)) {
-      if (passage?.loop) return void moveTo(passage.startMs).then(() => state.getState().playing && play());
+      if (passage?.loop) return void playPassage(passage, true);
       pause();
       state.setState({ passage: null });
       if (ended) void moveTo(0);
       return;
     }
     confirmed ||= playing;
-    // The system stops a player by itself for a call or unplugged headphones.
-    if (confirmed) state.setState({ positionMs, playing });
+    if (playing) state.setState({ positionMs });
+    // The system has stopped it, for a call or the like, and would start it again unless it is paused too.
+    else if (confirmed) pause();
   }
 
   function open(): () => void {
@@ -139,6 +153,8 @@ export function createPlayback(
     play,
     pause,
     seek(positionMs) {
+      // A player that is moved to its end may not report that it has finished.
+      if (isAtEnd(positionMs)) pause();
       state.setState({ passage: null });
       return moveTo(clamp(positionMs, 0, state.getState().durationMs || Infinity));
     },

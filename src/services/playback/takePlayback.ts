@@ -3,7 +3,7 @@ import type { Take } from '@/db/takes';
 import type { Device } from '@/device/types';
 import type { Archive } from '@/services/takes/archive';
 import { withAudioFile } from '@/services/takes/audioFile';
-import { messageOf } from '@/utils/errors';
+import { warnAndCarryOn } from '@/utils/errors';
 import { durationMsOf, readWavLayout, WavError } from '@/utils/wav';
 import { createPlayback, type HeardListener, type Playback, type Sound } from './playback';
 
@@ -29,22 +29,20 @@ export function createTakePlayback(
   archive: Archive,
   take: PlayableTake,
 ): Playback {
-  // The visit's bookkeeping is not worth interrupting the music for, and the next visit does it again.
-  const quietly = (work: Promise<void>): void => void work.catch((error) => console.warn(messageOf(error)));
-
   async function locate(): Promise<Sound> {
     const layout = await withAudioFile(files.audio, take.filePath, 'read', readWavLayout).catch((error) => {
       throw error instanceof WavError ? new Error(`The audio file is damaged. ${error.message}`) : error;
     });
     if (layout.sampleCount === 0) throw new Error('The audio file is damaged. It holds no audio.');
     const located = await files.audio.locate(take.filePath);
-    quietly(archive.markOpened(take.id).then(() => archive.drawWaveform(take.id)));
+    archive.markOpened(take.id).catch(warnAndCarryOn);
+    archive.drawWaveform(take.id).catch(warnAndCarryOn);
     return { ...located, durationMs: durationMsOf(layout) };
   }
 
   return createPlayback(
     speaker,
     locate,
-    listenCounter(() => quietly(archive.countListen(take.id))),
+    listenCounter(() => archive.countListen(take.id).catch(warnAndCarryOn)),
   );
 }

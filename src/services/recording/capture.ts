@@ -36,6 +36,8 @@ export async function recordSegment(
     if (--checksLeft === 0) listener.onInterrupted('stalled');
   }, STALL_CHECK_MS);
   const unwatch = shell.onBackground(() => listener.onInterrupted('background'));
+  // The app may have left the screen while the microphone was opening.
+  if (shell.isInBackground()) listener.onInterrupted('background');
   shell.keepAwake(true);
 
   return () => {

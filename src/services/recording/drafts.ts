@@ -7,7 +7,7 @@ import { raiseTally } from '@/db/tallies';
 import type { Base } from '@/services/base';
 import { storedLabel, type TakeLabel } from '@/services/takes/label';
 import { emptyTrash } from '@/services/takes/trash';
-import { redoneAtLaunch } from '@/utils/errors';
+import { warnAndCarryOn } from '@/utils/errors';
 import { type JoinedAudio, joinSegments } from './join';
 
 /** A draft's row is written before its audio, and leaves in the transaction that saves or discards it. */
@@ -24,7 +24,7 @@ export async function discardDraft(base: Base, draft: Draft, segments: string[])
     await markFiles(sql, segments);
     await deleteDraft(sql, draft.id);
   });
-  await emptyTrash(base).catch(redoneAtLaunch);
+  await emptyTrash(base).catch(warnAndCarryOn);
 }
 
 /** Joins the audio. A draft that is too short to be a take is discarded, and gives null. */

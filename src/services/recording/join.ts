@@ -3,7 +3,14 @@ import { findDraft, markJoining } from '@/db/drafts';
 import type { Folder, OpenFile } from '@/device/types';
 import type { Base } from '@/services/base';
 import { withAudioFile } from '@/services/takes/audioFile';
-import { durationMsOf, readWavLayout, sizeFields, WavError, wavHeader, type WavLayout } from '@/utils/wav';
+import {
+  durationMsOf,
+  readUnfinishedLayout,
+  WavError,
+  wavHeader,
+  type WavLayout,
+  writeSizes,
+} from '@/utils/wav';
 import { appendAudio } from './append';
 
 export interface JoinedAudio {
@@ -14,13 +21,13 @@ export interface JoinedAudio {
 /** A kill can leave a segment without a header. What follows is still our own audio, so it gets a new one. */
 async function mendedLayout(file: OpenFile): Promise<WavLayout> {
   try {
-    return await readWavLayout(file, { unfinished: true });
+    return await readUnfinishedLayout(file);
   } catch (error) {
     if (!(error instanceof WavError)) throw error;
     const header = wavHeader(RECORDING_RATE_HZ, 0);
     await file.write(0, header);
     const size = Math.max(file.size, header.length);
-    return readWavLayout({ size, read: file.read }, { unfinished: true });
+    return readUnfinishedLayout({ size, read: file.read });
   }
 }
 
@@ -56,11 +63,12 @@ export async function joinSegments(
       layout = await withAudioFile(audio, name, 'write', async (segment) =>
         appendAudio({ file, layout }, { file: segment, layout: await mendedLayout(segment) }),
       );
+      await writeSizes(file, layout);
       await audio.remove(name);
     }
     // The recorder stops a moment after the limit.
     layout.sampleCount = Math.min(layout.sampleCount, (layout.rateHz * MAX_TAKE_MS) / 1000);
-    for (const { offset, bytes } of sizeFields(layout)) await file.write(offset, bytes);
+    await writeSizes(file, layout);
     return { filePath, durationMs: durationMsOf(layout) };
   });
 }

@@ -6,7 +6,7 @@ import type { CaptureProgress } from '@/device/types';
 import { canContinueTake, canStartTake } from '@/rules/space';
 import type { Base } from '@/services/base';
 import type { TakeLabel } from '@/services/takes/label';
-import { messageOf, redoneAtLaunch } from '@/utils/errors';
+import { messageOf, warnAndCarryOn } from '@/utils/errors';
 import { type Interruption, recordSegment } from './capture';
 import { beginDraft, discardDraft, finishDraft, saveDraft } from './drafts';
 import type { JoinedAudio } from './join';
@@ -81,6 +81,7 @@ export function createRecorder(base: Base, afterSave: (takeId: string) => Promis
     (cause === 'write-failed' ? stop(cause) : pause(cause)).catch(report);
   }
 
+  /** A segment that fails to start keeps its number, so that a file it left is neither reused nor orphaned. */
   async function startSegment(): Promise<void> {
     const name = segmentName(session.draft.id, session.segmentsMs.push(0) - 1);
     session.stopSegment = await recordSegment(device, name, session.withTones, { onProgress, onInterrupted });
@@ -92,7 +93,7 @@ export function createRecorder(base: Base, afterSave: (takeId: string) => Promis
     const stopped = session.stopSegment?.();
     session.stopSegment = undefined;
     state.setState({ ...next, ...QUIET });
-    await stopped?.catch(redoneAtLaunch);
+    await stopped?.catch(warnAndCarryOn);
   }
 
   async function isBlocked(microphoneOff: boolean): Promise<boolean> {
@@ -108,7 +109,7 @@ export function createRecorder(base: Base, afterSave: (takeId: string) => Promis
       await startSegment();
     } catch (error) {
       await microphone.release();
-      await discardDraft(base, session.draft, segmentsOf(session)).catch(redoneAtLaunch);
+      await discardDraft(base, session.draft, segmentsOf(session)).catch(warnAndCarryOn);
       throw error;
     }
   }
@@ -124,7 +125,7 @@ export function createRecorder(base: Base, afterSave: (takeId: string) => Promis
     await endSegment({ phase: 'finishing', cause });
     await microphone.release().catch(report);
     // The sheet opens even if joining fails: Save joins again, and shows the error if it persists.
-    await joined().catch(redoneAtLaunch);
+    await joined().catch(warnAndCarryOn);
     if (isIn('finishing')) {
       state.setState({ phase: 'review', elapsedMs: session.audio?.durationMs ?? state.getState().elapsedMs });
     }

@@ -8,7 +8,7 @@ import { type AnalyzeAccess, analyzeAccess } from '@/rules/analyzeButton';
 import type { Base } from '@/services/base';
 import type { Subscription } from '@/services/billing/subscription';
 import { withAudioFile } from '@/services/takes/audioFile';
-import { redoneAtLaunch } from '@/utils/errors';
+import { warnAndCarryOn } from '@/utils/errors';
 import { analyzeAudio } from './analyzeAudio';
 import { packTraces, unpackTraces } from './traceCodec';
 
@@ -71,10 +71,23 @@ export function createStudio({ db, device }: Base, subscription: Subscription): 
       );
       await (result ? keep(takeId, result, freeGrant, signal) : setStatus(takeId, 'failed'));
     } catch (error) {
-      await setStatus(takeId, 'none').catch(redoneAtLaunch);
+      await setStatus(takeId, 'none').catch(warnAndCarryOn);
       if (!signal.aborted && (await find())) throw error;
     }
   }
+
+  /** A run that is cancelled while it waits ends at once, without waiting for the one ahead of it. */
+  const runInTurn = (takeId: string, signal: AbortSignal): Promise<void> =>
+    new Promise((resolve, reject) => {
+      const leaveQueue = (): void => resolve();
+      signal.addEventListener('abort', leaveQueue);
+      turns
+        .runExclusive(() => {
+          signal.removeEventListener('abort', leaveQueue);
+          return run(takeId, signal);
+        })
+        .then(resolve, reject);
+    });
 
   return {
     progress,
@@ -83,12 +96,10 @@ export function createStudio({ db, device }: Base, subscription: Subscription): 
       if (!runs.has(takeId)) {
         const cancel = new AbortController();
         progress.setState({ [takeId]: 0 });
-        const done = turns
-          .runExclusive(() => run(takeId, cancel.signal))
-          .finally(() => {
-            runs.delete(takeId);
-            progress.setState({ [takeId]: undefined });
-          });
+        const done = runInTurn(takeId, cancel.signal).finally(() => {
+          runs.delete(takeId);
+          progress.setState({ [takeId]: undefined });
+        });
         runs.set(takeId, { cancel, done });
       }
       return runs.get(takeId)!.done;

@@ -5,7 +5,7 @@ import * as takes from '@/db/takes';
 import { refuse, titleProblem } from '@/rules/writing';
 import type { Base } from '@/services/base';
 import type { Habit } from '@/services/habit';
-import { redoneAtLaunch } from '@/utils/errors';
+import { warnAndCarryOn } from '@/utils/errors';
 import { measurePeaks } from '@/utils/peaks';
 import { withAudioFile } from './audioFile';
 import { storedLabel, type TakeLabel } from './label';
@@ -40,7 +40,7 @@ export function createArchive(base: Base, habit: Habit): Archive {
     // A take may be the only record of its practice day until the habit has caught up.
     await habit.catchUp();
     await db.write(work);
-    await emptyTrash(base).catch(redoneAtLaunch);
+    await emptyTrash(base).catch(warnAndCarryOn);
   }
 
   return {

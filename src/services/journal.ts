@@ -82,7 +82,8 @@ async function repair(base: Base, { wipe, afterSave }: Services): Promise<void> 
 }
 
 async function settle(base: Base, services: Services): Promise<void> {
-  await services.subscription.check().catch(warnAndCarryOn);
+  // Not awaited: a store may be slow to answer.
+  services.subscription.check().catch(warnAndCarryOn);
   await services.habit.catchUp().catch(warnAndCarryOn);
   await services.reminders.renew().catch((error) => base.notices.say(messageOf(error), 'problem'));
   for (const takeId of await recoverStrayAudio(base)) await services.afterSave(takeId);

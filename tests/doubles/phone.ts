@@ -39,7 +39,10 @@ async function bury() {
   // The device layer's only variable. The call itself goes nowhere, as the process is dead.
   void enterPlaybackMode();
   await settle();
+  // Clearing the timers also turns the clock back to where the test began.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   die();
   hardware.inBackground = false;
   app.dying = false;

@@ -17,7 +17,8 @@ export interface Timeline {
   /** Moves the view by hand. */
   steer(move: (view: Viewport) => Viewport): void;
   /** The view never moves by itself under a finger. */
-  hold(held: boolean): void;
+  grab(): void;
+  letGo(): void;
   /** Zooms around the playhead if it is in view, else around the middle. */
   zoom(factor: number): void;
   seek(tMs: number): void;
@@ -81,9 +82,12 @@ export function createTimeline(playback: Playback, opening: Viewport): Timeline 
       linger();
       change(move);
     },
-    hold(held) {
+    grab() {
+      fingersDown++;
+    },
+    letGo() {
       linger();
-      fingersDown += held ? 1 : -1;
+      fingersDown--;
     },
     zoom(factor) {
       const tMs = playhead.getState();

@@ -19,15 +19,11 @@ interface Touches {
   onTap(at: number): void;
 }
 
-const holding = (timeline: Timeline) => ({
-  disableReanimated: true,
-  onActivate: () => timeline.hold(true),
-  onDeactivate: () => timeline.hold(false),
-});
-
 export function useDragOrTap(timeline: Timeline, width: number, { onDrag, onTap }: Touches): Gesture {
   const drag = usePanGesture({
-    ...holding(timeline),
+    disableReanimated: true,
+    onActivate: timeline.grab,
+    onDeactivate: timeline.letGo,
     activeOffsetX: [-SLOP, SLOP],
     averageTouches: true,
     onUpdate: ({ changeX, x }) => onDrag(changeX / width, x / width),
@@ -43,7 +39,9 @@ export function useDragOrTap(timeline: Timeline, width: number, { onDrag, onTap 
 /** Pinch zooms, drag pans and a tap seeks. */
 export function useSteering(timeline: Timeline, width: number): Gesture {
   const pinch = usePinchGesture({
-    ...holding(timeline),
+    disableReanimated: true,
+    onActivate: timeline.grab,
+    onDeactivate: timeline.letGo,
     onUpdate: ({ scaleChange, focalX }) =>
       timeline.steer((view) => zoomed(view, scaleChange, focalX / width)),
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { frameTimeMs } from '@/analysis/framing';
 import { hillPath, ribbonPath, spansPath, UNITS_PER_POINT } from '@/utils/chartPaths';
 import { buildPyramid, extremesOf } from '@/utils/chartPyramid';

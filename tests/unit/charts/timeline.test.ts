@@ -47,10 +47,10 @@ test('the view follows playback', async () => {
 
 test('the view stays under a finger, lingers when it lifts, then follows again', async () => {
   playback.play();
-  timeline.hold(true);
+  timeline.grab();
   timeline.steer((view) => panned(view, 5));
   await pass(10_000);
-  timeline.hold(false);
+  timeline.letGo();
   await pass(2_000);
   expect(timeline.view.getState().startMs).toBe(40_000);
   await pass(1_000);

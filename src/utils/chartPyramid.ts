@@ -35,7 +35,12 @@ export function buildPyramid(values: Float32Array): Pyramid {
 export const tierFor = (pyramid: Pyramid, framesPerPoint: number): Tier =>
   pyramid.find((tier) => tier.framesPerBucket >= framesPerPoint) ?? pyramid[pyramid.length - 1];
 
-export function extremesOf(pyramid: Pyramid): { low: number; high: number } {
+export interface Extremes {
+  low: number;
+  high: number;
+}
+
+export function extremesOf(pyramid: Pyramid): Extremes {
   const { low, high } = pyramid[pyramid.length - 1];
   return { low: low[0], high: high[0] };
 }

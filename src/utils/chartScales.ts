@@ -1,3 +1,5 @@
+import type { VoiceAnalysis } from '@/analysis/types';
+import type { Extremes } from './chartPyramid';
 import { endOf, type Viewport } from './chartViewport';
 import { formatClock, formatFineClock } from './format';
 
@@ -17,10 +19,25 @@ export function multiplesOf(step: number, from: number, to: number): number[] {
   return Array.from({ length: Math.floor(to / step) - first + 1 }, (_, index) => (first + index) * step);
 }
 
+/** A creak or a thump can be this brief, and lie this many semitones under the singing. */
+const STRAY_MS = 300;
+const STRAY_DEPTH = 5;
+
+/** The pitches to make room for: all of them, unless a stray sound far below would squeeze the singing. */
+export function sungPitches(all: Extremes, { summary, phrases }: Omit<VoiceAnalysis, 'traces'>): Extremes {
+  const lowest = phrases
+    .filter(({ startMs, endMs }) => endMs - startMs > STRAY_MS)
+    .reduce(
+      (low, { lowMidi }) => Math.min(low, lowMidi),
+      Math.min(summary.lowMidi, summary.lowestHeld?.midi ?? Infinity),
+    );
+  return lowest - all.low > STRAY_DEPTH ? { ...all, low: lowest - 2 } : all;
+}
+
 const MIN_SEMITONES = 8;
 
 /** Fits the pitches with a semitone to spare. The edges fall between notes, so no name is cut in half. */
-export function pitchScale(sung: { low: number; high: number }, height: number): Scale {
+export function pitchScale(sung: Extremes, height: number): Scale {
   const [low, high] = [Math.round(sung.low), Math.round(sung.high)];
   const spare = Math.max(1, Math.ceil((MIN_SEMITONES - (high - low)) / 2)) + 0.5;
   return { low: low - spare, high: high + spare, height };

@@ -7,7 +7,7 @@ import { adjustable } from '@/components/ui/adjustable';
 import { useWidth } from '@/components/ui/use-width';
 import { usePalette } from '@/lib/theme';
 import { ribbonPath } from '@/utils/chartPaths';
-import { extremesOf, type Pyramid } from '@/utils/chartPyramid';
+import type { Extremes, Pyramid } from '@/utils/chartPyramid';
 import { pitchScale } from '@/utils/chartScales';
 import { endOf, panned, placed, shows, timeAt, type Viewport, wholeTake } from '@/utils/chartViewport';
 import { formatClock, formatFineClock } from '@/utils/format';
@@ -52,8 +52,14 @@ function dragged(view: Viewport, by: number, at: number): Viewport {
     : placed(view, at * takeMs, 0.5);
 }
 
+interface Props {
+  timeline: Timeline;
+  pitches: Pyramid;
+  sung: Extremes;
+}
+
 /** The whole take in small. A drag moves the view, and a tap seeks. */
-export function Overview({ timeline, pitches }: { timeline: Timeline; pitches: Pyramid }): ReactNode {
+export function Overview({ timeline, pitches, sung }: Props): ReactNode {
   const ink = usePalette().muted;
   const [width, onLayout] = useWidth();
   const takeMs = useStore(timeline.view, (view) => view.takeMs);
@@ -71,7 +77,11 @@ export function Overview({ timeline, pitches }: { timeline: Timeline; pitches: P
               <View aria-hidden className="overflow-hidden rounded-md bg-secondary">
                 <Svg width={width} height={HEIGHT}>
                   <Trace
-                    path={ribbonPath(pitches, canvas, pitchScale(extremesOf(pitches), HEIGHT))}
+                    path={ribbonPath(
+                      pitches,
+                      canvas,
+                      pitchScale({ low: sung.low - 2, high: sung.high + 2 }, HEIGHT),
+                    )}
                     ink={ink}
                     weight={1}
                     fillOpacity={0.5}

@@ -6,7 +6,7 @@ import { noteName } from '@/analysis/notes';
 import type { HeldNote, VoiceAnalysis } from '@/analysis/types';
 import { usePalette } from '@/lib/theme';
 import { type Canvas, ribbonPath, rulesPath } from '@/utils/chartPaths';
-import { extremesOf, type Pyramid } from '@/utils/chartPyramid';
+import type { Extremes, Pyramid } from '@/utils/chartPyramid';
 import { isC, isNatural, multiplesOf, namedNotes, pitchScale, type Scale, yOf } from '@/utils/chartScales';
 import { shareOf } from '@/utils/chartViewport';
 import { formatHeld, formatLength, formatNoteSpan } from '@/utils/chartWords';
@@ -34,31 +34,33 @@ function NoteGrid({ scale, width }: { scale: Scale; width: number }): ReactNode 
   );
 }
 
-/** A box around the longest held note, a semitone to each side, with its length. */
+/** A box around the longest held note. Its length is written at the chart's far edge, clear of the trace. */
 function SustainMark({ note, scale, view, width }: Canvas & { note: HeldNote; scale: Scale }): ReactNode {
   const ink = usePalette().muted;
   const [left, right] = [note.startMs, note.endMs].map((tMs) => width * shareOf(view, tMs));
   if (right < 0 || left > width) return null;
-  const [top, bottom] = [yOf(scale, note.midi + 1), yOf(scale, note.midi - 1)];
-  const middle = (Math.max(0, left) + Math.min(width, right)) / 2;
+  const x = (Math.max(0, left) + Math.min(width, right)) / 2;
+  const y = yOf(scale, note.midi);
+  const reach = Math.max(12, y - yOf(scale, note.midi + 0.5));
+  const [labelY, towardLabel] = y < scale.height / 2 ? [scale.height - 9, 1] : [9, -1];
   return (
     <>
       <Rect
         x={left}
-        y={top}
+        y={y - reach}
         width={right - left}
-        height={bottom - top}
+        height={2 * reach}
         rx={4}
         fill={ink}
         fillOpacity={0.14}
         stroke={ink}
       />
-      <Label
-        strong
-        x={clamp(middle, 40, width - 40)}
-        y={top > 20 ? top - 10 : bottom + 10}
-        textAnchor="middle"
-      >
+      <Path
+        d={`M${x} ${y + towardLabel * reach}V${labelY - towardLabel * 8}`}
+        stroke={ink}
+        strokeDasharray="1 3"
+      />
+      <Label strong x={clamp(x, 40, width - 40)} y={labelY} textAnchor="middle">
         {`Sustain ${formatLength(note)}`}
       </Label>
     </>
@@ -77,13 +79,14 @@ interface Props {
   timeline: Timeline;
   analysis: VoiceAnalysis;
   pitches: Pyramid;
+  sung: Extremes;
 }
 
-export function PitchChart({ timeline, analysis, pitches }: Props): ReactNode {
+export function PitchChart({ timeline, analysis, pitches, sung }: Props): ReactNode {
   const ink = usePalette().foreground;
   const passage = useStore(timeline.playback.state, (state) => state.passage);
   const height = Math.round(clamp(SHARE_OF_WINDOW * useWindowDimensions().height, 220, 440));
-  const scale = pitchScale(extremesOf(pitches), height);
+  const scale = pitchScale(sung, height);
   const sustain = analysis.summary.longestSustain;
   return (
     <Plot
@@ -98,7 +101,7 @@ export function PitchChart({ timeline, analysis, pitches }: Props): ReactNode {
           <Shading spans={analysis.phrases} height={height} {...canvas} />
           {passage && <Shading spans={[passage]} height={height} {...canvas} />}
           {sustain && <SustainMark note={sustain} scale={scale} {...canvas} />}
-          <Trace path={ribbonPath(pitches, canvas, scale)} ink={ink} weight={1.75} />
+          <Trace path={ribbonPath(pitches, canvas, scale)} ink={ink} weight={1.5} />
         </>
       )}
     </Plot>

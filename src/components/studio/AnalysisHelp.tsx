@@ -12,7 +12,7 @@ const TOPICS = {
   'Getting around':
     'Tap a chart to move the playhead, drag to move along, and pinch or use the buttons to zoom. The strip under the charts is the whole take.',
   'Pitch trace':
-    'The pitch you sang, moment by moment, over the notes of C major. Breaths and most consonants have no pitch and leave gaps. Cents tell how far you are from the nearest note, with A4 at 440 Hz: 100 cents make a semitone.',
+    'The pitch you sang, moment by moment, over the notes of C major. Breaths and most consonants have no pitch and leave gaps, and a brief creak far under the singing falls off the chart. Cents tell how far you are from the nearest note, with A4 at 440 Hz: 100 cents make a semitone.',
   Dynamics:
     'How strong the recording is, in dBFS: 0 is the most that the microphone can take. The dotted lines are your softest and loudest singing. Compare levels within a take, since they change with distance and from phone to phone.',
   Range:

@@ -9,7 +9,8 @@ import type { Timeline } from '@/components/charts/timeline';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { ZoomIn, ZoomOut } from '@/lib/icons';
-import { buildPyramid } from '@/utils/chartPyramid';
+import { buildPyramid, extremesOf } from '@/utils/chartPyramid';
+import { sungPitches } from '@/utils/chartScales';
 import { MIN_SPAN_MS } from '@/utils/chartViewport';
 import { formatLevel } from '@/utils/chartWords';
 import { formatClock, formatFineClock } from '@/utils/format';
@@ -58,6 +59,7 @@ export function TraceSections({
   const { traces, summary } = analysis;
   const pitches = useMemo(() => buildPyramid(traces.midi), [traces]);
   const levels = useMemo(() => buildPyramid(traces.dbfs), [traces]);
+  const sung = sungPitches(extremesOf(pitches), analysis);
   return (
     <View className="gap-3">
       <Section title="Pitch trace" aside={<Clock timeline={timeline} />}>
@@ -65,11 +67,11 @@ export function TraceSections({
           <Readout playback={timeline.playback} traces={traces} />
           <ZoomButtons timeline={timeline} />
         </View>
-        <PitchChart timeline={timeline} analysis={analysis} pitches={pitches} />
+        <PitchChart timeline={timeline} analysis={analysis} pitches={pitches} sung={sung} />
       </Section>
       <Section title="Dynamics" aside={<Text kind="digits">dBFS</Text>}>
         <DynamicsChart timeline={timeline} summary={summary} levels={levels} />
-        <Overview timeline={timeline} pitches={pitches} />
+        <Overview timeline={timeline} pitches={pitches} sung={sung} />
       </Section>
       <View>
         <Text kind="label" className="text-sm">

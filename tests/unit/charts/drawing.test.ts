@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { frameTimeMs } from '@/analysis/framing';
 import { hillPath, ribbonPath, spansPath, UNITS_PER_POINT } from '@/utils/chartPaths';
 import { buildPyramid, extremesOf } from '@/utils/chartPyramid';
-import { levelScale, namedNotes, pitchScale, timeTicks, yOf } from '@/utils/chartScales';
+import { levelScale, namedNotes, pitchScale, sungPitches, timeTicks, yOf } from '@/utils/chartScales';
 import { wholeTake } from '@/utils/chartViewport';
 import { formatCents, formatNoteSpan } from '@/utils/chartWords';
 
@@ -87,6 +87,13 @@ describe('axes', () => {
   test('a pitch scale holds the singing, and gives one note some room', () => {
     expect(pitchScale({ low: 45.2, high: 63.7 }, 300)).toMatchObject({ low: 43.5, high: 65.5 });
     expect(pitchScale({ low: 64, high: 64 }, 300)).toMatchObject({ low: 59.5, high: 68.5 });
+  });
+
+  test('a brief stray far below gets no room, but a low phrase and a brief top note do', () => {
+    const summary = { lowMidi: 60, lowestHeld: null };
+    const after = (ms) => ({ summary, phrases: [{ startMs: 0, endMs: ms, lowMidi: 41 }] });
+    expect(sungPitches({ low: 40, high: 84 }, after(100))).toEqual({ low: 58, high: 84 });
+    expect(sungPitches({ low: 40, high: 84 }, after(600))).toEqual({ low: 40, high: 84 });
   });
 
   test('note names never overlap, up to the whole range on the smallest chart', () => {

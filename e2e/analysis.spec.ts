@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 import { join, silence, vibrato, voice, wavOf } from '../tests/support/signals';
 
@@ -55,7 +55,7 @@ async function openAnalysisOf(page: Page, samples: Float32Array) {
   await page.goto('/take/sung/analysis');
 }
 
-test.use({ viewport: { width: 390, height: 844 } });
+test.use({ viewport: { width: 390, height: 844 }, hasTouch: true });
 
 test.describe('a finished analysis', () => {
   test.beforeEach(async ({ page }) => {
@@ -97,6 +97,18 @@ test.describe('a finished analysis', () => {
     await page.mouse.move(...(await pointAt(page, zoomed.start)), { steps: 20 });
     await page.mouse.up();
     expect((await view(page)).start).toBeCloseTo(4, 0);
+    expect(await playhead(page)).toBe(0);
+  });
+
+  test('a finger that moves up over a chart scrolls the page', async ({ page, context }) => {
+    const [x, y] = await pointAt(page, 4);
+    const session = await context.newCDPSession(page);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+    for (let up = 10; up <= 200; up += 10) {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y: y - up }] });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect.poll(async () => (await pointAt(page, 4))[1]).toBeLessThan(y - 100);
     expect(await playhead(page)).toBe(0);
   });
 

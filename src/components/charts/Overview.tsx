@@ -16,7 +16,7 @@ import { Playhead } from './Playhead';
 import { GUTTER } from './Plot';
 import type { Timeline } from './timeline';
 import { Trace } from './Trace';
-import { useDragOrTap } from './use-steering';
+import { LETS_PAGE_SCROLL, useDragOrTap } from './use-steering';
 
 const HEIGHT = 44;
 const MIN_FRAME_WIDTH = 12;
@@ -70,8 +70,8 @@ export function Overview({ timeline, pitches, sung }: Props): ReactNode {
   });
   return (
     <View style={{ paddingLeft: GUTTER }}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} onLayout={onLayout} style={{ height: HEIGHT }}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} className={LETS_PAGE_SCROLL} onLayout={onLayout} style={{ height: HEIGHT }}>
           {width > 0 && (
             <>
               <View aria-hidden className="overflow-hidden rounded-md bg-secondary">

@@ -20,6 +20,8 @@ import { Trace } from './Trace';
 
 /** Leaves room on the first screen for the dynamics and the overview. */
 const SHARE_OF_WINDOW = 0.36;
+/** With more than this in view, a heavier line would run together. */
+const CROWDED_MS = 40_000;
 
 function NoteGrid({ scale, width }: { scale: Scale; width: number }): ReactNode {
   const ink = usePalette().foreground;
@@ -101,7 +103,11 @@ export function PitchChart({ timeline, analysis, pitches, sung }: Props): ReactN
           <Shading spans={analysis.phrases} height={height} {...canvas} />
           {passage && <Shading spans={[passage]} height={height} {...canvas} />}
           {sustain && <SustainMark note={sustain} scale={scale} {...canvas} />}
-          <Trace path={ribbonPath(pitches, canvas, scale)} ink={ink} weight={1.5} />
+          <Trace
+            path={ribbonPath(pitches, canvas, scale)}
+            ink={ink}
+            {...(canvas.view.spanMs > CROWDED_MS ? { weight: 1, fillOpacity: 0.45 } : { weight: 1.5 })}
+          />
         </>
       )}
     </Plot>

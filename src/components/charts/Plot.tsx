@@ -10,7 +10,7 @@ import { Label } from './Label';
 import { Playhead } from './Playhead';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 import type { Timeline } from './timeline';
-import { useSteering } from './use-steering';
+import { LETS_PAGE_SCROLL, useSteering } from './use-steering';
 import { useWheel } from './use-wheel';
 
 /** The room for the names of values, left of every plot. */
@@ -69,10 +69,11 @@ export function Plot({ timeline, summary, scale, marks, grid, children }: Props)
           ))}
         </Svg>
       </View>
-      <GestureDetector gesture={useSteering(timeline, width)} touchAction="pan-y">
+      <GestureDetector gesture={useSteering(timeline, width)}>
         <View
           ref={wheel}
           collapsable={false}
+          className={LETS_PAGE_SCROLL}
           onLayout={onLayout}
           style={{ height: height + TIME_AXIS_HEIGHT }}
         >

@@ -13,6 +13,9 @@ type Gesture = ReturnType<typeof useCompetingGestures>;
 /** A finger that moves less is tapping. Only sideways movement drags, which leaves the page its scrolling. */
 const SLOP = 8;
 
+/** For the touched view. A detector forgets its own `touchAction` when it renders again. */
+export const LETS_PAGE_SCROLL = 'web:!touch-pan-y';
+
 interface Touches {
   /** Both are shares of the width. */
   onDrag(by: number, at: number): void;

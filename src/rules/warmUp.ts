@@ -1,4 +1,5 @@
-import type { Exercise } from '@/constants/exercises';
+import { type Exercise, EXERCISES, START_NOTES, TEMPOS } from '@/constants/exercises';
+import { clamp } from '@/utils/numbers';
 import { pitchAlong, type Tone } from '@/utils/tones';
 
 const MAX_RISE_SEMITONES = 12;
@@ -17,6 +18,25 @@ export interface WarmUpPlan {
   tones: (Tone & { round: number })[];
   rounds: number;
   durationMs: number;
+}
+
+/** Null for an unknown exercise. What is missing takes its default, and the rest is kept within limits. */
+export function chooseWarmUp(asked: {
+  exerciseId?: string;
+  startMidi?: number;
+  bpm?: number;
+}): WarmUpChoice | null {
+  const exercise = EXERCISES.find(({ id }) => id === asked.exerciseId);
+  if (!exercise) return null;
+  return {
+    exercise,
+    startMidi: clamp(
+      Math.round(asked.startMidi || exercise.defaultStartMidi),
+      START_NOTES.min,
+      START_NOTES.max,
+    ),
+    bpm: clamp(asked.bpm || exercise.bpm, TEMPOS.min, TEMPOS.max),
+  };
 }
 
 /** Each round is a semitone higher, for an octave or until a note would pass C6. */

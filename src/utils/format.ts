@@ -37,3 +37,8 @@ export function formatBytes(bytes: number): string {
 }
 
 export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export function formatSubscription(active: { expiresAt: string | null } | null): string {
+  if (!active) return 'Not subscribed';
+  return active.expiresAt ? `Active until ${formatDate(active.expiresAt)}` : 'Active';
+}

@@ -26,10 +26,19 @@ export interface ScreenFrameProps {
   footer?: ReactNode;
   /** The body is a list that scrolls itself. */
   list?: boolean;
+  centred?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, tab, actions, footer, list, children }: ScreenFrameProps): ReactNode {
+export function Screen({
+  title,
+  tab,
+  actions,
+  footer,
+  list,
+  centred,
+  children,
+}: ScreenFrameProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -54,7 +63,11 @@ export function Screen({ title, tab, actions, footer, list, children }: ScreenFr
           <ScrollView
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
-            contentContainerClassName={`${COLUMN} grow gap-5 px-4 pb-6 pt-2`}
+            contentContainerClassName={classes(
+              COLUMN,
+              'grow gap-5 px-4 pb-6 pt-2',
+              centred && 'justify-center',
+            )}
           >
             {children}
           </ScrollView>

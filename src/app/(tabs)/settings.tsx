@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { ReminderCard } from '@/components/settings/ReminderCard';
+import { SettingRow } from '@/components/settings/SettingRow';
+import { StorageCard } from '@/components/settings/StorageCard';
+import { Button } from '@/components/ui/button';
+import { Card, RowCard } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { useStack } from '@/context/routes';
+import { useActiveEntitlement } from '@/context/subscription';
+import { formatSubscription } from '@/utils/format';
+
+export function SettingsScreen(): ReactNode {
+  const stack = useStack();
+  const entitlement = useActiveEntitlement();
+  return (
+    <Screen tab title="Settings">
+      <ReminderCard />
+      <Card>
+        <SettingRow title="Subscription" detail={formatSubscription(entitlement)}>
+          <Button look="secondary" label="Manage" onPress={() => stack.navigate('Paywall')} />
+        </SettingRow>
+      </Card>
+      <RowCard
+        title="Feedback"
+        detail="Tell us about a bug or an idea"
+        className="p-4"
+        onPress={() => stack.navigate('Feedback')}
+      />
+      <StorageCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { SettingRow } from '@/components/settings/SettingRow';
+import { Button } from '@/components/ui/button';
+import { Card, RowCard } from '@/components/ui/card';
+import { ProblemText } from '@/components/ui/field';
+import { Mark } from '@/components/ui/mark';
+import { Screen } from '@/components/ui/screen';
+import { Banner, Failure, Spinner } from '@/components/ui/states';
+import { Switch } from '@/components/ui/switch';
+import { Text } from '@/components/ui/text';
+import { useAction } from '@/context/action';
+import { useJournal } from '@/context/journal';
+import type { ScreenProps } from '@/context/routes';
+import { useActiveEntitlement } from '@/context/subscription';
+import { formatSubscription } from '@/utils/format';
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
+  const { subscription, notices } = useJournal();
+  const { clearSample } = subscription;
+  const entitlement = useActiveEntitlement();
+  const plans = useQuery({ queryKey: ['plans'], queryFn: subscription.plans });
+  const [planId, setPlanId] = useState(entitlement?.planId ?? 'monthly');
+  const plan = plans.data?.find(({ id }) => id === planId);
+
+  const buy = useAction(
+    async (purchase: () => Promise<void>) => {
+      await purchase();
+      notices.say('Your subscription is active');
+      navigation.goBack();
+    },
+    { inline: true },
+  );
+  const clear = useAction(async () => clearSample?.());
+
+  const buttons = (
+    <>
+      <ProblemText text={buy.problem} />
+      <Button
+        large
+        label="Subscribe"
+        disabled={!plan || buy.busy}
+        onPress={() => buy.run(() => subscription.subscribe(planId))}
+      />
+      <Button
+        look="ghost"
+        label="Restore"
+        disabled={buy.busy}
+        onPress={() => buy.run(subscription.restore)}
+      />
+    </>
+  );
+  return (
+    <Screen title="Studio subscription" footer={buttons}>
+      <Text className="text-muted">
+        See the pitch, range, dynamics, sustain and phrases of any take. Recording, playback, the archive and
+        reminders are always free.
+      </Text>
+      {entitlement && (
+        <Card>
+          <SettingRow
+            title={formatSubscription(entitlement)}
+            detail={clearSample && 'Test switch: turn it off to clear the subscription.'}
+          >
+            {clearSample && <Switch on label="Test subscription" onChange={() => clear.run()} />}
+          </SettingRow>
+        </Card>
+      )}
+      {plans.isPending && <Spinner />}
+      {plans.error && (
+        <Failure text="The plans could not be loaded." error={plans.error} onRetry={plans.refetch} />
+      )}
+      {plans.data && (
+        <View role="radiogroup" aria-label="Plan" className="gap-3">
+          {plans.data.map(({ id, title, price, period }) => (
+            <RowCard
+              key={id}
+              role="radio"
+              aria-checked={id === planId}
+              title={title}
+              detail={`${price} a ${period}`}
+              className="p-4"
+              trailing={<Mark on={id === planId} />}
+              onPress={() => setPlanId(id)}
+            />
+          ))}
+        </View>
+      )}
+      {clearSample && <Banner text="These prices are samples, and nothing is charged." />}
+    </Screen>
+  );
+}

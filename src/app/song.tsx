@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { TakeRow } from '@/components/lists/TakeRow';
+import { TakesByDay } from '@/components/lists/TakesByDay';
+import { SongActions } from '@/components/takes/SongActions';
+import { Button } from '@/components/ui/button';
+import { Mark } from '@/components/ui/mark';
+import { Screen } from '@/components/ui/screen';
+import { Panel } from '@/components/ui/states';
+import { Heading, Text } from '@/components/ui/text';
+import { UNLABELED } from '@/constants/vocabulary';
+import { useLive } from '@/context/queries';
+import { type ScreenProps, UNLABELED_ID } from '@/context/routes';
+import type { Take } from '@/db/takes';
+import { Swap, Waves } from '@/lib/icons';
+import { formatTime, formatWhenSung } from '@/utils/format';
+
+export function SongScreen({ route, navigation }: ScreenProps<'Song'>): ReactNode {
+  const songId = route.params.songId === UNLABELED_ID ? null : route.params.songId;
+  const { data: song } = useLive(['song', songId], ({ archive }) => archive.song(route.params.songId));
+  const [picked, setPicked] = useState<string[]>([]);
+  // A picked take may since have been deleted, or moved to another song.
+  const { data: pair = [] } = useLive(['picked', picked], async ({ archive }) =>
+    (await Promise.all(picked.map(archive.take))).filter((take): take is Take => take?.songId === songId),
+  );
+
+  const toggle = (id: string): void =>
+    setPicked(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id].slice(-2));
+
+  function compare(): void {
+    const [a, b] = [...pair].sort((one, other) => one.recordedAtMs - other.recordedAtMs);
+    navigation.navigate('Compare', { a: a.id, b: b.id });
+  }
+
+  const row = (take: Take): ReactNode => (
+    <View className="flex-row items-center">
+      <Pressable
+        role="checkbox"
+        aria-label={`Select ${formatWhenSung(take)}`}
+        aria-checked={picked.includes(take.id)}
+        className="h-14 w-11 justify-center active:opacity-70"
+        onPress={() => toggle(take.id)}
+      >
+        <Mark on={picked.includes(take.id)} />
+      </Pressable>
+      <TakeRow take={take} title={formatTime(take.recordedAt)} className="flex-1" />
+    </View>
+  );
+  return (
+    <Screen
+      list
+      title="Song"
+      actions={song && <SongActions song={song} />}
+      footer={<Button large icon={Swap} label="Compare" disabled={pair.length < 2} onPress={compare} />}
+    >
+      <TakesByDay
+        filter={{ songId }}
+        row={row}
+        header={
+          <View className="gap-1">
+            <Heading kind="title">{songId ? (song?.title ?? ' ') : UNLABELED}</Heading>
+            <Text kind="caption">Select two takes to hear them side by side.</Text>
+          </View>
+        }
+        empty={
+          <Panel
+            icon={Waves}
+            text="There are no takes here."
+            detail="Pick this song when you save your next take."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Icon } from '@/components/ui/icon';
+import { COLUMN } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useJournal } from '@/context/journal';
+import type { TabRoutes } from '@/context/routes';
+import { Gear, type Glyph, House, Library, Music } from '@/lib/icons';
+
+const TABS: Record<keyof TabRoutes, { label: string; icon: Glyph }> = {
+  Home: { label: 'Home', icon: House },
+  Archive: { label: 'Archive', icon: Library },
+  WarmUps: { label: 'Warm-ups', icon: Music },
+  Settings: { label: 'Settings', icon: Gear },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const onboarded = useStore(useJournal().onboarded.state);
+  const current = state.routes[state.index].name;
+  // Onboarding stands in for Home, and fills the screen.
+  if (!onboarded && current === 'Home') return null;
+  return (
+    <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className={`${COLUMN} h-14 flex-row px-2`}>
+        {Object.entries(TABS).map(([name, { label, icon }]) => (
+          <Pressable
+            key={name}
+            role="tab"
+            aria-label={label}
+            aria-selected={name === current}
+            className="grow flex-row items-center justify-center gap-2 px-3 active:opacity-70"
+            onPress={() => navigation.navigate(name)}
+          >
+            <Icon of={icon} size={22} tone={name === current ? 'foreground' : 'muted'} />
+            {name === current && (
+              <Text kind="label" maxFontSizeMultiplier={1.3}>
+                {label}
+              </Text>
+            )}
+          </Pressable>
+        ))}
+      </View>
+    </View>
+  );
+}

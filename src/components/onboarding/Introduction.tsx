@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Tile } from '@/components/ui/icon';
+import { Meter } from '@/components/ui/meter';
+import { Screen } from '@/components/ui/screen';
+import { Heading, Text } from '@/components/ui/text';
+import { useAction } from '@/context/action';
+import { useJournal } from '@/context/journal';
+import { useStack } from '@/context/routes';
+import { Headphones, Mic, Phone, Trace, Waves } from '@/lib/icons';
+import { warnAndCarryOn } from '@/utils/errors';
+
+const PANELS = [
+  {
+    icon: Headphones,
+    title: 'Sing a little every day',
+    text: 'Record a take, listen back, and hear how your voice changes over the weeks.',
+    next: 'Continue',
+  },
+  {
+    icon: Trace,
+    title: 'See what your voice did',
+    text: 'Pitch, range, dynamics, sustain and phrases, drawn for your own listening. Never a score.',
+    next: 'Continue',
+  },
+  {
+    icon: Phone,
+    title: 'Yours alone',
+    text: 'Your takes live only on this device. There is no account and no cloud copy, so removing the app removes them too.',
+    next: 'Continue',
+  },
+  {
+    icon: Mic,
+    title: 'Let the app hear you',
+    text: 'The microphone is on only while you record.',
+    next: 'Allow microphone',
+  },
+  {
+    icon: Waves,
+    title: 'Ready to sing',
+    text: 'Any song will do. Your first studio analysis is free.',
+    next: 'Record your first take',
+  },
+];
+
+export function Introduction(): ReactNode {
+  const { onboarded, device } = useJournal();
+  const stack = useStack();
+  const [step, setStep] = useState(0);
+  const { icon, title, text, next } = PANELS[step];
+  const finish = (): Promise<void> => onboarded.update(() => true);
+
+  const skip = useAction(finish);
+  const advance = useAction(async () => {
+    // Whatever the answer, the way leads on: the Recorder explains a refusal.
+    if (icon === Mic) await device.microphone.requestPermission().catch(warnAndCarryOn);
+    if (step < PANELS.length - 1) return setStep(step + 1);
+    stack.navigate('Recorder', { first: true });
+    await finish();
+  });
+
+  const buttons = (
+    <>
+      <Button large label={next} onPress={advance.run} />
+      <Button look="ghost" label="Skip" onPress={skip.run} />
+    </>
+  );
+  return (
+    <Screen footer={buttons}>
+      <View className="pt-4">
+        <Meter label="Introduction" share={(step + 1) / PANELS.length} />
+      </View>
+      <View aria-live="polite" className="grow items-center justify-center gap-5">
+        <Tile large of={icon} />
+        <Heading kind="hero" aria-level={1} className="text-center">
+          {title}
+        </Heading>
+        <Text className="max-w-sm text-center text-lg text-muted">{text}</Text>
+      </View>
+    </Screen>
+  );
+}

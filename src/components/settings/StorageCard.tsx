@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Confirmation } from '@/components/ui/confirmation';
+import { ProblemText } from '@/components/ui/field';
+import { Text } from '@/components/ui/text';
+import { useJournal } from '@/context/journal';
+import { useLive } from '@/context/queries';
+import { useStack } from '@/context/routes';
+import { Trash } from '@/lib/icons';
+import { formatBytes } from '@/utils/format';
+import { SettingRow } from './SettingRow';
+
+export function StorageCard(): ReactNode {
+  const { wipe, notices } = useJournal();
+  const stack = useStack();
+  const used = useLive(['storage'], ({ device }) => device.files.audio.usedBytes());
+  const [asking, setAsking] = useState(false);
+
+  async function deleteAll(): Promise<void> {
+    await wipe.deleteAll();
+    notices.say('Everything was deleted');
+    stack.reset({ routes: [{ name: 'Tabs' }] });
+  }
+
+  return (
+    <Card>
+      <SettingRow title="Storage used" detail="Takes live only on this device.">
+        <Text kind="label">{used.data === undefined ? '…' : formatBytes(used.data)}</Text>
+      </SettingRow>
+      <ProblemText text={used.error?.message} />
+      <Button look="danger" icon={Trash} label="Delete all data" onPress={() => setAsking(true)} />
+      {asking && (
+        <Confirmation
+          title="Delete all data?"
+          text="Every take, song, analysis, streak, milestone and reminder will be gone for good. Your subscription stays."
+          choices={[{ label: 'Delete everything', act: deleteAll }]}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}

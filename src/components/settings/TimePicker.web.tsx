@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import type { TimePickerProps } from './time-picker-props';
+
+export function TimePicker({ label, time, onChange }: TimePickerProps): ReactNode {
+  return (
+    <input
+      type="time"
+      aria-label={label}
+      defaultValue={time}
+      className="min-h-12 rounded-md bg-secondary px-3 font-strong text-base text-foreground [color-scheme:light_dark]"
+      onChange={({ target }) => target.value && onChange(target.value)}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+export interface TimePickerProps {
+  label: string;
+  /** HH:mm. */
+  time: string;
+  onChange(time: string): void;
+}

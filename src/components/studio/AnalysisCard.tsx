@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { NO_CLEAR_SINGING } from '@/analysis/index';
+import { noteName } from '@/analysis/notes';
+import { RowCard } from '@/components/ui/card';
+import { Tile } from '@/components/ui/icon';
+import { Banner } from '@/components/ui/states';
+import { useLive } from '@/context/queries';
+import { useStack } from '@/context/routes';
+import type { StoredAnalysis } from '@/db/analyses';
+import type { Take } from '@/db/takes';
+import { Trace } from '@/lib/icons';
+import { countOf, formatSeconds } from '@/utils/format';
+
+function inBrief({ summary: { lowMidi, highMidi, longestSustain: held }, phrases }: StoredAnalysis): string {
+  const sustain = held ? [`${formatSeconds(held.endMs - held.startMs)} sustain`] : [];
+  return [`${noteName(lowMidi)}–${noteName(highMidi)}`, ...sustain, countOf(phrases.length, 'phrase')].join(
+    ' · ',
+  );
+}
+
+/** Where the take's analysis stands, and the way to it. */
+export function AnalysisCard({ take: { id, analysisStatus } }: { take: Take }): ReactNode {
+  const stack = useStack();
+  const { data } = useLive(['summary', id], ({ studio }) => studio.summary(id));
+  if (analysisStatus === 'failed') return <Banner text={NO_CLEAR_SINGING} />;
+  if (analysisStatus === 'none') return null;
+  return (
+    <RowCard
+      title="Studio analysis"
+      detail={data ? inBrief(data) : 'Working…'}
+      leading={<Tile of={Trace} />}
+      onPress={() => stack.navigate('Analysis', { takeId: id })}
+    />
+  );
+}

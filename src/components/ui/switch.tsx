@@ -1,0 +1,28 @@
+import * as Primitive from '@rn-primitives/switch';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+export function Switch({
+  label,
+  on,
+  onChange,
+}: {
+  label: string;
+  on: boolean;
+  onChange(on: boolean): void;
+}): ReactNode {
+  return (
+    <Primitive.Root
+      aria-label={label}
+      checked={on}
+      onCheckedChange={onChange}
+      className="h-12 justify-center active:opacity-70"
+    >
+      <View
+        className={`h-8 w-14 justify-center rounded-full px-1 ${on ? 'items-end bg-primary' : 'items-start bg-faint'}`}
+      >
+        <View className="h-6 w-6 rounded-full bg-background" />
+      </View>
+    </Primitive.Root>
+  );
+}

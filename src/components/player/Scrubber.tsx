@@ -7,6 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { LETS_PAGE_SCROLL } from '@/components/charts/use-steering';
 import { adjustable } from '@/components/ui/adjustable';
 import { Text } from '@/components/ui/text';
 import { useWidth } from '@/components/ui/use-width';
@@ -56,8 +57,8 @@ export function Scrubber({ take: { peaks, durationMs }, playback, label, height 
   });
   return (
     <View className="gap-2">
-      <GestureDetector gesture={useCompetingGestures(drag, tap)} touchAction="pan-y">
-        <View {...slider} onLayout={onLayout} style={{ height }}>
+      <GestureDetector gesture={useCompetingGestures(drag, tap)}>
+        <View {...slider} onLayout={onLayout} className={LETS_PAGE_SCROLL} style={{ height }}>
           <View style={{ pointerEvents: 'none' }}>
             <Waveform peaks={peaks} width={width} height={height} played={positionMs / durationMs} />
             <View

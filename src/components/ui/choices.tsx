@@ -42,7 +42,7 @@ interface ChoiceProps<Value extends string> {
   /** Each value with its wording. */
   options: Record<Value, string>;
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 const entriesOf = <Value extends string>(options: Record<Value, string>): [Value, string][] =>

@@ -22,7 +22,7 @@ export function AnalysisRunning({ takeId, share }: { takeId: string; share: numb
   }
 
   return (
-    <AnalysisFrame footer={<Button large label="Cancel" look="outline" onPress={cancel} />}>
+    <AnalysisFrame>
       <View className="w-full max-w-xs grow items-center justify-center gap-3 self-center">
         <Spinner label="Analyzing" />
         <Text kind="row">Analyzing your take</Text>
@@ -31,6 +31,8 @@ export function AnalysisRunning({ takeId, share }: { takeId: string; share: numb
         <Text kind="caption" className="text-center">
           It all happens on this device.
         </Text>
+        {/* Not in the footer, where the second half of a double tap on Analyze would land on it. */}
+        <Button label="Cancel" look="outline" className="mt-3 self-stretch" onPress={cancel} />
       </View>
     </AnalysisFrame>
   );

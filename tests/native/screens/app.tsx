@@ -1,0 +1,34 @@
+/** The whole app on the phone of tests/doubles, driven as a singer would. */
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/app/App';
+
+import { phone } from '../../doubles/phone';
+import { launch, saveTake } from '../../support/journal';
+
+export async function wait(ms = 300) {
+  for (let waitedMs = 0; waitedMs < ms; waitedMs += 100) await act(() => phone.wait(100));
+}
+
+export const sing = (ms: number) => act(() => phone.sing(ms));
+
+export async function openApp() {
+  await render(<App />);
+  await wait(500);
+}
+
+/** Leaves the app closed, with two takes of "Aria" saved. */
+export async function saveTwoTakes() {
+  const journal = await launch();
+  await saveTake(journal, 1_500, { title: 'Aria' });
+  await saveTake(journal, 1_500, { title: 'Aria' });
+  await phone.kill();
+}
+
+/** Presses the topmost match. */
+export async function press(name: string | RegExp, role = 'button') {
+  await fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
+  await wait();
+}
+
+export const expectText = (text: string | RegExp) => expect(screen.getAllByText(text)).not.toEqual([]);

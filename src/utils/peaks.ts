@@ -5,6 +5,8 @@ import { type ByteSource, readSamples, readWavLayout } from './wav';
 const PEAK_COUNT = 240;
 /** Every fourth sample gives the same picture, since each peak spans many cycles. */
 const STRIDE = 4;
+/** A read costs more than the measuring, so a short take's slices are read together. */
+const READ_SAMPLES = 131_072;
 
 function loudest(samples: Int16Array): number {
   let high = 0;
@@ -26,9 +28,15 @@ export async function measurePeaks(source: ByteSource): Promise<string> {
   const edge = (slice: number): number => Math.floor((slice * layout.sampleCount) / PEAK_COUNT);
   const peaks = new Uint8Array(PEAK_COUNT);
   const pace = createPacer();
-  for (let slice = 0; slice < PEAK_COUNT; slice++) {
-    const samples = await readSamples(source, layout, edge(slice), edge(slice + 1) - edge(slice));
-    peaks[slice] = Math.round(255 * Math.sqrt(loudest(samples) / 32768));
+  const slicesPerRead = Math.ceil((PEAK_COUNT * READ_SAMPLES) / Math.max(1, layout.sampleCount));
+  for (let first = 0; first < PEAK_COUNT; first += slicesPerRead) {
+    const end = Math.min(PEAK_COUNT, first + slicesPerRead);
+    const start = edge(first);
+    const samples = await readSamples(source, layout, start, edge(end) - start);
+    for (let slice = first; slice < end; slice++) {
+      const peak = loudest(samples.subarray(edge(slice) - start, edge(slice + 1) - start));
+      peaks[slice] = Math.round(255 * Math.sqrt(peak / 32768));
+    }
     await pace();
   }
   return encode(peaks.buffer);

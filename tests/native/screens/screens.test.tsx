@@ -67,6 +67,16 @@ describe('with takes in the journal', () => {
     expectText('Category (optional)');
   });
 
+  test('the Paywall stays open with an error when a restore can’t be stored', async () => {
+    await press('Settings', 'tab');
+    await press('Manage');
+    expect(screen.queryByRole('alert')).toBeNull();
+    phone.faultAtStep(1, 'failure');
+    await press('Restore');
+    expect(screen.getByRole('alert')).toHaveTextContent(/\w/);
+    expectText('Studio subscription');
+  });
+
   test('Home leads to Milestones', async () => {
     await press(/milestone/i);
     expectText('saved since you began');

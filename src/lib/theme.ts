@@ -1,14 +1,9 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { type Palette, PALETTES } from './palette';
 
-function watchScheme(onChange: () => void): () => void {
-  const changes = Appearance.addChangeListener(onChange);
-  return () => changes.remove();
-}
+/** Read once, then followed. `useColorScheme` reads at each render, and in Chromium can then miss a change. */
+const useScheme = create(() => ({ dark: Appearance.getColorScheme() === 'dark' }));
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState({ dark: colorScheme === 'dark' }));
 
-const currentPalette = (): Palette =>
-  Appearance.getColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
-
-/** Not `useColorScheme`: in a browser it subscribes again at each render, and can miss a change. */
-export const usePalette = (): Palette => useSyncExternalStore(watchScheme, currentPalette);
+export const usePalette = (): Palette => useScheme(({ dark }) => (dark ? PALETTES.dark : PALETTES.light));

@@ -3,6 +3,7 @@ import {
   button,
   compareTwoTakes,
   dialog,
+  expectAccessible,
   expectToPlay,
   field,
   goBack,
@@ -84,4 +85,9 @@ test('the app asks the network only for its own files, and posts only feedback',
   expect(requests.filter((line) => !own.some((start) => line.startsWith(start)))).toEqual([
     `POST ${FEEDBACK_URL}`,
   ]);
+});
+
+test('no screen has a serious accessibility violation, in light or dark', async ({ page }) => {
+  test.slow();
+  await tour(page, expectAccessible);
 });

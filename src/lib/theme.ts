@@ -2,7 +2,7 @@ import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { type Palette, PALETTES } from './palette';
 
-/** Read once, then followed. `useColorScheme` reads at each render, and in Chromium can then miss a change. */
+/** One subscription for the whole app, so that no icon or chart can disagree with another. */
 const useScheme = create(() => ({ dark: Appearance.getColorScheme() === 'dark' }));
 Appearance.addChangeListener(({ colorScheme }) => useScheme.setState({ dark: colorScheme === 'dark' }));
 

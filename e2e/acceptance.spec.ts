@@ -87,7 +87,9 @@ test('Acceptance 5: a missed day resets the streak, and the longest stays', asyn
 test('Acceptance 6: the archive groups takes by day and by song', async ({ page }) => {
   await recordOn(page, 11, 'Blue Morning');
   await recordOn(page, 12, 'Blue Morning');
-  await recordOn(page, 12, 'Red Evening');
+  // With the clock left running, so that this take is the later of the day's two.
+  await recordTake(page, 1, 'Red Evening');
+  await goBack(page);
   await tab(page, 'Archive').click();
   const days = page.getByRole('heading', { name: /^(Today|Yesterday)$/ });
   await expect(days.or(takeRows(page))).toHaveText([

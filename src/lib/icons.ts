@@ -8,7 +8,6 @@ export { default as Check } from 'lucide-react-native/icons/check';
 export { default as Chevron } from 'lucide-react-native/icons/chevron-right';
 export { default as Warning } from 'lucide-react-native/icons/circle-alert';
 export { default as Help } from 'lucide-react-native/icons/circle-question-mark';
-export { default as Flame } from 'lucide-react-native/icons/flame';
 export { default as Headphones } from 'lucide-react-native/icons/headphones';
 export { default as House } from 'lucide-react-native/icons/house';
 export { default as Library } from 'lucide-react-native/icons/library';

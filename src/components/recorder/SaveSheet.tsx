@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { LabelFields } from '@/components/takes/LabelFields';
 import { Button } from '@/components/ui/button';
-import { Confirmation } from '@/components/ui/confirmation';
+import { useQuestion } from '@/components/ui/confirmation';
 import { ProblemText } from '@/components/ui/field';
-import { Sheet } from '@/components/ui/overlay';
+import { Overlay } from '@/components/ui/overlay';
 import { useAction } from '@/context/action';
 import { useJournal } from '@/context/journal';
 import type { TakeLabel } from '@/services/takes/label';
@@ -26,6 +26,12 @@ export function SaveSheet({ label, onSaved, onLeft }: Props): ReactNode {
   const { elapsedMs, cause } = useStore(recorder.state);
   const { control, handleSubmit } = useForm({ defaultValues: label });
   const [discarding, setDiscarding] = useState(false);
+  const question = useQuestion({
+    title: 'Discard this take?',
+    text: 'Its audio will be deleted for good.',
+    choices: [{ label: 'Discard', act: recorder.discard }],
+    onCancel: () => setDiscarding(false),
+  });
 
   const save = useAction(
     handleSubmit(async (typed) => {
@@ -54,18 +60,16 @@ export function SaveSheet({ label, onSaved, onLeft }: Props): ReactNode {
       </View>
     </>
   );
+  if (discarding) return <Overlay {...question} />;
   return (
-    <Sheet title={`Your take · ${formatClock(elapsedMs)}`} onDismiss={dismiss} footer={buttons}>
+    <Overlay
+      shape="sheet"
+      title={`Your take · ${formatClock(elapsedMs)}`}
+      onDismiss={dismiss}
+      footer={buttons}
+    >
       <Explanation cause={cause} />
       <LabelFields control={control} />
-      {discarding && (
-        <Confirmation
-          title="Discard this take?"
-          text="Its audio will be deleted for good."
-          choices={[{ label: 'Discard', act: recorder.discard }]}
-          onCancel={() => setDiscarding(false)}
-        />
-      )}
-    </Sheet>
+    </Overlay>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { MAX_HZ, MIN_HZ } from '@/analysis/framing';
 import { IconButton } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/overlay';
+import { Overlay } from '@/components/ui/overlay';
 import { Heading, Text } from '@/components/ui/text';
 import { Help } from '@/lib/icons';
 
@@ -30,7 +30,7 @@ export function AnalysisHelp(): ReactNode {
     <>
       <IconButton label={TITLE} icon={Help} onPress={() => setOpen(true)} />
       {open && (
-        <Sheet title={TITLE} onDismiss={() => setOpen(false)}>
+        <Overlay shape="sheet" title={TITLE} onDismiss={() => setOpen(false)}>
           {Object.entries(TOPICS).map(([topic, text]) => (
             <View key={topic} className="gap-1">
               <Heading kind="label" aria-level={3}>
@@ -39,7 +39,7 @@ export function AnalysisHelp(): ReactNode {
               <Text className="text-muted">{text}</Text>
             </View>
           ))}
-        </Sheet>
+        </Overlay>
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { type Control, type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
-import { Confirmation } from '@/components/ui/confirmation';
+import { useQuestion } from '@/components/ui/confirmation';
 import { ProblemText } from '@/components/ui/field';
-import { Sheet } from '@/components/ui/overlay';
+import { Overlay } from '@/components/ui/overlay';
 import { useAction } from '@/context/action';
 
 interface Props<Form extends FieldValues> {
@@ -26,8 +26,16 @@ export function EditSheet<Form extends FieldValues>({
   const { isDirty } = formState;
   const [asking, setAsking] = useState(false);
   const submit = useAction(() => handleSubmit((edited) => save(edited).then(onClose))(), { inline: true });
+  const question = useQuestion({
+    title: 'Discard your changes?',
+    text: 'What you typed has not been saved.',
+    choices: [{ label: 'Discard', act: async () => onClose() }],
+    onCancel: () => setAsking(false),
+  });
+  if (asking) return <Overlay {...question} />;
   return (
-    <Sheet
+    <Overlay
+      shape="sheet"
       title={title}
       onDismiss={() => (isDirty ? setAsking(true) : onClose())}
       footer={
@@ -38,14 +46,6 @@ export function EditSheet<Form extends FieldValues>({
       }
     >
       {children(control)}
-      {asking && (
-        <Confirmation
-          title="Discard your changes?"
-          text="What you typed has not been saved."
-          choices={[{ label: 'Discard', act: async () => onClose() }]}
-          onCancel={() => setAsking(false)}
-        />
-      )}
-    </Sheet>
+    </Overlay>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useAction } from '@/context/action';
 import { Button } from './button';
 import { ProblemText } from './field';
-import { Dialog } from './overlay';
+import { Overlay, type OverlayProps } from './overlay';
 import { Text } from './text';
 
 interface Choice {
@@ -12,34 +12,42 @@ interface Choice {
   act(): Promise<unknown>;
 }
 
-interface Props {
+export interface Question {
   title: string;
   text: string;
   choices: Choice[];
   onCancel(): void;
 }
 
-/** Asks before something that can't be undone. If the choice fails, it stays open and says why. */
-export function Confirmation({ title, text, choices, onCancel }: Props): ReactNode {
+/** The dialog that asks a question. If the choice fails, it stays open and says why. */
+export function useQuestion({ title, text, choices, onCancel }: Question): OverlayProps {
   const { run, busy, problem } = useAction((choice: Choice) => choice.act(), { inline: true });
-  const buttons = (
-    <>
-      {choices.map((choice) => (
-        <Button
-          key={choice.label}
-          label={choice.label}
-          look={choice.safe ? 'filled' : 'red'}
-          disabled={busy}
-          onPress={() => run(choice)}
-        />
-      ))}
-      <Button label="Cancel" look="outline" disabled={busy} onPress={onCancel} />
-    </>
-  );
-  return (
-    <Dialog title={title} onDismiss={() => busy || onCancel()} footer={buttons}>
-      <Text className="text-muted">{text}</Text>
-      <ProblemText text={problem} />
-    </Dialog>
-  );
+  return {
+    shape: 'dialog',
+    title,
+    onDismiss: () => busy || onCancel(),
+    children: (
+      <>
+        <Text className="text-muted">{text}</Text>
+        <ProblemText text={problem} />
+      </>
+    ),
+    footer: (
+      <>
+        {choices.map((choice) => (
+          <Button
+            key={choice.label}
+            label={choice.label}
+            look={choice.safe ? 'filled' : 'red'}
+            disabled={busy}
+            onPress={() => run(choice)}
+          />
+        ))}
+        <Button label="Cancel" look="outline" disabled={busy} onPress={onCancel} />
+      </>
+    ),
+  };
 }
+
+/** Asks before something that can't be undone. */
+export const Confirmation = (question: Question): ReactNode => <Overlay {...useQuestion(question)} />;

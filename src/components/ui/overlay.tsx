@@ -10,7 +10,9 @@ import { Heading } from './text';
 const ARRIVAL_MS = 300;
 const SLIDE_PX = 120;
 
-interface Props {
+export interface OverlayProps {
+  /** A sheet slides up from the bottom, and a dialog is centred. */
+  shape: 'sheet' | 'dialog';
   title: string;
   /** Called for the backdrop, the close button, Android's Back and Escape. */
   onDismiss(): void;
@@ -30,53 +32,57 @@ function useArrival(): { slide: Animated.Value; arrived: boolean } {
   return { slide, arrived };
 }
 
-function Overlay({ title, onDismiss, footer, children, sheet }: Props & { sheet: boolean }): ReactNode {
+function Pane({ shape, title, onDismiss, footer, children }: OverlayProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { slide, arrived } = useArrival();
+  const sheet = shape === 'sheet';
+  return (
+    <View
+      className={classes('flex-1 bg-black/60', sheet ? 'justify-end' : 'justify-center px-4')}
+      style={{ paddingTop: insets.top + 16, paddingBottom: sheet ? 0 : insets.bottom + 16 }}
+      onAccessibilityEscape={onDismiss}
+    >
+      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
+      <Animated.View style={{ flexShrink: 1, transform: sheet ? [{ translateY: slide }] : [] }}>
+        <View
+          className={classes(
+            'w-full shrink self-center border border-border bg-background',
+            sheet ? 'max-w-2xl rounded-t-2xl' : 'max-w-md rounded-lg',
+          )}
+          style={{ paddingBottom: sheet ? insets.bottom : 0 }}
+        >
+          <View className="min-h-14 flex-row items-center pl-4 pr-1 pt-1">
+            <Heading className="flex-1 py-2">{title}</Heading>
+            {sheet && <IconButton label="Close" icon={Close} onPress={onDismiss} />}
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerClassName="gap-4 px-4 pb-4"
+          >
+            {children}
+          </ScrollView>
+          {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
+        </View>
+      </Animated.View>
+      {!arrived && <View className="absolute inset-0" />}
+    </View>
+  );
+}
+
+/** Open for as long as it is rendered. Never put one in another: iOS freezes when two close together. */
+export function Overlay(props: OverlayProps): ReactNode {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
+      aria-label={props.title}
+      onRequestClose={props.onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View
-          className={classes('flex-1 bg-black/60', sheet ? 'justify-end' : 'justify-center p-4')}
-          style={{ paddingTop: insets.top + 16 }}
-        >
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
-          <Animated.View style={{ flexShrink: 1, transform: sheet ? [{ translateY: slide }] : [] }}>
-            <View
-              className={classes(
-                'w-full shrink self-center border border-border bg-background',
-                sheet ? 'max-w-2xl rounded-t-2xl' : 'max-w-md rounded-lg',
-              )}
-              style={{ paddingBottom: sheet ? insets.bottom : 0 }}
-            >
-              <View className="min-h-14 flex-row items-center pl-4 pr-1 pt-1">
-                <Heading className="flex-1 py-2">{title}</Heading>
-                {sheet && <IconButton label="Close" icon={Close} onPress={onDismiss} />}
-              </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                tabIndex={0}
-                contentContainerClassName="gap-4 px-4 pb-4"
-              >
-                {children}
-              </ScrollView>
-              {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
-            </View>
-          </Animated.View>
-          {!arrived && <View className="absolute inset-0" />}
-        </View>
+        <Pane key={props.shape} {...props} />
       </KeyboardAvoidingView>
     </Modal>
   );
 }
-
-/** A form that slides up. It is open for as long as it is rendered. */
-export const Sheet = (props: Props): ReactNode => <Overlay sheet {...props} />;
-
-export const Dialog = (props: Props): ReactNode => <Overlay sheet={false} {...props} />;

@@ -32,3 +32,20 @@ export async function press(name: string | RegExp, role = 'button') {
 }
 
 export const expectText = (text: string | RegExp) => expect(screen.getAllByText(text)).not.toEqual([]);
+
+export async function type(label: string, text: string) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait();
+}
+
+/** From Home to the save sheet. */
+export async function singTake(ms: number) {
+  await press('Record');
+  await press('Record');
+  await sing(ms);
+  await press('Stop');
+}
+
+export const hostViews = (matches: (view) => boolean) => screen.container.queryAll(matches);
+
+export const modals = () => hostViews(({ type }) => type === 'Modal');

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { phone } from '../../doubles/phone';
 import { countRows } from '../../support/journal';
-import { expectText, openApp, press, sing, wait } from './app';
+import { expectText, modals, openApp, press, sing, wait } from './app';
 
 test('Back ends a take, and Back on the save sheet keeps it', async () => {
   await openApp();
@@ -16,7 +16,7 @@ test('Back ends a take, and Back on the save sheet keeps it', async () => {
   expect(phone.isCapturing()).toBe(false);
 
   // Android hands Back to an open modal.
-  await fireEvent(screen.getByText(/^Your take · /), 'requestClose');
+  await fireEvent(modals()[0], 'requestClose');
   await wait(500);
   expectText('You recorded today');
   expect([countRows('takes'), phone.audioMode()]).toEqual([1, 'playback']);

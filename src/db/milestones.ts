@@ -10,7 +10,13 @@ export async function earnedMilestones(db: Sql): Promise<EarnedMilestones> {
   return Object.fromEntries(rows.map(({ code, earnedAt }) => [code, earnedAt]));
 }
 
-export async function insertMilestones(db: Sql, codes: MilestoneCode[]): Promise<void> {
+/** Returns the codes that were new. */
+export async function insertMilestones(db: Sql, codes: MilestoneCode[]): Promise<MilestoneCode[]> {
   const earnedAt = new Date().toISOString();
-  await db.insert(milestones).values(codes.map((code) => ({ code, earnedAt })));
+  const rows = await db
+    .insert(milestones)
+    .values(codes.map((code) => ({ code, earnedAt })))
+    .onConflictDoNothing()
+    .returning();
+  return rows.map(({ code }) => code);
 }

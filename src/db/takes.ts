@@ -54,6 +54,11 @@ export async function daysWithTakes(db: Sql): Promise<string[]> {
   return rows.map(({ day }) => day);
 }
 
+export async function takesWithoutWaveform(db: Sql): Promise<string[]> {
+  const rows = await db.select({ id: takes.id }).from(takes).where(isNull(takes.peaks));
+  return rows.map(({ id }) => id);
+}
+
 export async function insertTake(db: Sql, take: NewTake): Promise<void> {
   await db
     .insert(takes)

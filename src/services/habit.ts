@@ -11,12 +11,17 @@ export interface HabitState {
   practiceDays: string[];
 }
 
+export interface Progress {
+  earned: EarnedMilestones;
+  takesSaved: number;
+}
+
 export interface Habit {
   state: StoreApi<HabitState>;
   /** Takes in the days and milestones of every saved take. Doing it twice changes nothing. */
   catchUp(): Promise<void>;
   reach(counts: Partial<HabitCounts>): Promise<void>;
-  progress(): Promise<{ earned: EarnedMilestones; takesSaved: number }>;
+  progress(): Promise<Progress>;
   reset(): Promise<void>;
 }
 
@@ -26,12 +31,10 @@ export async function loadHabit({ db, device, notices }: Base): Promise<Habit> {
   });
 
   async function reach(counts: Partial<HabitCounts>): Promise<void> {
-    const fresh = await db.write(async (sql) => {
-      const earned = await earnedMilestones(sql);
-      const codes = milestonesReached(counts).filter((code) => !earned[code]);
-      if (codes.length) await insertMilestones(sql, codes);
-      return codes;
-    });
+    const earned = await db.read(earnedMilestones);
+    const due = milestonesReached(counts).filter((code) => !earned[code]);
+    if (due.length === 0) return;
+    const fresh = await db.write((sql) => insertMilestones(sql, due));
     for (const { code, title } of MILESTONES) {
       if (fresh.includes(code)) notices.say(`Milestone: ${title}`);
     }

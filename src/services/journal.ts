@@ -1,5 +1,6 @@
 import { resetRunningAnalyses } from '@/db/analyses';
 import { openDatabase } from '@/db/database';
+import { takesWithoutWaveform } from '@/db/takes';
 import type { Device } from '@/device/types';
 import { messageOf, warnAndCarryOn } from '@/utils/errors';
 import type { Base } from './base';
@@ -87,6 +88,8 @@ async function settle(base: Base, services: Services): Promise<void> {
   await services.habit.catchUp().catch(warnAndCarryOn);
   await services.reminders.renew().catch((error) => base.notices.say(messageOf(error), 'problem'));
   for (const takeId of await recoverStrayAudio(base)) await services.afterSave(takeId);
+  for (const takeId of await base.db.read(takesWithoutWaveform))
+    await services.archive.drawWaveform(takeId).catch(warnAndCarryOn);
   await services.outbox.flush();
 }
 

@@ -1,7 +1,7 @@
 import { NO_LABEL } from '@/services/takes/label';
 
 import { phone } from '../../doubles/phone';
-import { allTakes, countRows, launch, saveTake } from '../../support/journal';
+import { allTakes, countRows, launch, relaunch, saveTake } from '../../support/journal';
 
 let journal;
 let archive;
@@ -112,4 +112,12 @@ test('a double tap on Delete removes one take, and storage drops', async () => {
   await Promise.all([archive.deleteTake(gone.id), archive.deleteTake(gone.id)]);
   expect([await allTakes(journal), countRows('deletions')]).toEqual([[kept], 0]);
   expect(await journal.device.files.audio.usedBytes()).toBe(before / 2);
+});
+
+test('a launch draws the waveform that a kill cut off', async () => {
+  await save('Aria');
+  await phone.flush();
+  const [{ peaks }] = await allTakes(journal);
+  phone.database.rows('update takes set peaks = null');
+  expect([peaks?.length, (await allTakes(await relaunch()))[0].peaks]).toEqual([320, peaks]);
 });

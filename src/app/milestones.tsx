@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SettingRow } from '@/components/settings/SettingRow';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Pending } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useLive } from '@/context/queries';
+import { useMilestones } from '@/context/queries';
 import { Award, Lock } from '@/lib/icons';
 import { MILESTONES } from '@/rules/milestones';
 import { countOf, formatDate } from '@/utils/format';
 
 export function MilestonesScreen(): ReactNode {
-  const progress = useLive(['milestones'], ({ habit }) => habit.progress());
+  const progress = useMilestones();
   const { data } = progress;
   return (
     <Screen title="Milestones">
@@ -24,12 +24,9 @@ export function MilestonesScreen(): ReactNode {
             const earnedAt = data.earned[code];
             return (
               <Card key={code} className="py-3">
-                <SettingRow
-                  title={title}
-                  detail={earnedAt ? `Earned ${formatDate(earnedAt)}` : `Locked · ${goal}`}
-                >
+                <Row title={title} detail={earnedAt ? `Earned ${formatDate(earnedAt)}` : `Locked · ${goal}`}>
                   <Icon of={earnedAt ? Award : Lock} tone={earnedAt ? 'foreground' : 'faint'} size={24} />
-                </SettingRow>
+                </Row>
               </Card>
             );
           })}

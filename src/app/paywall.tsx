@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { SettingRow } from '@/components/settings/SettingRow';
 import { Button } from '@/components/ui/button';
 import { Card, RowCard } from '@/components/ui/card';
+import { choosable } from '@/components/ui/choosable';
 import { ProblemText } from '@/components/ui/field';
 import { Mark } from '@/components/ui/mark';
+import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Banner, Failure, Spinner } from '@/components/ui/states';
 import { Switch } from '@/components/ui/switch';
@@ -59,12 +60,12 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
       </Text>
       {entitlement && (
         <Card>
-          <SettingRow
+          <Row
             title={formatSubscription(entitlement)}
             detail={clearSample && 'Test switch: turn it off to clear the subscription.'}
           >
             {clearSample && <Switch on label="Test subscription" onChange={() => clear.run()} />}
-          </SettingRow>
+          </Row>
         </Card>
       )}
       {plans.isPending && <Spinner />}
@@ -76,13 +77,11 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
           {plans.data.map(({ id, title, price, period }) => (
             <RowCard
               key={id}
-              role="radio"
-              aria-checked={id === planId}
+              {...choosable('radio', id === planId, () => setPlanId(id))}
               title={title}
               detail={`${price} a ${period}`}
               className="p-4"
               trailing={<Mark on={id === planId} />}
-              onPress={() => setPlanId(id)}
             />
           ))}
         </View>

@@ -4,6 +4,7 @@ import { TakeRow } from '@/components/lists/TakeRow';
 import { TakesByDay } from '@/components/lists/TakesByDay';
 import { SongActions } from '@/components/takes/SongActions';
 import { Button } from '@/components/ui/button';
+import { choosable } from '@/components/ui/choosable';
 import { Mark } from '@/components/ui/mark';
 import { Screen } from '@/components/ui/screen';
 import { Panel } from '@/components/ui/states';
@@ -35,11 +36,9 @@ export function SongScreen({ route, navigation }: ScreenProps<'Song'>): ReactNod
   const row = (take: Take): ReactNode => (
     <View className="flex-row items-center">
       <Pressable
-        role="checkbox"
+        {...choosable('checkbox', picked.includes(take.id), () => toggle(take.id))}
         aria-label={`Select ${formatWhenSung(take)}`}
-        aria-checked={picked.includes(take.id)}
         className="h-14 w-11 justify-center active:opacity-70"
-        onPress={() => toggle(take.id)}
       >
         <Mark on={picked.includes(take.id)} />
       </Pressable>

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
+import { choosable } from '@/components/ui/choosable';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -27,11 +28,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         {Object.entries(TABS).map(([name, { label, icon }]) => (
           <Pressable
             key={name}
-            role="tab"
+            {...choosable('tab', name === current, () => navigation.navigate(name))}
             aria-label={label}
-            aria-selected={name === current}
             className="grow flex-row items-center justify-center gap-2 px-3 active:opacity-70"
-            onPress={() => navigation.navigate(name)}
           >
             <Icon of={icon} size={22} tone={name === current ? 'foreground' : 'muted'} />
             {name === current && (

@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Take, TakeFilter } from '@/db/takes';
+import type { Progress } from '@/services/habit';
 import type { Journal } from '@/services/journal';
 import { LIVE, useJournal } from './journal';
 
@@ -26,6 +27,9 @@ export function useLive<T>(key: unknown[], read: (journal: Journal) => Promise<T
 /** Null once the take is gone. */
 export const useTake = (id: string): UseQueryResult<Take | null> =>
   useLive(['take', id], ({ archive }) => archive.take(id));
+
+export const useMilestones = (): UseQueryResult<Progress> =>
+  useLive(['milestones'], ({ habit }) => habit.progress());
 
 const allPages = ({ pages }: { pages: Take[][] }): Take[] => pages.flat();
 

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, type DateTimeFormatOptions } from 'luxon';
 import { dayNumber } from './days';
 
 /** 75,300 ms is "1:15". */
@@ -12,20 +12,31 @@ export const formatFineClock = (ms: number): string => `${formatClock(ms)}.${Mat
 
 export const formatSeconds = (ms: number): string => `${(ms / 1000).toFixed(1)} s`;
 
-export const formatDate = (iso: string): string => DateTime.fromISO(iso).toLocaleString(DateTime.DATE_MED);
+/**
+ * Writes what the clock read, in the user's locale. It goes by way of UTC, because a cached formatter keeps
+ * its time zone after the phone has left it, and Hermes knows no zones by offset.
+ */
+const written = (at: DateTime, style: DateTimeFormatOptions): string =>
+  at.setZone('utc', { keepLocalTime: true }).toLocaleString({ ...style, timeZone: 'UTC' });
+
+export const formatDate = (iso: string): string => written(DateTime.fromISO(iso), DateTime.DATE_MED);
 
 /** Takes an ISO time or HH:mm. A time keeps the offset it was written with, so it reads as the clock did. */
 export const formatTime = (iso: string): string =>
-  DateTime.fromISO(iso, { setZone: true }).toLocaleString(DateTime.TIME_SIMPLE);
+  written(DateTime.fromISO(iso, { setZone: true }), DateTime.TIME_SIMPLE);
 
 export const formatLongDay = (day: string): string =>
-  DateTime.fromISO(day).toLocaleString({ weekday: 'long', month: 'long', day: 'numeric' });
+  written(DateTime.fromISO(day), { weekday: 'long', month: 'long', day: 'numeric' });
+
+/** 1 is Monday, as the first day of 2024 was. Luxon's own list needs `formatToParts`, which iOS gets wrong. */
+export const formatWeekday = (weekday: number, length: 'long' | 'narrow'): string =>
+  written(DateTime.utc(2024, 1, weekday), { weekday: length });
 
 export function formatDay(day: string, today: string): string {
   const daysAgo = dayNumber(today) - dayNumber(day);
   if (daysAgo === 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
-  return DateTime.fromISO(day).toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY);
+  return written(DateTime.fromISO(day), DateTime.DATE_MED_WITH_WEEKDAY);
 }
 
 export const formatWhenSung = (take: { localDay: string; recordedAt: string }): string =>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ReminderCard } from '@/components/settings/ReminderCard';
-import { SettingRow } from '@/components/settings/SettingRow';
 import { StorageCard } from '@/components/settings/StorageCard';
 import { Button } from '@/components/ui/button';
 import { Card, RowCard } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { useStack } from '@/context/routes';
 import { useActiveEntitlement } from '@/context/subscription';
@@ -16,9 +16,9 @@ export function SettingsScreen(): ReactNode {
     <Screen tab title="Settings">
       <ReminderCard />
       <Card>
-        <SettingRow title="Subscription" detail={formatSubscription(entitlement)}>
+        <Row title="Subscription" detail={formatSubscription(entitlement)}>
           <Button look="secondary" label="Manage" onPress={() => stack.navigate('Paywall')} />
-        </SettingRow>
+        </Row>
       </Card>
       <RowCard
         title="Feedback"

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { useStore } from 'zustand';
 import { adjustable } from '@/components/ui/adjustable';
+import { LETS_PAGE_SCROLL, useDragOrTap } from '@/components/ui/touch';
 import { useWidth } from '@/components/ui/use-width';
 import { usePalette } from '@/lib/theme';
 import { ribbonPath } from '@/utils/chartPaths';
@@ -16,7 +17,6 @@ import { Playhead } from './Playhead';
 import { GUTTER } from './Plot';
 import type { Timeline } from './timeline';
 import { Trace } from './Trace';
-import { LETS_PAGE_SCROLL, useDragOrTap } from './use-steering';
 
 const HEIGHT = 44;
 const MIN_FRAME_WIDTH = 12;
@@ -64,8 +64,10 @@ export function Overview({ timeline, pitches, sung }: Props): ReactNode {
   const [width, onLayout] = useWidth();
   const takeMs = useStore(timeline.view, (view) => view.takeMs);
   const canvas = useMemo(() => ({ view: wholeTake(takeMs), width }), [takeMs, width]);
-  const gesture = useDragOrTap(timeline, width, {
-    onDrag: (by, at) => timeline.steer((view) => dragged(view, by, at)),
+  const gesture = useDragOrTap(width, {
+    onGrab: timeline.grab,
+    onLetGo: timeline.letGo,
+    onDrag: (at, by) => timeline.steer((view) => dragged(view, by, at)),
     onTap: (at) => timeline.seek(at * takeMs),
   });
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { useStore } from 'zustand';
+import { LETS_PAGE_SCROLL } from '@/components/ui/touch';
 import { useWidth } from '@/components/ui/use-width';
 import type { Canvas } from '@/utils/chartPaths';
 import { type Scale, yOf } from '@/utils/chartScales';
@@ -10,7 +11,7 @@ import { Label } from './Label';
 import { Playhead } from './Playhead';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 import type { Timeline } from './timeline';
-import { LETS_PAGE_SCROLL, useSteering } from './use-steering';
+import { useSteering } from './use-steering';
 import { useWheel } from './use-wheel';
 
 /** The room for the names of values, left of every plot. */

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { RowCard } from '@/components/ui/card';
 import { Tile } from '@/components/ui/icon';
-import { useLive } from '@/context/queries';
+import { useMilestones } from '@/context/queries';
 import { useStack } from '@/context/routes';
 import { Award } from '@/lib/icons';
 import { MILESTONES } from '@/rules/milestones';
 
 export function NextMilestone(): ReactNode {
   const stack = useStack();
-  const earned = useLive(['milestones'], ({ habit }) => habit.progress()).data?.earned ?? {};
+  const earned = useMilestones().data?.earned ?? {};
   const next = MILESTONES.find(({ code }) => !earned[code]);
   const latest = MILESTONES.filter(({ code }) => earned[code])
     .sort((a, b) => earned[a.code]!.localeCompare(earned[b.code]!))

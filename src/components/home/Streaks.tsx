@@ -8,7 +8,7 @@ import { classes } from '@/lib/classes';
 import { Check } from '@/lib/icons';
 import { currentStreak, longestStreak } from '@/rules/streak';
 import { weekOf } from '@/utils/days';
-import { countOf, formatLongDay } from '@/utils/format';
+import { countOf, formatLongDay, formatWeekday } from '@/utils/format';
 
 function Figure({ label, days }: { label: string; days: number }): ReactNode {
   return (
@@ -33,7 +33,7 @@ function Day({ day, sung, isToday }: { day: string; sung: boolean; isToday: bool
         maxFontSizeMultiplier={1.3}
         className={classes('text-xs', isToday && 'font-strong text-foreground')}
       >
-        {date.toLocaleString({ weekday: 'narrow' })}
+        {formatWeekday(date.weekday, 'narrow')}
       </Text>
       <View
         className={classes(

@@ -1,15 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { LETS_PAGE_SCROLL } from '@/components/charts/use-steering';
 import { adjustable } from '@/components/ui/adjustable';
 import { Text } from '@/components/ui/text';
+import { LETS_PAGE_SCROLL, useDragOrTap } from '@/components/ui/touch';
 import { useWidth } from '@/components/ui/use-width';
 import type { Take } from '@/db/takes';
 import type { Playback } from '@/services/playback/playback';
@@ -31,21 +26,15 @@ export function Scrubber({ take: { peaks, durationMs }, playback, label, height 
   /** The playhead follows the finger, and the audio follows when it lifts. */
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const positionMs = Math.min(durationMs, draggedMs ?? playedMs);
-  const msAt = (x: number): number => clamp(x / width, 0, 1) * durationMs;
+  const msAt = (share: number): number => clamp(share, 0, 1) * durationMs;
 
-  const drag = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-4, 4],
-    onUpdate: ({ x }) => setDraggedMs(msAt(x)),
-    onDeactivate: ({ x, canceled }) => {
-      if (!canceled) void playback.seek(msAt(x));
+  const gesture = useDragOrTap(width, {
+    onDrag: (at) => setDraggedMs(msAt(at)),
+    onLetGo(at, canceled) {
+      if (!canceled) void playback.seek(msAt(at));
       setDraggedMs(null);
     },
-  });
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDistance: 10,
-    onActivate: ({ x }) => void playback.seek(msAt(x)),
+    onTap: (at) => void playback.seek(msAt(at)),
   });
 
   const slider = adjustable({
@@ -57,7 +46,7 @@ export function Scrubber({ take: { peaks, durationMs }, playback, label, height 
   });
   return (
     <View className="gap-2">
-      <GestureDetector gesture={useCompetingGestures(drag, tap)}>
+      <GestureDetector gesture={gesture}>
         <View {...slider} onLayout={onLayout} className={LETS_PAGE_SCROLL} style={{ height }}>
           <View style={{ pointerEvents: 'none' }}>
             <Waveform peaks={peaks} width={width} height={height} played={positionMs / durationMs} />

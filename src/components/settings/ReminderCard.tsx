@@ -1,16 +1,14 @@
-import { Info } from 'luxon';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/choices';
 import { ProblemText } from '@/components/ui/field';
+import { Row } from '@/components/ui/row';
 import { Switch } from '@/components/ui/switch';
 import { useJournal } from '@/context/journal';
 import type { Reminders } from '@/services/reminders';
 import { messageOf } from '@/utils/errors';
-import { SettingRow } from './SettingRow';
 import { TimePicker } from './TimePicker';
+import { WeekdayToggles } from './WeekdayToggles';
 
 const toggled = (days: number[], day: number): number[] =>
   days.includes(day) ? days.filter((other) => other !== day) : [...days, day].sort();
@@ -30,27 +28,17 @@ export function ReminderCard(): ReactNode {
     : 'A nudge to sing';
   return (
     <Card>
-      <SettingRow title="Reminder" detail={detail}>
+      <Row title="Reminder" detail={detail}>
         <Switch label="Reminder" on={enabled} onChange={() => change((old) => ({ enabled: !old.enabled }))} />
-      </SettingRow>
+      </Row>
       <ProblemText text={problem} />
-      <SettingRow title="Time">
+      <Row title="Time">
         <TimePicker label="Time" time={time} onChange={(picked) => change(() => ({ time: picked }))} />
-      </SettingRow>
-      <View role="group" aria-label="Weekdays" className="-mx-1 flex-row flex-wrap gap-0.5">
-        {Info.weekdays('long').map((name, index) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            aria-label={name}
-            aria-checked={weekdays.includes(index + 1)}
-            label={Info.weekdays('narrow')[index]}
-            chosen={weekdays.includes(index + 1)}
-            className="px-0"
-            onPress={() => change((old) => ({ weekdays: toggled(old.weekdays, index + 1) }))}
-          />
-        ))}
-      </View>
+      </Row>
+      <WeekdayToggles
+        weekdays={weekdays}
+        onToggle={(day) => change((old) => ({ weekdays: toggled(old.weekdays, day) }))}
+      />
     </Card>
   );
 }

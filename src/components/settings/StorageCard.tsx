@@ -3,13 +3,13 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Confirmation } from '@/components/ui/confirmation';
 import { ProblemText } from '@/components/ui/field';
+import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useJournal } from '@/context/journal';
 import { useLive } from '@/context/queries';
 import { useStack } from '@/context/routes';
 import { Trash } from '@/lib/icons';
 import { formatBytes } from '@/utils/format';
-import { SettingRow } from './SettingRow';
 
 export function StorageCard(): ReactNode {
   const { wipe, notices } = useJournal();
@@ -25,9 +25,9 @@ export function StorageCard(): ReactNode {
 
   return (
     <Card>
-      <SettingRow title="Storage used" detail="Takes live only on this device.">
+      <Row title="Storage used" detail="Takes live only on this device.">
         <Text kind="label">{used.data === undefined ? '…' : formatBytes(used.data)}</Text>
-      </SettingRow>
+      </Row>
       <ProblemText text={used.error?.message} />
       <Button look="danger" icon={Trash} label="Delete all data" onPress={() => setAsking(true)} />
       {asking && (

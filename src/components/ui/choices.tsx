@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 import { classes } from '@/lib/classes';
+import { choosable } from './choosable';
 import { Text } from './text';
 
 interface ChipProps extends Omit<PressableProps, 'children'> {
@@ -61,12 +62,10 @@ export function ChipChoice<Value extends string>({
         {entriesOf(options).map(([option, wording]) => (
           <Chip
             key={option}
-            role="radio"
-            aria-checked={option === value}
+            {...choosable('radio', option === value, () => onChange(option))}
             label={wording}
             chosen={option === value}
             className="px-3"
-            onPress={() => onChange(option)}
           />
         ))}
       </View>
@@ -85,13 +84,11 @@ export function Segments<Value extends string>({
       {entriesOf(options).map(([option, wording]) => (
         <Pressable
           key={option}
-          role="tab"
-          aria-selected={option === value}
+          {...choosable('tab', option === value, () => onChange(option))}
           className={classes(
             'min-h-11 flex-1 items-center justify-center rounded px-2 active:opacity-70',
             option === value ? 'bg-raised' : 'bg-secondary',
           )}
-          onPress={() => onChange(option)}
         >
           <Text kind="label" className={classes('text-center text-sm', option !== value && 'text-muted')}>
             {wording}

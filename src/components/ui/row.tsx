@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/text';
+import { Text } from './text';
 
-/** A named setting, with its control at the end. */
-export function SettingRow({
+/** A title and its detail, with a control or a value at the end. */
+export function Row({
   title,
   detail,
   children,

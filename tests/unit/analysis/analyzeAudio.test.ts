@@ -8,7 +8,7 @@ import { analyzeAudio } from '@/services/studio/analyzeAudio';
 import { WavError } from '@/utils/wav';
 
 import { silence, sourceOf, voice, wavOf } from '../../support/signals';
-import { between, expectWithin, worstCents } from './helpers';
+import { between, expectWithin, pitchesFrom, worstCents } from './helpers';
 
 const longTake = sourceOf(wavOf(voice({ hz: 220, seconds: 18 })));
 
@@ -21,6 +21,16 @@ test.each([8_000, 11_025, 16_000, 22_050, 32_000, 44_100, 48_000, 96_000, 192_00
       expect(pitchTrace).toHaveLength(37);
       expect(worstCents(between(pitchTrace, 60, 360), () => hz)).toBeLessThan(3);
       expectWithin(dynamics[18].dbfs, -20, 0.4);
+    }
+  },
+);
+
+test.each([22_050, 32_000, 44_100, 48_000])(
+  'no whistle in a %d Hz file folds down to a note',
+  async (rateHz) => {
+    for (const hz of pitchesFrom(1200, 10_500, 24)) {
+      const whistle = voice({ hz, seconds: 0.2, harmonics: [1], rateHz });
+      expect([hz, await analyzeAudio(sourceOf(wavOf(whistle, rateHz)))]).toEqual([hz, null]);
     }
   },
 );

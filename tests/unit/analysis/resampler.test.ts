@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { createResampler, resampledCount } from '@/analysis/resampler';
 
 import { join, noise, rmsOf, toInt16, voice } from '../../support/signals';
+import { expectWithin } from './helpers';
 
 function resample(chunks, fromHz, toHz, purpose) {
   const resampler = createResampler(fromHz, toHz, purpose);
@@ -35,13 +36,39 @@ test.each([
 });
 
 test.each([
-  ['listening', 48_000, 32_000, 16_500],
-  ['listening', 44_100, 32_000, 20_000],
-  ['analysis', 32_000, 16_000, 15_500],
-  ['analysis', 44_100, 16_000, 12_500],
-  ['analysis', 48_000, 16_000, 16_440],
-])('for %s from %d to %d Hz, %d Hz does not fold down', (purpose, fromHz, toHz, hz) => {
-  expect(middleDb(resample([sine(hz, fromHz)], fromHz, toHz, purpose))).toBeLessThan(-70);
+  [48_000, 19_300],
+  [44_100, 20_000],
+])('for listening from %d to 32000 Hz, %d Hz does not fold down', (fromHz, hz) => {
+  expect(middleDb(resample([sine(hz, fromHz)], fromHz, 32_000))).toBeLessThan(-70);
+});
+
+describe.each([8_000, 11_025, 22_050, 32_000, 44_100, 44_101, 48_000, 192_000])(
+  'for analysis from %d Hz',
+  (fromHz) => {
+    const analyzed = (hz) => resample([sine(hz, fromHz)], fromHz, 16_000, 'analysis');
+
+    test('a tone keeps its level up to half of the band', () => {
+      for (const share of [0.01, 0.1, 0.15, 0.2, 0.25]) {
+        expectWithin(middleDb(analyzed(share * Math.min(fromHz, 16_000))), 0, 0.3);
+      }
+    });
+
+    test('a tone keeps its timing', () => {
+      const exact = sine(500, 16_000);
+      expect(middleDb(analyzed(500).map((sample, i) => sample - exact[i]))).toBeLessThan(-30);
+    });
+  },
+);
+
+test.each([
+  [32_000, 14_900, 1100],
+  [44_100, 14_900, 1100],
+  [48_000, 17_100, 1100],
+  [96_000, 31_000, 1000],
+])('for analysis from %d Hz, %d Hz does not fold down to a pitch of %d Hz', (fromHz, hz, foldedHz) => {
+  const output = resample([sine(hz, fromHz)], fromHz, 16_000, 'analysis');
+  const likeness = sine(foldedHz, 16_000).reduce((sum, sample, i) => sum + sample * output[i], 0);
+  expect(20 * Math.log10(Math.abs(likeness) / output.length)).toBeLessThan(-65);
 });
 
 test('any rates and chunks give the same samples, and the promised number', () => {

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Database, SqlJsStatic, SqlValue } from 'sql.js';
 
-import { lasting, native, onKill, storageStep } from './process';
+import { isIos, lasting, native, onKill, storageStep } from './process';
 
 let engine: SqlJsStatic;
 let connection: Database | null = null;
@@ -57,13 +57,19 @@ export function rows(sql: string, params: SqlValue[] = []) {
 const WRITES = /(^|;)\s*(insert|update|delete|replace|create|alter|drop|commit)\b/im;
 const survives = (sql: string) => !WRITES.test(sql) || storageStep(sql.trim().slice(0, 60));
 
+/** iOS binds every number as a REAL, where Android and sql.js bind a whole one as an INTEGER. */
+function asBound(sql: string, params: SqlValue[]) {
+  let index = 0;
+  return isIos ? sql.replace(/\?/g, () => (typeof params[index++] === 'number' ? '(? + 0.0)' : '?')) : sql;
+}
+
 function statementFor(sql: string) {
   let failed = false;
   return {
     executeForRawResultAsync: (params: SqlValue[]) =>
       native(() => {
         failed = true;
-        const found = survives(sql) ? rows(sql, params) : [];
+        const found = survives(sql) ? rows(asBound(sql, params), params) : [];
         failed = false;
         return { getAllAsync: () => native(() => found) };
       }),

@@ -1,4 +1,5 @@
 import { type AudioMode, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 /** Given whole every time: a field that is left out goes back to its native default. */
 const PLAYBACK: AudioMode = {
@@ -12,15 +13,14 @@ const PLAYBACK: AudioMode = {
 
 let recording = false;
 
-export function enterRecordingMode(): Promise<void> {
-  recording = true;
-  return setAudioModeAsync({ ...PLAYBACK, allowsRecording: true });
+async function enterMode(allowsRecording: boolean): Promise<void> {
+  recording = allowsRecording;
+  // Android's defaults are this mode already, and setting one there turns the speakerphone on, even in a call.
+  if (Platform.OS === 'ios') await setAudioModeAsync({ ...PLAYBACK, allowsRecording });
 }
 
-export function enterPlaybackMode(): Promise<void> {
-  recording = false;
-  return setAudioModeAsync(PLAYBACK);
-}
+export const enterRecordingMode = (): Promise<void> => enterMode(true);
+export const enterPlaybackMode = (): Promise<void> => enterMode(false);
 
 /** Recording mode plays too, and leaving it would stop the recorder. */
 export async function allowPlayback(): Promise<void> {

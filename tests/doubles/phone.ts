@@ -176,6 +176,8 @@ export const phone = {
     for (const component of components()) component.onMediaServicesReset?.();
     await flush();
   },
+  /** Android only. */
+  destroyActivity: () => void (hardware.noActivity = true),
   stallMicrophone: (stalled = true) => void (hardware.stalled = stalled),
   /** The rate that later segments really get. Null gives the one asked for. */
   setSampleRate: (rateHz: number | null) => void (hardware.rateHz = rateHz),
@@ -202,11 +204,13 @@ export const phone = {
   },
   reachabilityProbes: () => connectivity.probes,
 
-  /** 'default' until the app sets a mode; on iOS that is silenced by the switch. */
+  /** On iOS 'default', which the switch silences, until the app sets a mode. Android goes by its microphone. */
   audioMode() {
+    if (!isIos) return phone.isCapturing() ? 'recording' : 'playback';
     if (session.mode.allowsRecording) return 'recording';
     return session.mode.interruptionMode === 'mixWithOthers' ? 'default' : 'playback';
   },
+  isOnSpeakerphone: () => hardware.speakerphone,
   isCapturing: () => components().some(({ capturing }) => capturing),
   input: () => currentInput().uid,
   /** Every player that has not been released, oldest first. */

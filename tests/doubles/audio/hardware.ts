@@ -15,8 +15,11 @@ export type Route = keyof typeof INPUTS;
 export const hardware = lasting(() => ({
   route: 'builtIn' as Route,
   silentSwitch: true,
+  speakerphone: false,
   stalled: false,
   inBackground: false,
+  /** Android has destroyed the app's activity, and kept its process. */
+  noActivity: false,
   /** What a call leaves an Android stream with, or null outside a call. */
   call: null as 'zeros' | 'nothing' | null,
   /** Null gives the rate that was asked for. */

@@ -1,7 +1,7 @@
 /** expo-audio. */
 import { permissionResponse, promptFor } from '../permissions';
 import { isIos, native } from '../process';
-import { DEFAULT_MODE, session } from './hardware';
+import { DEFAULT_MODE, hardware, session } from './hardware';
 import { AudioPlayer } from './player';
 import { AudioRecorder } from './recorder';
 import { AudioStream } from './stream';
@@ -13,11 +13,12 @@ export const IOSOutputFormat = { LINEARPCM: 'lpcm' };
 export const createAudioPlayer = ({ uri }: { uri: string }, { updateInterval = 500 } = {}) =>
   new AudioPlayer(uri, updateInterval);
 
-/** Fields that are left out go back to their defaults. */
+/** Fields that are left out go back to their defaults. Android has no recording mode. */
 export const setAudioModeAsync = (fields: Partial<typeof DEFAULT_MODE>) =>
   native(() => {
+    if (!isIos) return void (hardware.speakerphone = true);
     const mode = { ...DEFAULT_MODE, ...fields };
-    if (isIos && mode.allowsRecording && !mode.playsInSilentMode) {
+    if (mode.allowsRecording && !mode.playsInSilentMode) {
       throw new Error('playsInSilentMode == false and allowsRecording == true cannot be set on iOS');
     }
     session.mode = mode;

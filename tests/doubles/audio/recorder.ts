@@ -54,6 +54,7 @@ export class AudioRecorder extends SharedObject implements Component {
   constructor(private options: Options) {
     super();
     if (isIos) checkFormat(options);
+    else if (hardware.noActivity) throw new Error('The current activity is no longer available');
     if (isIos && !app.dying) session.components.add(this);
   }
 

@@ -65,6 +65,12 @@ test('a call shows as a pause, and a player paused meanwhile stays paused after 
   expect(phone.players()).toMatchObject([{ sounding: false, positionMs: 500 }]);
 });
 
+test('opening a take during a call leaves the call off the loudspeaker', async () => {
+  await phone.startCall();
+  await load();
+  expect(phone.isOnSpeakerphone()).toBe(false);
+});
+
 test('release frees the player, and later calls do nothing', async () => {
   const { player, statuses } = await load();
   player.play();

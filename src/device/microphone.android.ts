@@ -15,17 +15,20 @@ const ROUTE_POLL_MS = 500;
  * long. The wait allows for phones whose noise gate closes between phrases.
  */
 const SILENCED_MS = 3_000;
+/** Before a take's first sound, such a gate stays closed for as long as the singer is getting ready. */
+const SILENCED_AT_START_MS = 15_000;
 
-function bufferReader(listener: CaptureListener): (buffer: AudioStreamBuffer) => void {
+function bufferReader(resumed: boolean, listener: CaptureListener): (buffer: AudioStreamBuffer) => void {
   let sampleCount = 0;
-  let lastSignalMs = Infinity;
+  let lastSignalMs = 0;
   return ({ data, sampleRate }) => {
     const samples = new Int16Array(data);
     sampleCount += samples.length;
     const recordedMs = durationMsOf({ sampleCount, rateHz: sampleRate });
     const level = meter(samples);
     if (level.levelDb > SILENCE_DB) lastSignalMs = recordedMs;
-    const silenced = recordedMs - lastSignalMs >= SILENCED_MS;
+    const allowedMs = resumed || lastSignalMs > 0 ? SILENCED_MS : SILENCED_AT_START_MS;
+    const silenced = recordedMs - lastSignalMs >= allowedMs;
     listener.onProgress({ recordedMs: silenced ? lastSignalMs : recordedMs, ...level });
     if (silenced) listener.onFault('interrupted');
   };
@@ -37,35 +40,44 @@ async function dropSilencedTail(name: string): Promise<void> {
   if (!file) return;
   try {
     const layout = await readWavLayout(file);
-    await writeSizes(file, { ...layout, sampleCount: await endOfSignal(file, layout) });
+    const sampleCount = await endOfSignal(file, layout);
+    // A size of 0 would be read as a header that a kill left unfinished.
+    if (sampleCount === 0) await files.audio.remove(name);
+    else await writeSizes(file, { ...layout, sampleCount });
   } finally {
     await file.close();
   }
 }
 
-export const microphone = phoneMicrophone(async (name, _options, listener): Promise<Capture> => {
+export const microphone = phoneMicrophone(async (name, { resumed = false }, listener): Promise<Capture> => {
+  // Never prepared, so it holds no microphone. Only a recorder can list the inputs.
+  const probe = new AudioModule.AudioRecorder({ extension: '.wav' });
   const stream = new AudioModule.AudioStream({
     sampleRate: RECORDING_RATE_HZ,
     channels: 1,
     encoding: 'int16',
   });
+
+  function release(): void {
+    stream.stop();
+    stream.release();
+    probe.release();
+  }
+
   try {
     await stream.start();
     await stream.startFileRecordingAsync({ uri: audioFile(name).uri, format: 'wav' });
   } catch (error) {
-    stream.stop();
-    stream.release();
+    release();
     throw error;
   }
 
-  // Never prepared, so it holds no microphone. Only a recorder can list the inputs.
-  const probe = new AudioModule.AudioRecorder({ extension: '.wav' });
   const inputsChanged = inputWatcher(probe);
   let silenced = false;
   const timer = setInterval(() => inputsChanged() && onFault('route'), ROUTE_POLL_MS);
   const buffers = stream.addListener(
     'audioStreamBuffer',
-    bufferReader({ onProgress: (progress) => listener.onProgress(progress), onFault }),
+    bufferReader(resumed, { onProgress: (progress) => listener.onProgress(progress), onFault }),
   );
 
   function unwatch(): void {
@@ -82,14 +94,8 @@ export const microphone = phoneMicrophone(async (name, _options, listener): Prom
   return {
     async stop() {
       unwatch();
-      try {
-        // `stop` alone would close the file too, but on the JS thread and hiding any failure.
-        await stream.stopFileRecordingAsync();
-      } finally {
-        stream.stop();
-        stream.release();
-        probe.release();
-      }
+      // `stop` alone would close the file too, but on the JS thread and hiding any failure.
+      await stream.stopFileRecordingAsync().finally(release);
       if (silenced) await dropSilencedTail(name);
     },
   };

@@ -57,6 +57,13 @@ export interface Capture {
   stop(): Promise<void>;
 }
 
+export interface CaptureOptions {
+  /** A player sounds at the same time. */
+  withTones: boolean;
+  /** The segment carries on a take that was paused. */
+  resumed?: boolean;
+}
+
 export interface Microphone {
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
@@ -65,9 +72,8 @@ export interface Microphone {
   /**
    * Puts the audio session in recording mode and writes mono 16-bit WAV to a new file `name` in
    * `Files.audio`. What has been captured survives a kill, though the header's sizes may be stale.
-   * `withTones` means that a player sounds at the same time.
    */
-  start(name: string, options: { withTones: boolean }, listener: CaptureListener): Promise<Capture>;
+  start(name: string, options: CaptureOptions, listener: CaptureListener): Promise<Capture>;
   /** Returns the audio session to playback mode. Safe to call at any time when nothing is being captured. */
   release(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import type { CaptureFault, CaptureProgress, Device } from '@/device/types';
+import type { CaptureFault, CaptureOptions, CaptureProgress, Device } from '@/device/types';
 
 const STALL_CHECK_MS = 500;
 /** Silent checks in a row. Counting them, not clock time, keeps a busy JS thread from looking like a stall. */
@@ -17,21 +17,17 @@ export interface SegmentListener {
 export async function recordSegment(
   { microphone, shell }: Device,
   name: string,
-  withTones: boolean,
+  options: CaptureOptions,
   listener: SegmentListener,
 ): Promise<() => Promise<void>> {
   let checksLeft = FIRST_AUDIO_CHECKS;
-  const capture = await microphone.start(
-    name,
-    { withTones },
-    {
-      onProgress(progress) {
-        checksLeft = STALL_CHECKS;
-        listener.onProgress(progress);
-      },
-      onFault: listener.onInterrupted,
+  const capture = await microphone.start(name, options, {
+    onProgress(progress) {
+      checksLeft = STALL_CHECKS;
+      listener.onProgress(progress);
     },
-  );
+    onFault: listener.onInterrupted,
+  });
   const watchdog = setInterval(() => {
     if (--checksLeft === 0) listener.onInterrupted('stalled');
   }, STALL_CHECK_MS);

@@ -83,8 +83,10 @@ export function createRecorder(base: Base, afterSave: (takeId: string) => Promis
 
   /** A segment that fails to start keeps its number, so that a file it left is neither reused nor orphaned. */
   async function startSegment(): Promise<void> {
-    const name = segmentName(session.draft.id, session.segmentsMs.push(0) - 1);
-    session.stopSegment = await recordSegment(device, name, session.withTones, { onProgress, onInterrupted });
+    const index = session.segmentsMs.push(0) - 1;
+    const name = segmentName(session.draft.id, index);
+    const options = { withTones: session.withTones, resumed: index > 0 };
+    session.stopSegment = await recordSegment(device, name, options, { onProgress, onInterrupted });
     state.setState({ phase: 'recording', cause: null });
   }
 

@@ -14,8 +14,17 @@ test('exact zeros are an interruption only after 3 s of them', async () => {
   expect(faults).toEqual(['interrupted']);
 });
 
-test('zeros before the first sound are no interruption', async () => {
-  const { faults, progress } = await startCapture('take.wav');
-  await phone.sing(12_000, zeros);
-  expect([faults, progress.at(-1)?.recordedMs]).toEqual([[], 12_000]);
+test('zeros before a take’s first sound are an interruption only after 15 s, and leave no file', async () => {
+  const { stop, faults, progress } = await startCapture('take.wav');
+  await phone.sing(14_900, zeros);
+  expect([faults, progress.at(-1)?.recordedMs]).toEqual([[], 14_900]);
+  await phone.sing(100, zeros);
+  await stop();
+  expect([faults, progress.at(-1)?.recordedMs, phone.audio.names()]).toEqual([['interrupted'], 0, []]);
+});
+
+test('a start after the activity has gone leaves the microphone off', async () => {
+  phone.destroyActivity();
+  await expect(startCapture('take.wav')).rejects.toThrow('could not be opened');
+  expect([phone.audio.names(), phone.isCapturing()]).toEqual([[], false]);
 });

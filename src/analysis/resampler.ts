@@ -18,7 +18,8 @@ const ANALYSIS_SPAN = 10;
 
 function filterFor(purpose: Purpose, up: number, down: number): RateFilter {
   if (purpose === 'listening') return sincFilter(up, down, LISTENING_SPAN);
-  return down > up ? splineFilter(up, down) : sincFilter(up, down, ANALYSIS_SPAN);
+  // Between closer rates the spline leaves images strong enough to beat with a whistle, like a low note.
+  return down >= 2 * up ? splineFilter(up, down) : sincFilter(up, down, ANALYSIS_SPAN);
 }
 
 const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));

@@ -6,7 +6,7 @@ const LIFT = 0.165;
 const SPREAD = 2.5;
 
 /**
- * Lowers the rate by any ratio, for measuring rather than listening. It is flat within 0.3 dB to a quarter of
+ * Lowers the rate by any ratio of 2 or more, for measuring rather than listening. It is flat within 0.3 dB to a quarter of
  * the new rate. At 16 kHz, what would fold to under 1100 Hz, and pass for a pitch, is at least 65 dB down.
  *
  * Each sample is shared among three outputs by a quadratic B-spline. Its shares are quadratics in its place

@@ -18,6 +18,7 @@ const audioPlace: Place = () => ensured(Paths.document, 'ExpoAudio');
 const scratchPlace: Place = () => ensured(Paths.cache, 'scratch');
 
 export const audioFile = (name: string): File => new File(audioPlace(), name);
+export const scratchFile = (name: string): File => new File(scratchPlace(), name);
 
 function openFile(handle: FileHandle, size: number): OpenFile {
   // A handle has one cursor, and reads and writes move it on another thread.

@@ -11,6 +11,7 @@ import { RECORDING_RATE_HZ } from '@/constants/limits';
 
 import { SILENCE_DB } from './metering';
 import { inputWatcher, phoneMicrophone } from './phone-microphone';
+import { keepSpareCopy } from './spare-copy';
 import type { Capture, CaptureFault, CaptureListener } from './types';
 
 const POLL_MS = 100;
@@ -109,11 +110,15 @@ export const microphone = phoneMicrophone(async (name, { withTones }, listener):
     recorder.record();
     if (!recorder.isRecording) throw new Error('The recorder did not start.');
     const unwatch = watch(recorder, inputs, listener);
+    const restoreIfEmptied = keepSpareCopy(name);
     return {
       stop() {
         unwatch();
         // A recorder that lives on would empty its file when the system's media services restart.
-        return recorder.stop().finally(() => recorder.release());
+        return recorder
+          .stop()
+          .finally(() => recorder.release())
+          .finally(restoreIfEmptied);
       },
     };
   } catch (error) {

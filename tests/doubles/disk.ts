@@ -15,6 +15,20 @@ export class DiskFull extends Error {
 export class DiskFile {
   size = 0;
   private store = new Uint8Array(0);
+  /** The leading bytes that a clone shares. They are copied before either file changes them. */
+  private sharedBytes = 0;
+  /** The bytes that it got by being cloned, which take no space. */
+  private clonedBytes = 0;
+
+  get usedBytes() {
+    return this.size - this.clonedBytes;
+  }
+
+  clone() {
+    const { size, bytes } = this;
+    this.sharedBytes = size;
+    return Object.assign(new DiskFile(), { size, store: bytes, sharedBytes: size, clonedBytes: size });
+  }
 
   /** A view, not a copy. */
   get bytes() {
@@ -25,10 +39,11 @@ export class DiskFile {
     const end = offset + bytes.length;
     const growth = Math.max(0, end - this.size);
     if (growth > disk.freeBytes) throw new DiskFull();
-    if (end > this.store.length) {
+    if (end > this.store.length || offset < this.sharedBytes) {
       const larger = new Uint8Array(Math.max(end, 2 * this.store.length));
       larger.set(this.bytes);
       this.store = larger;
+      this.sharedBytes = 0;
     }
     this.store.set(bytes, offset);
     this.size += growth;
@@ -37,7 +52,7 @@ export class DiskFile {
 
   truncate(size: number) {
     disk.freeBytes += this.size - size;
-    this.store.fill(0, size, this.size);
+    this.store = this.store.slice(0, size);
     this.size = size;
   }
 }
@@ -61,7 +76,7 @@ export function createFile(path: string) {
 
 /** As on a real disk, a handle that is already open keeps its bytes. */
 export function deleteFile(path: string) {
-  disk.freeBytes += disk.files.get(path)?.size ?? 0;
+  disk.freeBytes += disk.files.get(path)?.usedBytes ?? 0;
   disk.files.delete(path);
 }
 

@@ -81,6 +81,25 @@ export class File {
     });
   }
 
+  /** A clone, as on iOS. */
+  copy(to: File) {
+    return native(() => {
+      if (!this.exists || to.exists) throw new Error(`Can't copy ${this.uri} to ${to.uri}`);
+      if (storageStep(`copy ${this.path}`)) disk.files.set(to.path, disk.files.get(this.path)!.clone());
+    });
+  }
+
+  /** Overwriting is two steps. */
+  move(to: File, { overwrite = false } = {}) {
+    return native(() => {
+      if (overwrite && to.exists) to.delete();
+      if (!storageStep(`move ${this.path}`)) return;
+      if (!this.exists || to.exists) throw new Error(`Can't move ${this.uri} to ${to.uri}`);
+      disk.files.set(to.path, disk.files.get(this.path)!);
+      disk.files.delete(this.path);
+    });
+  }
+
   delete() {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
     if (storageStep(`delete ${this.path}`)) deleteFile(this.path);

@@ -29,6 +29,23 @@ test('a full disk is a failed write, and the audio so far stays', async () => {
   expect([faults, phone.audio.read('take.wav').length]).toEqual([['write-failed'], 4096 + 64_000]);
 });
 
+test('an ordinary segment is never replaced by its spare copy, which is then removed', async () => {
+  const { stop } = await startCapture('take.wav');
+  await phone.sing(7_500);
+  expect(phone.scratch.names()).toHaveLength(1);
+  await stop();
+  expect([phone.audio.decode('take.wav')?.samples.length, phone.scratch.names()]).toEqual([240_000, []]);
+});
+
+test('a copy made just after the file was emptied does not replace the good one', async () => {
+  const { stop } = await startCapture('take.wav');
+  await phone.sing(3_000);
+  await phone.resetMediaServices();
+  await phone.wait(2_000);
+  await stop();
+  expect([phone.audio.read('take.wav').length, phone.scratch.names()]).toEqual([4096 + 128_000, []]);
+});
+
 test('a restart of the media services leaves finished segments alone', async () => {
   const first = await startCapture('take.wav');
   await phone.sing(1_000);

@@ -5,6 +5,7 @@ import {
   clearLastNotificationResponse,
   getLastNotificationResponse,
   getPermissionsAsync,
+  requestExactAlarmPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -51,6 +52,8 @@ export const scheduler: Scheduler = {
     const shouldAsk = !current.granted && current.canAskAgain;
     return (shouldAsk ? await requestPermissionsAsync() : current).status;
   },
+
+  askForExactTime: Platform.OS === 'android' ? requestExactAlarmPermissionsAsync : undefined,
 
   async schedule(time, weekdays) {
     await createChannel();

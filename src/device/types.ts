@@ -83,6 +83,8 @@ export interface PlayerStatus {
   positionMs: number;
   /** True in the one update that reports reaching the end. */
   ended: boolean;
+  /** True in the one update that gives up on a Play, as during a call. */
+  refused?: boolean;
   error: string | null;
 }
 
@@ -120,6 +122,11 @@ export interface KeyValueStore {
 export interface Scheduler {
   /** Asks the user when they have not yet been asked. */
   permission(): Promise<Permission>;
+  /**
+   * Where reminders come late without the user's leave, opens the system's page for it and resolves on their
+   * return. It applies to reminders scheduled afterwards.
+   */
+  askForExactTime?(): Promise<unknown>;
   /** `time` is local HH:mm; weekdays run from 1 (Monday) to 7 (Sunday). Replaces any earlier schedule. */
   schedule(time: string, weekdays: number[]): Promise<string[]>;
   /** Also cancels reminders missing from `ids`, as after a kill before their ids were stored. */

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/types';
+import { warnAndCarryOn } from '@/utils/errors';
 import { loadStoredValue } from './storedValue';
 
 export interface Reminder {
@@ -25,14 +26,17 @@ const OFF: Reminder = { enabled: false, time: '18:00', weekdays: [1, 2, 3, 4, 5,
 export async function loadReminders({ keyValue, scheduler }: Device): Promise<Reminders> {
   const { state, update } = await loadStoredValue(keyValue, 'reminder', OFF);
 
-  const change: Reminders['change'] = async (edit) => {
+  /** Resolves to whether it turned the reminder on. */
+  async function apply(edit: (reminder: Reminder) => Partial<Reminder>): Promise<boolean> {
     let refused = false;
+    let turnedOn = false;
     await update(async (old) => {
       const wanted = { ...old, ...edit(old), scheduledIds: [] };
       if (wanted.weekdays.length === 0) throw new Error('Keep at least one day, or turn the reminder off.');
       refused = wanted.enabled && (await scheduler.permission()) !== 'granted';
       await scheduler.cancel(old.scheduledIds);
       if (refused || !wanted.enabled) return { ...wanted, enabled: false };
+      turnedOn = !old.enabled;
       return { ...wanted, scheduledIds: await scheduler.schedule(wanted.time, wanted.weekdays) };
     });
     if (refused) {
@@ -40,7 +44,8 @@ export async function loadReminders({ keyValue, scheduler }: Device): Promise<Re
         'Notifications are off for this app, so it can’t remind you. Allow them, then try again.',
       );
     }
-  };
+    return turnedOn;
+  }
 
   const cancelLeftovers = (): Promise<void> =>
     update(async (reminder) => {
@@ -48,10 +53,19 @@ export async function loadReminders({ keyValue, scheduler }: Device): Promise<Re
       return reminder;
     });
 
+  async function renew(): Promise<void> {
+    await (state.getState().enabled ? apply(() => ({})) : cancelLeftovers());
+  }
+
   return {
     state,
-    change,
-    renew: () => (state.getState().enabled ? change(() => ({})) : cancelLeftovers()),
+    async change(edit) {
+      // The reminder is stored first, because the singer may not come back from the system's page.
+      if (!(await apply(edit)) || !scheduler.askForExactTime) return;
+      await scheduler.askForExactTime().catch(warnAndCarryOn);
+      await renew();
+    },
+    renew,
     reset: () =>
       update(async ({ scheduledIds }) => {
         await scheduler.cancel(scheduledIds);

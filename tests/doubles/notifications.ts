@@ -13,7 +13,7 @@ interface Request {
 type Handler = { handleNotification(): Promise<{ shouldShowBanner: boolean; shouldPlaySound: boolean }> };
 
 export const system = lasting(() => ({
-  scheduled: new Map<string, Request>(),
+  scheduled: new Map<string, Request & { exact: boolean }>(),
   channels: new Set<string>(),
   shown: [] as { title: string; body: string; at: Date; sound: boolean }[],
   nextId: 0,
@@ -44,6 +44,16 @@ export const requestPermissionsAsync = () =>
     return response();
   });
 
+const allowsExactAlarms = () => isIos || permissions.exactAlarms.status === 'granted';
+
+/** Android opens a page of its settings, however often the user has refused. */
+export const requestExactAlarmPermissionsAsync = () =>
+  native(() => {
+    if (allowsExactAlarms()) return;
+    permissions.prompts.push('exactAlarms');
+    permissions.exactAlarms.status = permissions.exactAlarms.answer;
+  });
+
 const isWithin = (value: number, low: number, high: number) => value >= low && value <= high;
 
 export const scheduleNotificationAsync = (request: Request) =>
@@ -53,7 +63,7 @@ export const scheduleNotificationAsync = (request: Request) =>
       throw new RangeError(`Invalid trigger: ${JSON.stringify(request.trigger)}`);
     }
     const identifier = request.identifier ?? `notification-${system.nextId++}`;
-    system.scheduled.set(identifier, { ...request, identifier });
+    system.scheduled.set(identifier, { ...request, identifier, exact: allowsExactAlarms() });
     return identifier;
   });
 

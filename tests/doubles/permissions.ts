@@ -1,12 +1,13 @@
 import { lasting } from './process';
 
 export type Status = 'granted' | 'denied' | 'undetermined';
-export type Subject = 'microphone' | 'notifications';
+export type Subject = 'microphone' | 'notifications' | 'exactAlarms';
 
 /** `answer` is what the user will tap if asked. */
 export const permissions = lasting(() => ({
   microphone: { status: 'undetermined' as Status, answer: 'granted' as Status },
   notifications: { status: 'undetermined' as Status, answer: 'granted' as Status },
+  exactAlarms: { status: 'undetermined' as Status, answer: 'granted' as Status },
   prompts: [] as Subject[],
 }));
 

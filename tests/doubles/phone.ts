@@ -184,7 +184,7 @@ export const phone = {
   /** On by default. */
   setSilentSwitch: (on: boolean) => void (hardware.silentSwitch = on),
 
-  /** Both start 'undetermined', with a user who will allow them when asked. */
+  /** All start 'undetermined', with a user who will allow them when asked. */
   setPermission(subject: Subject, status: Status, answerWhenAsked: Status = 'granted') {
     permissions[subject] = { status, answer: answerWhenAsked };
   },
@@ -237,7 +237,11 @@ export const phone = {
     /** Soonest first. */
     scheduled: () =>
       [...system.scheduled.values()]
-        .map((request) => ({ id: request.identifier, due: nextDue(request, Date.now()) }))
+        .map((request) => ({
+          id: request.identifier,
+          exact: request.exact,
+          due: nextDue(request, Date.now()),
+        }))
         .sort((a, b) => a.due.getTime() - b.due.getTime()),
     shown: () => [...system.shown],
     /** Sets the clock to the next reminder. */

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { Platform } from 'react-native';
 
 import { phone } from '../../doubles/phone';
 import { finishTake, launch, noticesOf, relaunch, startTake } from '../../support/journal';
@@ -44,6 +45,24 @@ test('permission withdrawn in system settings turns the reminder off at launch, 
   journal = await relaunch();
   expect([reminder().enabled, scheduled()]).toEqual([false, []]);
   expect(noticesOf(journal)).toEqual([expect.stringContaining('Notifications are off')]);
+});
+
+const isAndroid = Platform.OS === 'android';
+const exactness = () => phone.notifications.scheduled().map(({ exact }) => exact);
+
+test('a reminder that is turned on comes at its exact time', async () => {
+  await set({ enabled: true, weekdays: [1, 2] });
+  expect(exactness()).toEqual([true, true]);
+  expect(phone.prompts()).toEqual(isAndroid ? ['notifications', 'exactAlarms'] : ['notifications']);
+});
+
+test('without exact alarms it stays on, and neither an edit nor a launch asks again', async () => {
+  phone.setPermission('exactAlarms', 'undetermined', 'denied');
+  await set({ enabled: true, weekdays: [1] });
+  const asked = phone.prompts();
+  await set({ time: '07:00' });
+  journal = await relaunch();
+  expect([scheduled(), exactness(), phone.prompts()]).toEqual([['1 07:00'], [!isAndroid], asked]);
 });
 
 test('the last weekday can’t be removed', async () => {

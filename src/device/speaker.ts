@@ -5,6 +5,8 @@ import { allowPlayback } from './audio-session';
 import type { Player, PlayerStatus, Speaker } from './types';
 
 const UPDATE_MS = 100;
+/** A wireless speaker can take 2 s to start. */
+const START_TIMEOUT_MS = 3_000;
 const LOAD_TIMEOUT_MS = 15_000;
 
 function whenLoaded(player: AudioPlayer): Promise<void> {
@@ -28,10 +30,26 @@ function control(player: AudioPlayer, onStatus: (status: PlayerStatus) => void):
   let atEnd = false;
   /** Set on release, after which the native object throws at any use. */
   let finalMs: number | undefined;
+  let startDeadline: ReturnType<typeof setTimeout> | undefined;
+
+  const released = (): boolean => finalMs !== undefined;
+  const positionMs = (): number => finalMs ?? player.currentTime * 1000;
 
   function pause(): void {
     meantToPlay = false;
+    clearTimeout(startDeadline);
     player.pause();
+  }
+
+  /** During a call a player neither starts nor says so, and Android would start it when the call ends. */
+  function expectToMove(): void {
+    const fromMs = positionMs();
+    clearTimeout(startDeadline);
+    startDeadline = setTimeout(() => {
+      if (positionMs() !== fromMs) return;
+      pause();
+      onStatus({ playing: false, positionMs: fromMs, ended: false, refused: true, error: null });
+    }, START_TIMEOUT_MS);
   }
 
   function report({ playing, currentTime, didJustFinish, error }: AudioStatus): void {
@@ -56,19 +74,19 @@ function control(player: AudioPlayer, onStatus: (status: PlayerStatus) => void):
       ? setInterval(() => player.playing && report(player.currentStatus), UPDATE_MS)
       : undefined;
 
-  const released = (): boolean => finalMs !== undefined;
-  const positionMs = (): number => finalMs ?? player.currentTime * 1000;
   return {
     positionMs,
     play() {
       if (released()) return;
       meantToPlay = true;
       player.play();
+      expectToMove();
     },
     pause() {
       if (!released()) pause();
     },
     async seek(toMs) {
+      clearTimeout(startDeadline);
       // Without tolerances iOS lands wherever is quickest.
       if (!released()) await player.seekTo(toMs / 1000, 0, 0);
     },

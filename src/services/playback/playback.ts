@@ -103,7 +103,7 @@ export function createPlayback(
     return player && playing && seeksUnderWay === 0 ? player.positionMs() : positionMs;
   }
 
-  function onStatus({ playing, positionMs, ended, error }: PlayerStatus): void {
+  function onStatus({ playing, positionMs, ended, refused, error }: PlayerStatus): void {
     if (error) return fail(error);
     const before = state.getState();
     if (seeksUnderWay > 0 || !before.playing) return;
@@ -122,7 +122,7 @@ export function createPlayback(
     confirmed ||= playing;
     if (playing) state.setState({ positionMs });
     // The system has stopped it, for a call or the like, and would start it again unless it is paused too.
-    else if (confirmed) pause();
+    else if (confirmed || refused) pause();
   }
 
   function open(): () => void {

@@ -69,8 +69,10 @@ export class AudioPlayer extends SharedObject implements Component {
     this.update();
   }
 
+  /** During a call it does nothing and reports nothing. Android starts it when the call ends. */
   play() {
     this.use();
+    if (!isIos && hardware.call) this.pausedBySystem = true;
     this.setPlaying(true);
   }
 

@@ -69,6 +69,25 @@ test.each([
   expect(phone.sounding()).toMatchObject([{ positionMs: 1_500 }]);
 });
 
+test('Play during a call gives up, and nothing sounds when the call ends', async () => {
+  const { player } = await openTake(8_000);
+  await phone.startCall();
+  await play(player, 3_000);
+  expect(player.state.getState()).toMatchObject({ status: 'ready', playing: false, positionMs: 0 });
+  await phone.endCall();
+  expect(phone.sounding()).toEqual([]);
+  await play(player, 4_000);
+  expect(phone.sounding()).toMatchObject([{ positionMs: 4_000 }]);
+});
+
+test('a skip back to where Play began is not taken for a player that never started', async () => {
+  const { player } = await openTake(8_000);
+  await play(player, 2_950);
+  await player.seek(0);
+  jest.advanceTimersByTime(50);
+  expect(phone.sounding()).toHaveLength(1);
+});
+
 test('a passage stops at its end, or loops', async () => {
   const { player } = await openTake(3_000);
   await player.playPassage({ startMs: 1_000, endMs: 2_000 }, false);

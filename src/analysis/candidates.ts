@@ -22,9 +22,6 @@ const LOW_BAND_SLACK = 0.08;
 const FULL_BAND_SLACK = 0.2;
 
 const MIN_FULL_BAND_CLARITY = 0.75;
-const HIGHER_APERIODICITY_SHARE = 0.25;
-/** Lets a pure whistle win against its own, equally pure, subharmonics. */
-const CLARITY_MARGIN = 0.01;
 
 /** The likeliest peaks of a clarity curve, best first. */
 function rank(curve: Float64Array, minLag: number, rateHz: number, slack: number): Candidate[] {
@@ -48,15 +45,8 @@ function rank(curve: Float64Array, minLag: number, rateHz: number, slack: number
 export const lowBandCandidates = (curve: Float64Array): Candidate[] =>
   rank(curve, 3, LOW_RATE_HZ, LOW_BAND_SLACK);
 
-/**
- * The full band's pitch where it overrules the low band's `rival`: for a whistle above the range, or a high
- * note whose telling harmonics lie above the low band.
- */
-export function fullBandCandidate(curve: Float64Array, rival: Candidate | undefined): Candidate | null {
-  const [best] = rank(curve, 2, ANALYSIS_RATE_HZ, FULL_BAND_SLACK);
-  if (!best || best.clarity < MIN_FULL_BAND_CLARITY) return null;
-  if (!rival || best.midi < rival.midi - 1) return best;
-  if (best.midi < rival.midi + 1) return best.clarity > rival.clarity ? best : null;
-  // A soprano's second harmonic or a formant can drown the rest, so a higher pitch has to be far clearer.
-  return 1 - best.clarity < HIGHER_APERIODICITY_SHARE * (1 - rival.clarity) + CLARITY_MARGIN ? best : null;
+/** The full band's best pitch, if it has a clear one. */
+export function fullBandCandidate(curve: Float64Array): Candidate | undefined {
+  const best: Candidate | undefined = rank(curve, 2, ANALYSIS_RATE_HZ, FULL_BAND_SLACK)[0];
+  return best?.clarity >= MIN_FULL_BAND_CLARITY ? best : undefined;
 }

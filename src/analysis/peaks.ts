@@ -15,6 +15,9 @@ const MARGIN_LAGS = 6;
 const MIN_CLARITY = 0.2;
 /** A longer lag than this is precise enough as it is. */
 const PRECISE_LAG = 24;
+/** After this many clear peaks, no longer lag can rank or is needed for precision. It spares half of a soprano's. */
+const ENOUGH_CLEAR = 7;
+const CLEAR = 0.95;
 
 /** The curve between its samples, at `position / PHASES`. It is mirrored around lag 0. */
 function interpolate(curve: Float64Array, position: number): number {
@@ -56,12 +59,15 @@ function peakNear(curve: Float64Array, lag: number): Peak {
 export function findPeaks(curve: Float64Array, minLag: number): Peak[] {
   const peaks: Peak[] = [];
   const least = MIN_CLARITY;
+  let clearCount = 0;
   let before = curve[minLag - 1];
   let middle = curve[minLag];
   for (let lag = minLag, end = curve.length - MARGIN_LAGS; lag < end; lag++) {
     const after = curve[lag + 1];
     if (middle > least && middle > before && middle >= after) {
-      peaks.push(peakNear(curve, lag + vertex(before, middle, after)));
+      const peak = peakNear(curve, lag + vertex(before, middle, after));
+      peaks.push(peak);
+      if (peak.clarity > CLEAR && ++clearCount === ENOUGH_CLEAR) break;
     }
     before = middle;
     middle = after;

@@ -1,9 +1,8 @@
 import { createFullBandCorrelator, createLowBandCorrelator, createPowerMeter, FRAME_SAMPLES } from './bands';
-import { fullBandCandidate, lowBandCandidates } from './candidates';
 import { createEvidence, type Evidence, keepCandidates } from './evidence';
 import { frameCountOf, HOP_SAMPLES, HOPS_PER_FRAME, SILENCE_DBFS } from './framing';
 import { createLowBandFilter, DECIMATION } from './lowBand';
-import { midiOfHz } from './notes';
+import { createPitchSearch } from './pitchSearch';
 
 export interface Tracker {
   push(samples: Float32Array): void;
@@ -19,11 +18,6 @@ const LEAD = 32;
 
 /** A few steps of 16-bit audio. Nothing fainter is searched for a pitch. */
 const FAINTEST_DBFS = -78;
-/** The low band alone can't be trusted when it is this far under the whole, or holds one high partial. */
-const WEAK_BAND_DB = 12;
-const LONE_PARTIAL_MIDI = midiOfHz(750);
-/** Further under the whole, the low band holds only what leaked through its filter. */
-const EMPTY_BAND_DB = 40;
 
 /** The first pass: levels and pitch candidates for each frame of `sampleCount` samples within ±`fullScale`. */
 export function createTracker(sampleCount: number, fullScale: number): Tracker {
@@ -34,6 +28,10 @@ export function createTracker(sampleCount: number, fullScale: number): Tracker {
   const powerAt = createPowerMeter();
   const lowBand = createLowBandCorrelator(low);
   const fullBandCurve = createFullBandCorrelator(full);
+  const findPitches = createPitchSearch({
+    low: (end) => lowBand.curve(end / DECIMATION),
+    full: (end) => fullBandCurve(end - LEAD - FRAME_SAMPLES / 2),
+  });
 
   // The first hop holds only the lead, and three more pass before a frame is whole.
   let filled = HISTORY + HOP_SAMPLES - LEAD;
@@ -43,18 +41,6 @@ export function createTracker(sampleCount: number, fullScale: number): Tracker {
   const silentPower = fullPower * 10 ** (SILENCE_DBFS / 10);
   const dbfsOf = (power: number): number =>
     power > silentPower ? 10 * Math.log10(power / fullPower) : SILENCE_DBFS;
-
-  function findPitches(end: number, dbfs: number, lowDbfs: number): void {
-    let candidates = dbfs - lowDbfs < EMPTY_BAND_DB ? lowBandCandidates(lowBand.curve(end / DECIMATION)) : [];
-    if (dbfs - lowDbfs > WEAK_BAND_DB || candidates[0]?.midi > LONE_PARTIAL_MIDI) {
-      const better = fullBandCandidate(fullBandCurve(end - LEAD - FRAME_SAMPLES / 2), candidates[0]);
-      if (better) {
-        candidates = [better];
-        evidence.bandDbfs[frame] = dbfs;
-      }
-    }
-    keepCandidates(evidence, frame, candidates);
-  }
 
   function measureBlock(): void {
     filter(full, HISTORY, full.length, low);
@@ -69,7 +55,10 @@ export function createTracker(sampleCount: number, fullScale: number): Tracker {
       if (frame < 0) continue;
       evidence.dbfs[frame] = dbfs;
       evidence.bandDbfs[frame] = lowDbfs;
-      if (dbfs > FAINTEST_DBFS) findPitches(end, dbfs, lowDbfs);
+      if (dbfs <= FAINTEST_DBFS) continue;
+      const { candidates, inFullBand } = findPitches(frame, end, dbfs - lowDbfs);
+      if (inFullBand) evidence.bandDbfs[frame] = dbfs;
+      keepCandidates(evidence, frame, candidates);
     }
     full.copyWithin(0, BLOCK);
     low.copyWithin(0, BLOCK / DECIMATION);

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { choosable } from '@/components/ui/choosable';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { SNUG_GROWTH, Text } from '@/components/ui/text';
 import { useJournal } from '@/context/journal';
 import type { TabRoutes } from '@/context/routes';
 import { Gear, type Glyph, House, Library, Music } from '@/lib/icons';
@@ -34,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           >
             <Icon of={icon} size={22} tone={name === current ? 'foreground' : 'muted'} />
             {name === current && (
-              <Text kind="label" maxFontSizeMultiplier={1.3}>
+              <Text kind="label" maxFontSizeMultiplier={SNUG_GROWTH}>
                 {label}
               </Text>
             )}

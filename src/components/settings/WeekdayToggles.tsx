@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { choosable } from '@/components/ui/choosable';
-import { Text } from '@/components/ui/text';
+import { SNUG_GROWTH, Text } from '@/components/ui/text';
 import { formatWeekday } from '@/utils/format';
 
 /** Where seven don't fit on a line, the weekend moves down together. */
@@ -31,7 +31,7 @@ export function WeekdayToggles({ weekdays, onToggle }: Props): ReactNode {
         >
           <Text
             kind="label"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={SNUG_GROWTH}
             className={on ? 'text-sm text-on-primary' : 'text-sm'}
           >
             {formatWeekday(weekday, 'narrow')}
@@ -41,7 +41,7 @@ export function WeekdayToggles({ weekdays, onToggle }: Props): ReactNode {
     );
   }
   return (
-    <View role="group" aria-label="Weekdays" className="-mx-2 flex-row flex-wrap">
+    <View role="group" aria-label="Weekdays" className="-mx-2 flex-row flex-wrap justify-center">
       {LINES.map((line) => (
         <View key={line[0]} className="flex-row">
           {line.map(toggle)}

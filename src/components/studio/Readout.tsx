@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { frameAt } from '@/analysis/framing';
 import { noteName } from '@/analysis/notes';
 import type { Traces } from '@/analysis/types';
-import { Text } from '@/components/ui/text';
+import { SNUG_GROWTH, Text } from '@/components/ui/text';
 import type { Playback } from '@/services/playback/playback';
 import { formatCents, formatLevel } from '@/utils/chartWords';
 import { formatFineClock } from '@/utils/format';
@@ -23,16 +23,18 @@ export function Readout({ playback, traces }: { playback: Playback; traces: Trac
       accessible
       role="group"
       aria-label={`At ${formatFineClock(positionMs)}: ${[note, cents, level].filter(Boolean).join(', ')}`}
-      className="flex-1 flex-row flex-wrap items-center gap-x-2"
+      className="flex-1 flex-row items-center gap-x-2"
     >
       <Text kind="hero" className={note ? 'min-w-20' : 'min-w-20 text-muted'}>
         {note ?? '–'}
       </Text>
       <View>
-        <Text kind="digits" className="text-foreground">
+        <Text kind="digits" maxFontSizeMultiplier={SNUG_GROWTH} className="text-foreground">
           {cents}
         </Text>
-        <Text kind="digits">{level}</Text>
+        <Text kind="digits" maxFontSizeMultiplier={SNUG_GROWTH}>
+          {level}
+        </Text>
       </View>
     </View>
   );

@@ -4,13 +4,13 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { usePalette } from '@/lib/theme';
 import type { TextRule } from '@/rules/writing';
-import { Text } from './text';
+import { MAX_GROWTH, Text } from './text';
 
 export function Input({ className, multiline, ...props }: TextInputProps): ReactNode {
   return (
     <TextInput
       multiline={multiline}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_GROWTH}
       placeholderTextColor={usePalette().muted}
       textAlignVertical={multiline ? 'top' : 'center'}
       className={classes(

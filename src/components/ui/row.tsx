@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Text } from './text';
+import { useWindowDimensions, View } from 'react-native';
+import { MAX_GROWTH, Text } from './text';
+
+/** With less room than this for its words, at the usual text size, the end of a row moves under them. */
+const WORDS_PX = 112;
 
 /** A title and its detail, with a control or a value at the end. */
 export function Row({
@@ -12,9 +15,10 @@ export function Row({
   detail?: string;
   children?: ReactNode;
 }): ReactNode {
+  const flexBasis = WORDS_PX * Math.min(MAX_GROWTH, useWindowDimensions().fontScale);
   return (
-    <View className="min-h-12 flex-row items-center gap-3">
-      <View className="flex-1">
+    <View className="min-h-12 flex-row flex-wrap content-center items-center gap-3">
+      <View className="shrink grow" style={{ flexBasis }}>
         <Text kind="row">{title}</Text>
         {detail ? <Text kind="caption">{detail}</Text> : null}
       </View>

@@ -16,16 +16,28 @@ const typeScale = cva('text-foreground', {
       digits: 'font-mono text-sm text-muted',
     },
   },
-  defaultVariants: { kind: 'body' },
 });
 
-export function Text({ kind, className, ...props }: TextProps & VariantProps<typeof typeScale>): ReactNode {
+type Kind = NonNullable<VariantProps<typeof typeScale>['kind']>;
+type Props = TextProps & { kind?: Kind };
+
+/** The most that a phone's text size setting enlarges each kind. Text that is big already grows less. */
+const GROWTH: Partial<Record<Kind, number>> = { hero: 1.3, title: 1.5, section: 1.6, row: 1.8 };
+export const MAX_GROWTH = 2;
+/** For text in a place of fixed size. */
+export const SNUG_GROWTH = 1.3;
+
+export function Text({ kind = 'body', className, ...props }: Props): ReactNode {
   return (
-    <NativeText maxFontSizeMultiplier={2} className={classes(typeScale({ kind }), className)} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={GROWTH[kind] ?? MAX_GROWTH}
+      className={classes(typeScale({ kind }), className)}
+      {...props}
+    />
   );
 }
 
 /** A section's heading. */
-export function Heading(props: TextProps & VariantProps<typeof typeScale>): ReactNode {
+export function Heading(props: Props): ReactNode {
   return <Text kind="section" role="heading" aria-level={2} {...props} />;
 }

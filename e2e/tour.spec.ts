@@ -8,6 +8,7 @@ import {
   field,
   goBack,
   heading,
+  install,
   openSong,
   recordTake,
   sendFeedback,
@@ -33,12 +34,21 @@ async function tour(page: Page, look: (page: Page) => Promise<void> = async () =
   await singUntil(page, 11);
   await open('Stop', 'Save');
   await field(page, 'Song').fill('Blue Morning');
+  await open('Discard', 'Cancel');
+  await button(page, 'Cancel').click();
   await open('Save', 'Analyze free');
   await expectToPlay(page);
   await button(page, 'Pause').click();
   await open('Delete', 'Cancel');
   await button(dialog(page), 'Cancel').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Note').fill('la '.repeat(200));
+  await open('Save', 'Close');
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
   await open('Analyze free', 'Zoom in');
+  await open('About this analysis', 'Close');
+  await button(page, 'Close').click();
   await goBack(page);
   await open('Back', 'Record');
   await open(/^Next milestone/, 'Back');
@@ -52,6 +62,8 @@ async function tour(page: Page, look: (page: Page) => Promise<void> = async () =
   await openSong(page, 'Blue Morning');
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await look(page);
+  await open('Rename', 'Close');
+  await button(page, 'Close').click();
   await compareTwoTakes(page);
   await look(page);
   await goBack(page);
@@ -90,4 +102,22 @@ test('the app asks the network only for its own files, and posts only feedback',
 test('no screen has a serious accessibility violation, in light or dark', async ({ page }) => {
   test.slow();
   await tour(page, expectAccessible);
+});
+
+test('nor has an empty or error state', async ({ page, context }) => {
+  await install(page);
+  for (const [path, words] of [
+    ['/archive', 'Your archive is empty.'],
+    ['/take/gone', 'This take is no longer in your archive.'],
+    ['/song/gone', 'There are no takes here.'],
+    ['/warm-ups/gone', 'There is no such exercise.'],
+  ]) {
+    await page.goto(path);
+    await expect(text(page, words)).toBeVisible();
+    await expectAccessible(page);
+  }
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(text(second, /open in another tab/)).toBeVisible();
+  await expectAccessible(second);
 });

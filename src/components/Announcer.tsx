@@ -10,6 +10,7 @@ import { Check, Warning } from '@/lib/icons';
 import type { Notice } from '@/services/notices';
 
 const SHOWN_MS: Record<Notice['kind'], number> = { done: 2_200, news: 6_000, problem: 6_000 };
+const UNDER_HEADER_PX = 60;
 
 const LOOK: ToastConfig = {
   notice: ({ text1, props, isVisible }) =>
@@ -40,7 +41,7 @@ export function Announcer(): ReactNode {
 
   return (
     <View className="absolute inset-0 overflow-hidden" pointerEvents="none">
-      <Toast config={LOOK} topOffset={top + 8} swipeable={false} />
+      <Toast config={LOOK} topOffset={top + UNDER_HEADER_PX} swipeable={false} />
     </View>
   );
 }

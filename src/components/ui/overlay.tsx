@@ -51,7 +51,7 @@ function Pane({ shape, title, onDismiss, footer, children }: OverlayProps): Reac
           )}
           style={{ paddingBottom: sheet ? insets.bottom : 0 }}
         >
-          <View className="min-h-14 flex-row items-center pl-4 pr-1 pt-1">
+          <View className={classes('min-h-14 flex-row items-center px-4 pt-1', sheet && 'pr-1')}>
             <Heading className="flex-1 py-2">{title}</Heading>
             {sheet && <IconButton label="Close" icon={Close} onPress={onDismiss} />}
           </View>

@@ -51,7 +51,7 @@ export function Screen({
             className={classes(COLUMN, 'min-h-14 flex-row items-center gap-1', tab ? 'px-4 pt-3' : 'px-1')}
           >
             {!tab && <BackButton />}
-            <Heading aria-level={1} kind={tab ? 'title' : 'section'} numberOfLines={1} className="flex-1">
+            <Heading aria-level={1} kind={tab ? 'title' : 'section'} numberOfLines={2} className="flex-1">
               {title}
             </Heading>
             {actions}

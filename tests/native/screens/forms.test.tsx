@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { phone } from '../../doubles/phone';
 import { countRows } from '../../support/journal';
-import { expectText, modals, openApp, press, saveTwoTakes, singTake, type } from './app';
+import { expectText, modals, openApp, press, saveTwoTakes, singTake, type, wait } from './app';
 
 beforeEach(async () => {
   await saveTwoTakes();
@@ -65,4 +67,19 @@ test('feedback is checked, queued, and asks before a draft is dropped', async ()
   await press('Send');
   expectText('Queued');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('the system’s time picker and the weekday toggles set the reminder', async () => {
+  await press('Settings', 'tab');
+  await press('Reminder', 'switch');
+  await press('Wednesday', 'checkbox');
+  if (Platform.OS === 'android') await press(/^Time/);
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+      : screen.getByLabelText('Time').props;
+  await act(async () => picker.onValueChange({}, new Date(2027, 2, 10, 19, 5)));
+  await wait();
+  await act(phone.notifications.fireNext);
+  expect(new Date()).toEqual(new Date(2027, 2, 11, 19, 5));
 });

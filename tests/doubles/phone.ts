@@ -148,7 +148,7 @@ export const phone = {
     app.fault = null;
     return pending;
   },
-  /** Every change to storage so far, apart from the recorder's own writing. */
+  /** Every change to storage so far, apart from the recorder's writing of audio. */
   storageSteps: () => [...app.steps],
 
   background: () => moveApp(true),

@@ -1,5 +1,5 @@
 /** expo-audio's AudioRecorder, after AudioRecorder.swift. On Android it only lists the inputs. */
-import { createFile, disk, type DiskFile } from '../disk';
+import { disk, type DiskFile } from '../disk';
 import { app, isIos, native, SharedObject } from '../process';
 import {
   availableInputs,
@@ -11,7 +11,7 @@ import {
   session,
   type Signal,
 } from './hardware';
-import { emptyHeader, patchSizes } from './wav-file';
+import { beginWav, patchSizes } from './wav-file';
 
 const HEADER_BYTES = 4096;
 
@@ -84,8 +84,8 @@ export class AudioRecorder extends SharedObject implements Component {
     const folder = `${directory === 'document' ? 'Documents' : 'Caches'}/ExpoAudio`;
     disk.folders.add(folder);
     this.rateHz = hardware.rateHz ?? sampleRate;
-    this.file = createFile(`${folder}/${fileName ?? `recording-${disk.files.size}`}${extension}`);
-    this.file.write(0, emptyHeader(this.rateHz, HEADER_BYTES));
+    const name = fileName ?? `recording-${disk.files.size}`;
+    this.file = beginWav(`${folder}/${name}${extension}`, this.rateHz, HEADER_BYTES);
     this.capturing = false;
     this.state = 'prepared';
   }

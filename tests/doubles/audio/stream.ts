@@ -1,8 +1,8 @@
 /** expo-audio's AudioStream, after AudioStream.kt and AudioStreamFileWriter.kt. */
-import { createFile, disk, DiskFull, type DiskFile, pathOf } from '../disk';
+import { disk, DiskFull, type DiskFile, pathOf } from '../disk';
 import { isIos, native, SharedObject } from '../process';
 import { checkPermission, type Component, hardware, sample, session, type Signal } from './hardware';
-import { emptyHeader, patchSizes } from './wav-file';
+import { beginWav, patchSizes } from './wav-file';
 
 const HEADER_BYTES = 44;
 const BUFFERS_PER_SECOND = 10;
@@ -38,9 +38,8 @@ export class AudioStream extends SharedObject implements Component {
       if (this.file) throw new Error('A file recording is already in progress');
       if (!this.capturing) throw new Error('The stream must be running to start file recording');
       const existing = disk.files.get(pathOf(uri));
-      const file = existing && existing.size >= HEADER_BYTES ? existing : createFile(pathOf(uri));
-      if (file.size === 0) file.write(0, emptyHeader(this.sampleRate, HEADER_BYTES));
-      this.file = file;
+      const appending = existing && existing.size >= HEADER_BYTES;
+      this.file = appending ? existing : beginWav(pathOf(uri), this.sampleRate, HEADER_BYTES);
       return { uri };
     });
   }

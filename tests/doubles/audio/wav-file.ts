@@ -1,5 +1,6 @@
 /** The systems' own WAV handling, kept apart from the app's so that each checks the other. */
-import type { DiskFile } from '../disk';
+import { createFile, DiskFile } from '../disk';
+import { storageStep } from '../process';
 
 function chunk(tag: string, body: Buffer) {
   const head = Buffer.alloc(8, tag);
@@ -19,6 +20,13 @@ export function emptyHeader(rateHz: number, length: number) {
   const filler = length > 44 ? [chunk('FLLR', Buffer.alloc(length - 52))] : [];
   const body = [Buffer.from('WAVE'), chunk('fmt ', format), ...filler, chunk('data', Buffer.alloc(0))];
   return chunk('RIFF', Buffer.concat(body));
+}
+
+/** Empties a file of the same name. A fault can strike before the file exists, or before it has a header. */
+export function beginWav(path: string, rateHz: number, headerLength: number) {
+  const file = storageStep(`create ${path}`) ? createFile(path) : new DiskFile();
+  if (storageStep(`write ${path}`)) file.write(0, emptyHeader(rateHz, headerLength));
+  return file;
 }
 
 export function patchSizes(file: DiskFile, headerLength: number) {

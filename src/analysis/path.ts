@@ -21,6 +21,9 @@ const MAX_JUMP_COST = 8;
  */
 const BELOW_WEIGHT = 2;
 const ABOVE_WEIGHT = 0.18;
+/** A frame's clarity is held against the best within this many frames, with this much put down to measurement. */
+const NEARBY_FRAMES = 6;
+const STEADINESS_SLACK = 0.03;
 
 const LOWEST_MIDI = midiOfHz(MIN_HZ);
 const HIGHEST_MIDI = midiOfHz(MAX_HZ);
@@ -35,11 +38,23 @@ function withinRange(midi: number): number {
 }
 
 /**
+ * 1 in a steady note, however noisy, and less where clarity dips because the pitch moves fast. Movement blurs
+ * long periods most, so there a strong harmonic may rank over the note itself, and that means little.
+ */
+function steadinessAt(clarity: Float32Array, frame: number): number {
+  let clearest = 0;
+  for (let near = frame - NEARBY_FRAMES, last = frame + NEARBY_FRAMES; near <= last; near++) {
+    if (clarity[near] > clearest) clearest = clarity[near];
+  }
+  return (1 - clearest + STEADINESS_SLACK) / (1 - clarity[frame] + STEADINESS_SLACK);
+}
+
+/**
  * One step of Viterbi's search. From the cheapest `totals` for the states of the frame before, it works out
  * the `next` ones, and notes in `origins` which state each came from.
  */
 function advance(
-  { candidateCount, candidateMidi, candidateCost }: Evidence,
+  { clarity, candidateCount, candidateMidi, candidateCost }: Evidence,
   frame: number,
   voicingCost: number,
   totals: Float64Array,
@@ -49,6 +64,7 @@ function advance(
   const first = frame * MAX_CANDIDATES;
   const earlierFirst = first - MAX_CANDIDATES;
   const earlierCount = frame > 0 ? candidateCount[frame - 1] : 0;
+  const belowWeight = BELOW_WEIGHT * steadinessAt(clarity, frame);
 
   for (let state = 0, count = candidateCount[frame]; state < count; state++) {
     const midi = candidateMidi[first + state];
@@ -64,7 +80,7 @@ function advance(
       least = total;
       origin = earlier;
     }
-    const weight = midi < candidateMidi[first] ? BELOW_WEIGHT : ABOVE_WEIGHT;
+    const weight = midi < candidateMidi[first] ? belowWeight : ABOVE_WEIGHT;
     next[state] = least + voicingCost + weight * candidateCost[first + state];
     origins[frame * STATES + state] = origin;
   }
@@ -85,7 +101,7 @@ function cheapestState(totals: Float64Array, candidateCount: number, voicedExtra
   return cheapest;
 }
 
-function steadyEdge(midi: Float32Array, outer: number, inner: number): void {
+function copyToEdge(midi: Float32Array, outer: number, inner: number): void {
   if (midi[outer] > 0 && midi[inner] > 0) midi[outer] = midi[inner];
 }
 
@@ -109,8 +125,8 @@ export function* choosePath(evidence: Evidence, voicingCosts: Float32Array): Ste
     }
   });
   // The outermost frames' lags reach past the take, which bends a note that the take cuts into.
-  steadyEdge(midi, 1, 2);
-  steadyEdge(midi, 0, 1);
-  steadyEdge(midi, frameCount - 1, frameCount - 2);
+  copyToEdge(midi, 1, 2);
+  copyToEdge(midi, 0, 1);
+  copyToEdge(midi, frameCount - 1, frameCount - 2);
   return midi;
 }

@@ -46,6 +46,12 @@ test.each([
   expect(worstCents(between(pitchTrace, 1460, 2360), () => hz)).toBeLessThan(3);
 });
 
+test("a swell in the room's rumble, far under the singing, is no phrase", () => {
+  const swell = join(silence(0.4), voice({ hz: 85, seconds: 0.2, harmonics: [1], dbfs: -68 }));
+  const room = mix(noise({ seconds: 2.5, dbfs: -72, darkness: 0.9 }), swell);
+  expect(analyzeSinging(mix(room, join(silence(1.5), note()))).phrases).toHaveLength(1);
+});
+
 test('a note that suddenly falls by 25 dB goes on', () => {
   const { pitchTrace } = analyzeSinging(join(note(-10), note(-35)));
   expect(worstCents(between(pitchTrace, 1060, 1960), () => 262)).toBeLessThan(3);

@@ -85,6 +85,15 @@ test.each([98, 220, 523])('legato octave leaps from %d Hz are followed both ways
   expect(worstCents(awayFromLeaps, hz)).toBeLessThan(5);
 });
 
+test.each([165, 220, 330])(
+  'wide vibrato at %d Hz does not hand the note to a strong second harmonic',
+  (centreHz) => {
+    const hz = vibrato(centreHz, 150);
+    const { pitchTrace } = analyzeSinging(voice({ hz, seconds: 1, harmonics: TIMBRES.strongSecond }));
+    expect(worstCents(between(pitchTrace, 60, 940), hz)).toBeLessThan(50);
+  },
+);
+
 test('a moment of roughness does not drop the note by an octave', () => {
   const subharmonic = join(silence(0.5), voice({ hz: 110, seconds: 0.2, harmonics: [1], dbfs: -30 }));
   const { pitchTrace } = analyzeSinging(mix(voice({ hz: 220, seconds: 1.2 }), subharmonic));

@@ -63,7 +63,7 @@ export const uriOf = (path: string) => root() + path;
 /** An address from before the container moved leads nowhere. */
 export const pathOf = (uri: string) => uri.replace(root(), '').replace(/\/$/, '');
 
-export const parentOf = (path: string) => path.slice(0, path.lastIndexOf('/'));
+const parentOf = (path: string) => path.slice(0, path.lastIndexOf('/'));
 
 /** Empties the file if it exists. */
 export function createFile(path: string) {

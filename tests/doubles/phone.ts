@@ -30,7 +30,7 @@ export const tone =
     amplitude * sin(2 * PI * hz * seconds);
 
 /** About −83 dBFS. A live microphone never gives exact zeros; Android's does during a call. */
-export const quietRoom = tone(50, 0.0001);
+const quietRoom = tone(50, 0.0001);
 
 const components = () => [...session.components];
 
@@ -181,8 +181,6 @@ export const phone = {
   stallMicrophone: (stalled = true) => void (hardware.stalled = stalled),
   /** The rate that later segments really get. Null gives the one asked for. */
   setSampleRate: (rateHz: number | null) => void (hardware.rateHz = rateHz),
-  /** On by default. */
-  setSilentSwitch: (on: boolean) => void (hardware.silentSwitch = on),
 
   /** All start 'undetermined', with a user who will allow them when asked. */
   setPermission(subject: Subject, status: Status, answerWhenAsked: Status = 'granted') {

@@ -19,7 +19,7 @@ export async function loadEngine() {
   engine = await require('sql.js/dist/sql-wasm.js')({ wasmBinary });
 }
 
-export const connected = () => (connection ??= new engine.Database(stored.bytes?.slice()));
+const connected = () => (connection ??= new engine.Database(stored.bytes?.slice()));
 
 onKill(() => {
   if (!connection) return;

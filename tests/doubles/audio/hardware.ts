@@ -5,7 +5,7 @@ import { isIos, lasting, volatile } from '../process';
 /** A sample from −1 to 1 at a time in seconds. */
 export type Signal = (seconds: number) => number;
 
-export const INPUTS = {
+const INPUTS = {
   builtIn: { uid: 'built-in', name: 'Phone', type: 'MicrophoneBuiltIn' },
   wired: { uid: 'wired', name: 'Headset', type: isIos ? 'MicrophoneWired' : 'MicrophoneHeadset' },
   bluetooth: { uid: 'bluetooth', name: 'Earbuds', type: isIos ? 'BluetoothHFP' : 'BluetoothSCO' },
@@ -14,7 +14,6 @@ export type Route = keyof typeof INPUTS;
 
 export const hardware = lasting(() => ({
   route: 'builtIn' as Route,
-  silentSwitch: true,
   speakerphone: false,
   stalled: false,
   inBackground: false,

@@ -40,8 +40,9 @@ export class AudioPlayer extends SharedObject implements Component {
     return this.positionMs / 1000;
   }
 
+  /** The silent switch is always on. */
   get audible() {
-    return this.playing && (session.mode.playsInSilentMode || !hardware.silentSwitch);
+    return this.playing && session.mode.playsInSilentMode;
   }
 
   private get durationMs() {

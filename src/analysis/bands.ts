@@ -1,9 +1,8 @@
 /** Measures of consecutive frames. Each keeps its scratch buffers, and sums what frames share only once. */
 import { correlate, normalize } from './correlation';
-import { HOP_SAMPLES, HOPS_PER_FRAME } from './framing';
+import { FRAME_SAMPLES, HOP_SAMPLES, HOPS_PER_FRAME } from './framing';
 import { DECIMATION } from './lowBand';
 
-export const FRAME_SAMPLES = HOP_SAMPLES * HOPS_PER_FRAME;
 const LOW_HOP = HOP_SAMPLES / DECIMATION;
 const LOW_FRAME = FRAME_SAMPLES / DECIMATION;
 

@@ -12,6 +12,7 @@ export const frameAt = (tMs: number): number => Math.round((tMs - FRAME_MS / 2) 
 
 export const HOP_SAMPLES = (ANALYSIS_RATE_HZ * HOP_MS) / 1000;
 export const HOPS_PER_FRAME = FRAME_MS / HOP_MS;
+export const FRAME_SAMPLES = HOP_SAMPLES * HOPS_PER_FRAME;
 
 /** Only whole frames count. */
 export const frameCountOf = (sampleCount: number): number =>

@@ -20,8 +20,7 @@ export type LowBandFilter = (input: Float32Array, from: number, to: number, outp
 /**
  * Keeps the band of sung fundamentals and takes it to 4 kHz: three two-pole low-pass sections (a, b, c) with
  * Butterworth's Q values, then a section (h) with zeros at DC, against rumble, and at 2 kHz, against aliases.
- * Recursive filters suit an interpreter,
- * since they read each sample once and keep their state in registers.
+ * Recursive filters suit an interpreter, since they read each sample once and keep their state in registers.
  */
 export function createLowBandFilter(): LowBandFilter {
   const coefficients = [

@@ -15,7 +15,7 @@ const MARGIN_LAGS = 6;
 const MIN_CLARITY = 0.2;
 /** A longer lag than this is precise enough as it is. */
 const PRECISE_LAG = 24;
-/** After this many clear peaks, no longer lag can rank or is needed for precision. It spares half of a soprano's. */
+/** Peaks beyond this many clear ones neither rank nor add precision. That is half of a soprano's. */
 const ENOUGH_CLEAR = 7;
 const CLEAR = 0.95;
 

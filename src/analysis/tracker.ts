@@ -1,6 +1,6 @@
-import { createFullBandCorrelator, createLowBandCorrelator, createPowerMeter, FRAME_SAMPLES } from './bands';
+import { createFullBandCorrelator, createLowBandCorrelator, createPowerMeter } from './bands';
 import { createEvidence, type Evidence, keepCandidates } from './evidence';
-import { frameCountOf, HOP_SAMPLES, HOPS_PER_FRAME, SILENCE_DBFS } from './framing';
+import { FRAME_SAMPLES, frameCountOf, HOP_SAMPLES, HOPS_PER_FRAME, SILENCE_DBFS } from './framing';
 import { createLowBandFilter, DECIMATION } from './lowBand';
 import { createPitchSearch } from './pitchSearch';
 

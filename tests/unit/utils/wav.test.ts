@@ -13,6 +13,9 @@ import {
 import { emptyHeader } from '../../doubles/audio/wav-file';
 import { sourceOf } from '../../support/signals';
 
+// The doubles ask which phone they are on, and plain Node can't load React Native.
+jest.mock('react-native', () => ({ Platform: {} }));
+
 const RUNS = { seed: 44, numRuns: 500 };
 const audio = fc.int16Array({ maxLength: 200, size: 'max' });
 const rate = fc.integer({ min: 8_000, max: 192_000 });

@@ -61,7 +61,7 @@ export const scheduler: Scheduler = {
     return Promise.all(weekdays.map((weekday) => scheduleWeekly(time, weekday)));
   },
 
-  cancel: cancelAllScheduledNotificationsAsync,
+  cancel: () => cancelAllScheduledNotificationsAsync(),
 
   onTap(listener) {
     const tapped = (): void => {

@@ -129,8 +129,8 @@ export interface Scheduler {
   askForExactTime?(): Promise<unknown>;
   /** `time` is local HH:mm; weekdays run from 1 (Monday) to 7 (Sunday). Replaces any earlier schedule. */
   schedule(time: string, weekdays: number[]): Promise<string[]>;
-  /** Cancels every reminder, even one whose id a kill kept from being stored. */
-  cancel(): Promise<void>;
+  /** Also cancels reminders missing from `ids`, as after a kill before their ids were stored. */
+  cancel(ids: string[]): Promise<void>;
   /** Also called for a tap that launched the app. */
   onTap(listener: () => void): Unsubscribe;
   /** While quiet, a reminder that falls due makes no sound and shows no banner. */

@@ -11,7 +11,6 @@ import { feedbackEndpoint } from './feedback/endpoint';
 import { createOutbox, type Outbox } from './feedback/outbox';
 import { type Habit, loadHabit } from './habit';
 import { createNotices } from './notices';
-import { clearTones } from './playback/warmUpPlayback';
 import { createRecorder, type Recorder } from './recording/recorder';
 import { recoverDrafts, recoverStrayAudio } from './recording/recovery';
 import { loadReminders, type Reminders } from './reminders';
@@ -74,12 +73,16 @@ async function loadServices(base: Base, { feedbackUrl, billing }: JournalOptions
   };
 }
 
+async function clearScratch({ files: { scratch } }: Device): Promise<void> {
+  for (const name of await scratch.names()) await scratch.remove(name);
+}
+
 /** Puts right what a kill left undone, before anything new can be recorded or analyzed. */
 async function repair(base: Base, { wipe, afterSave }: Services): Promise<void> {
   await wipe.finish().catch(warnAndCarryOn);
   await base.db.write(resetRunningAnalyses).catch(warnAndCarryOn);
   for (const takeId of await recoverDrafts(base)) await afterSave(takeId);
-  await clearTones(base.device).catch(warnAndCarryOn);
+  await clearScratch(base.device).catch(warnAndCarryOn);
 }
 
 async function settle(base: Base, services: Services): Promise<void> {

@@ -34,7 +34,7 @@ export async function loadReminders({ keyValue, scheduler }: Device): Promise<Re
       const wanted = { ...old, ...edit(old), scheduledIds: [] };
       if (wanted.weekdays.length === 0) throw new Error('Keep at least one day, or turn the reminder off.');
       refused = wanted.enabled && (await scheduler.permission()) !== 'granted';
-      await scheduler.cancel();
+      await scheduler.cancel(old.scheduledIds);
       if (refused || !wanted.enabled) return { ...wanted, enabled: false };
       turnedOn = !old.enabled;
       return { ...wanted, scheduledIds: await scheduler.schedule(wanted.time, wanted.weekdays) };
@@ -49,7 +49,7 @@ export async function loadReminders({ keyValue, scheduler }: Device): Promise<Re
 
   const cancelLeftovers = (): Promise<void> =>
     update(async (reminder) => {
-      if (!reminder.enabled) await scheduler.cancel();
+      if (!reminder.enabled) await scheduler.cancel([]);
       return reminder;
     });
 
@@ -67,8 +67,8 @@ export async function loadReminders({ keyValue, scheduler }: Device): Promise<Re
     },
     renew,
     reset: () =>
-      update(async () => {
-        await scheduler.cancel();
+      update(async ({ scheduledIds }) => {
+        await scheduler.cancel(scheduledIds);
         return OFF;
       }),
   };

@@ -27,8 +27,3 @@ export function createWarmUpPlayback(device: Device, plan: WarmUpPlan, onEnded?:
     (_heardMs, ended) => ended && onEnded?.(),
   );
 }
-
-/** Removes tones that a kill left behind. */
-export async function clearTones({ files }: Device): Promise<void> {
-  for (const name of await files.scratch.names()) await files.scratch.remove(name);
-}

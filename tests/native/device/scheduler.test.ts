@@ -37,7 +37,7 @@ test('reminders whose ids were lost in a kill are still replaced and cancelled',
   await phone.kill();
   const ids = await scheduler.schedule('07:00', [2]);
   expect(notifications.scheduled().map(({ id }) => id)).toEqual(ids);
-  await scheduler.cancel();
+  await scheduler.cancel([]);
   expect(notifications.scheduled()).toEqual([]);
 });
 

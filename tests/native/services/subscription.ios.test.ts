@@ -78,7 +78,7 @@ test.each([
 
 test('a store that never answers holds up no other launch work', async () => {
   await (await launch()).reminders.change(() => ({ enabled: true }));
-  await device.scheduler.cancel();
+  await device.scheduler.cancel([]);
   await phone.kill();
   await subscriptionWith({ getEntitlement: () => new Promise(() => {}) });
   expect(phone.notifications.scheduled()).toHaveLength(7);

@@ -24,6 +24,8 @@ const ABOVE_WEIGHT = 0.18;
 /** A frame's clarity is held against the best within this many frames, with this much put down to measurement. */
 const NEARBY_FRAMES = 6;
 const STEADINESS_SLACK = 0.03;
+/** With no frame this clear nearby, a dip is as likely to be noise as movement. */
+const CLEAN_CLARITY = 0.98;
 
 const LOWEST_MIDI = midiOfHz(MIN_HZ);
 const HIGHEST_MIDI = midiOfHz(MAX_HZ);
@@ -46,6 +48,7 @@ function steadinessAt(clarity: Float32Array, frame: number): number {
   for (let near = frame - NEARBY_FRAMES, last = frame + NEARBY_FRAMES; near <= last; near++) {
     if (clarity[near] > clearest) clearest = clarity[near];
   }
+  if (clearest < CLEAN_CLARITY) return 1;
   return (1 - clearest + STEADINESS_SLACK) / (1 - clarity[frame] + STEADINESS_SLACK);
 }
 

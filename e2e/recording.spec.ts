@@ -15,6 +15,7 @@ import {
   recordTake,
   scrub,
   secondsAt,
+  singAndSave,
   singUntil,
   tab,
   takeRows,
@@ -38,6 +39,21 @@ async function expectOneTake(page: Page, row: RegExp) {
   const stored = await storedAudio(page);
   expect(stored).toHaveLength(1);
   expect(stored[0].seconds).toBeGreaterThanOrEqual(2);
+}
+
+/** Returns a function that gives the state of every input opened from now on. */
+async function watchInputs(page: Page) {
+  const tracks = await page.evaluateHandle(() => {
+    const opened: MediaStreamTrack[] = [];
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      const stream = await open(constraints);
+      opened.push(...stream.getTracks());
+      return stream;
+    };
+    return opened;
+  });
+  return () => tracks.evaluate((opened) => opened.map(({ readyState }) => readyState));
 }
 
 test.beforeEach(({ page }) => install(page));
@@ -119,4 +135,40 @@ test('double taps on Record, Stop, Save, Analyze and Delete act once', async ({ 
   await doubleTap(button(dialog(page), 'Delete'));
   await expect(text(page, 'Your archive is empty.')).toBeVisible();
   expect(await storedAudio(page)).toEqual([]);
+});
+
+test('the microphone is on only while recording, and a pause joins into one take', async ({ page }) => {
+  const inputs = await watchInputs(page);
+  await openRecorder(page);
+  await expect(text(page, 'Ready when you are')).toBeVisible();
+  expect(await inputs()).toEqual([]);
+
+  await button(page, 'Record').click();
+  await singUntil(page, 1);
+  expect(await inputs()).toEqual(['live']);
+  await button(page, 'Pause').click();
+  await expect.poll(inputs).toEqual(['ended']);
+  await button(page, 'Resume').click();
+  await singUntil(page, 2);
+  await button(page, 'Stop').click();
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Take')).toBeVisible();
+  expect(await inputs()).toEqual(['ended', 'ended']);
+  await expectOneTake(page, /Unlabeled/);
+});
+
+test('a busy microphone is named, leaves no file, and can be tried again', async ({ page }) => {
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      Reflect.deleteProperty(navigator.mediaDevices, 'getUserMedia');
+      throw new DOMException('Could not start audio source', 'NotReadableError');
+    };
+  });
+  await openRecorder(page);
+  await button(page, 'Record').click();
+  await expect(text(page, /Another app may be using it/).first()).toBeVisible();
+  expect(await storedAudio(page)).toEqual([]);
+
+  await singAndSave(page, 2, 'Blue Morning');
+  await expectOneTake(page, /Blue Morning/);
 });

@@ -1,6 +1,9 @@
 import { askWorker, AUDIO_FOLDER } from './opfs.web';
 import type { Files, Folder } from './types';
 
+/** The browser answers in order, so asking for every file's size at once would hold up a recording. */
+const SIZES_AT_ONCE = 200;
+
 /** Posting a view would copy the whole buffer behind it. */
 const compact = (bytes: Uint8Array): Uint8Array =>
   bytes.length === bytes.buffer.byteLength ? bytes : bytes.slice();
@@ -27,7 +30,14 @@ function opfsFolder(folder: string): Folder {
 
   return {
     names: async () => (await handles()).map(({ name }) => name),
-    usedBytes: async () => (await Promise.all((await handles()).map(sizeOf))).reduce((a, b) => a + b, 0),
+    async usedBytes() {
+      const left = await handles();
+      let total = 0;
+      while (left.length > 0) {
+        for (const size of await Promise.all(left.splice(0, SIZES_AT_ONCE).map(sizeOf))) total += size;
+      }
+      return total;
+    },
     async open(name, access) {
       const handle = await handleOf(name).catch(nullIfMissing);
       if (!handle) return null;

@@ -1,26 +1,7 @@
 /** The systems' own WAV handling, kept apart from the app's so that each checks the other. */
 import { createFile, DiskFile } from '../disk';
 import { storageStep } from '../process';
-
-function chunk(tag: string, body: Buffer) {
-  const head = Buffer.alloc(8, tag);
-  head.writeUInt32LE(body.length, 4);
-  return Buffer.concat([head, body]);
-}
-
-/** A header that claims no audio. Past 44 bytes it is padded with a filler chunk, as on iOS. */
-export function emptyHeader(rateHz: number, length: number) {
-  const format = Buffer.alloc(16);
-  format.writeUInt16LE(1, 0);
-  format.writeUInt16LE(1, 2);
-  format.writeUInt32LE(rateHz, 4);
-  format.writeUInt32LE(rateHz * 2, 8);
-  format.writeUInt16LE(2, 12);
-  format.writeUInt16LE(16, 14);
-  const filler = length > 44 ? [chunk('FLLR', Buffer.alloc(length - 52))] : [];
-  const body = [Buffer.from('WAVE'), chunk('fmt ', format), ...filler, chunk('data', Buffer.alloc(0))];
-  return chunk('RIFF', Buffer.concat(body));
-}
+import { emptyHeader } from './wav-header';
 
 /** Empties a file of the same name. A fault can strike before the file exists, or before it has a header. */
 export function beginWav(path: string, rateHz: number, headerLength: number) {

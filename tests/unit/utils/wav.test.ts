@@ -10,11 +10,8 @@ import {
   WavError,
 } from '@/utils/wav';
 
-import { emptyHeader } from '../../doubles/audio/wav-file';
+import { emptyHeader } from '../../doubles/audio/wav-header';
 import { sourceOf } from '../../support/signals';
-
-// The doubles ask which phone they are on, and plain Node can't load React Native.
-jest.mock('react-native', () => ({ Platform: {} }));
 
 const RUNS = { seed: 44, numRuns: 500 };
 const audio = fc.int16Array({ maxLength: 200, size: 'max' });

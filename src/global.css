@@ -7,3 +7,9 @@ input::placeholder,
 textarea::placeholder {
   color: var(--muted);
 }
+
+/* React Navigation takes a covered screen out of the layout, where a list measures its rows as 0 and goes blank. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

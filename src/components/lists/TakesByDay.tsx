@@ -16,7 +16,7 @@ interface Props {
 
 /** Takes under a heading for each day, newest first, read a page at a time. */
 export function TakesByDay({ filter, header, empty, row }: Props): ReactNode {
-  const query = useTakePages(filter);
+  const [query, readOn] = useTakePages(filter);
   const today = useToday();
   return (
     <JournalList
@@ -24,7 +24,8 @@ export function TakesByDay({ filter, header, empty, row }: Props): ReactNode {
       empty={empty}
       ListHeaderComponent={header}
       keyExtractor={({ id }) => id}
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={readOn}
+      onEndReachedThreshold={2}
       renderItem={({ item, index }) => (
         <View className="gap-3">
           {item.localDay !== query.data?.[index - 1]?.localDay && (

@@ -4,6 +4,5 @@ import type { LayoutChangeEvent } from 'react-native';
 /** A view's width, 0 until it is laid out, and the handler to give its `onLayout`. */
 export function useWidth(): [number, (event: LayoutChangeEvent) => void] {
   const [width, setWidth] = useState(0);
-  // A browser reports 0 for a screen that another one covers.
-  return [width, ({ nativeEvent }) => setWidth((before) => nativeEvent.layout.width || before)];
+  return [width, ({ nativeEvent }) => setWidth(nativeEvent.layout.width)];
 }

@@ -3,7 +3,7 @@ import type { OpenFile } from '@/device/types';
 import { createPacer } from '@/utils/pacer';
 import { type ByteSource, BYTES_PER_SAMPLE, bytesOf, readSamples, type WavLayout } from '@/utils/wav';
 
-const COPY_SAMPLES = 262_144;
+const COPY_SAMPLES = 1_048_576;
 const RESAMPLE_SAMPLES = 2_048;
 
 function toPcm(samples: Float32Array): Int16Array {

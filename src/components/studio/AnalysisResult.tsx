@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import type { VoiceAnalysis } from '@/analysis/types';
 import { createTimeline, type Timeline } from '@/components/charts/timeline';
 import { Transport } from '@/components/player/Transport';
-import { LIST_CONTENT } from '@/components/ui/screen';
+import { List } from '@/components/ui/list';
 import { Pending } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useSavedAnalysis } from '@/context/analysis';
@@ -52,14 +52,11 @@ function Findings(props: Props): ReactNode {
     [timeline, analysis],
   );
   return (
-    <FlatList
+    <List
       data={analysis.phrases}
       keyExtractor={(phrase) => String(phrase.startMs)}
       renderItem={({ item, index }) => <PhraseRow timeline={timeline} phrase={item} number={index + 1} />}
       ListHeaderComponent={header}
-      initialNumToRender={6}
-      windowSize={5}
-      contentContainerClassName={LIST_CONTENT}
     />
   );
 }

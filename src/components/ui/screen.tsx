@@ -10,9 +10,6 @@ import { Heading } from './text';
 /** Caps and centres content on wide screens. */
 export const COLUMN = 'w-full max-w-2xl self-center';
 
-/** For the content container of a list that is a screen's body. */
-export const LIST_CONTENT = `${COLUMN} gap-3 px-4 pb-6 pt-2`;
-
 function BackButton(): ReactNode {
   return <IconButton label="Back" icon={Back} onPress={useStack().goBack} />;
 }

@@ -14,14 +14,14 @@ function useOpened(playback: Playback): Playback {
 }
 
 export function useTakePlayback({ id, filePath }: PlayableTake): Playback {
-  const { device, archive } = useJournal();
+  const journal = useJournal();
   return useOpened(
-    useMemo(() => createTakePlayback(device, archive, { id, filePath }), [device, archive, id, filePath]),
+    useMemo(() => createTakePlayback(journal, journal.archive, { id, filePath }), [journal, id, filePath]),
   );
 }
 
 /** `plan` and `onEnded` must be stable: a new one renders the tones again. */
 export function useWarmUpPlayback(plan: WarmUpPlan, onEnded?: () => void): Playback {
-  const { device } = useJournal();
-  return useOpened(useMemo(() => createWarmUpPlayback(device, plan, onEnded), [device, plan, onEnded]));
+  const journal = useJournal();
+  return useOpened(useMemo(() => createWarmUpPlayback(journal, plan, onEnded), [journal, plan, onEnded]));
 }

@@ -47,8 +47,8 @@ export const noticesOf = ({ notices }: Journal) => notices.queue.getState().map(
 
 export const countRows = (table: string) => phone.database.rows(`select count(*) from ${table}`)[0][0];
 
-export async function openPlayer({ archive }: Journal, take: { id: string; filePath: string }) {
-  const playback = createTakePlayback(device, archive, take);
+export async function openPlayer(journal: Journal, take: { id: string; filePath: string }) {
+  const playback = createTakePlayback(journal, journal.archive, take);
   const close = playback.open();
   await phone.flush();
   return { ...playback, close };

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Span } from '@/analysis/types';
-import type { Player, PlayerStatus, Speaker } from '@/device/types';
+import type { Player, PlayerStatus } from '@/device/types';
+import type { Base } from '@/services/base';
 import { messageOf } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
 
@@ -40,7 +41,7 @@ export type HeardListener = (heardMs: number, ended: boolean, durationMs: number
 const MAX_STEP_MS = 1_500;
 
 export function createPlayback(
-  speaker: Speaker,
+  { device, notices }: Base,
   locate: () => Promise<Sound>,
   onHeard?: HeardListener,
 ): Playback {
@@ -123,6 +124,7 @@ export function createPlayback(
     if (playing) state.setState({ positionMs });
     // The system has stopped it, for a call or the like, and would start it again unless it is paused too.
     else if (confirmed || refused) pause();
+    if (refused) notices.say('The sound didn’t start. A call or another app may be using it.', 'problem');
   }
 
   function open(): () => void {
@@ -130,7 +132,7 @@ export function createPlayback(
     let sound: Sound | undefined;
     const loading = (async () => {
       sound = await locate();
-      const loaded = await speaker.load(sound.uri, (status) => closed || onStatus(status));
+      const loaded = await device.speaker.load(sound.uri, (status) => closed || onStatus(status));
       if (closed) return loaded.release();
       player = loaded;
       state.setState({ status: 'ready', durationMs: sound.durationMs });

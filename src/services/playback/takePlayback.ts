@@ -1,6 +1,6 @@
 import { LISTEN_MS } from '@/constants/limits';
 import type { Take } from '@/db/takes';
-import type { Device } from '@/device/types';
+import type { Base } from '@/services/base';
 import type { Archive } from '@/services/takes/archive';
 import { withAudioFile } from '@/services/takes/audioFile';
 import { warnAndCarryOn } from '@/utils/errors';
@@ -24,11 +24,9 @@ function listenCounter(onListen: () => void): HeardListener {
 }
 
 /** A visit to a take's player. */
-export function createTakePlayback(
-  { files, speaker }: Device,
-  archive: Archive,
-  take: PlayableTake,
-): Playback {
+export function createTakePlayback(base: Base, archive: Archive, take: PlayableTake): Playback {
+  const { files } = base.device;
+
   async function locate(): Promise<Sound> {
     const layout = await withAudioFile(files.audio, take.filePath, 'read', readWavLayout).catch((error) => {
       throw error instanceof WavError ? new Error(`The audio file is damaged. ${error.message}`) : error;
@@ -41,7 +39,7 @@ export function createTakePlayback(
   }
 
   return createPlayback(
-    speaker,
+    base,
     locate,
     listenCounter(() => archive.countListen(take.id).catch(warnAndCarryOn)),
   );

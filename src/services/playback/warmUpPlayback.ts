@@ -1,5 +1,6 @@
 import type { Device } from '@/device/types';
 import type { WarmUpPlan } from '@/rules/warmUp';
+import type { Base } from '@/services/base';
 import { warnAndCarryOn } from '@/utils/errors';
 import { renderTones, TONE_RATE_HZ } from '@/utils/tones';
 import { encodeWav } from '@/utils/wav';
@@ -20,10 +21,10 @@ async function writeTones({ files, shell }: Device, plan: WarmUpPlan): Promise<S
 }
 
 /** The whole warm-up is one file, so its timing is the audio's own. `onEnded` follows its last breath. */
-export function createWarmUpPlayback(device: Device, plan: WarmUpPlan, onEnded?: () => void): Playback {
+export function createWarmUpPlayback(base: Base, plan: WarmUpPlan, onEnded?: () => void): Playback {
   return createPlayback(
-    device.speaker,
-    () => writeTones(device, plan),
+    base,
+    () => writeTones(base.device, plan),
     (_heardMs, ended) => ended && onEnded?.(),
   );
 }

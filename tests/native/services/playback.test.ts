@@ -69,11 +69,12 @@ test.each([
   expect(phone.sounding()).toMatchObject([{ positionMs: 1_500 }]);
 });
 
-test('Play during a call gives up, and nothing sounds when the call ends', async () => {
+test('Play during a call gives up, says why, and nothing sounds when the call ends', async () => {
   const { player } = await openTake(8_000);
   await phone.startCall();
   await play(player, 3_000);
   expect(player.state.getState()).toMatchObject({ status: 'ready', playing: false, positionMs: 0 });
+  expect(noticesOf(journal).filter((text) => text.includes('A call'))).toHaveLength(1);
   await phone.endCall();
   expect(phone.sounding()).toEqual([]);
   await play(player, 4_000);

@@ -1,5 +1,4 @@
 import { EXERCISES } from '@/constants/exercises';
-import { device } from '@/device';
 import { planWarmUp } from '@/rules/warmUp';
 import { createWarmUpPlayback } from '@/services/playback/warmUpPlayback';
 
@@ -11,7 +10,7 @@ const plan = planWarmUp({ exercise: EXERCISES[0], startMidi: 72, bpm: 120 });
 
 test('tones play to their end, say so once, and leave no file', async () => {
   const onEnded = jest.fn();
-  const tones = createWarmUpPlayback(device, plan, onEnded);
+  const tones = createWarmUpPlayback(await launch(), plan, onEnded);
   const close = tones.open();
   tones.play();
   await phone.wait(plan.durationMs - 100);
@@ -25,7 +24,7 @@ test('tones play to their end, say so once, and leave no file', async () => {
 
 test.each(['before', 'after'])('tones loaded %s Record sound while the take is recorded', async (order) => {
   const journal = await launch();
-  const tones = createWarmUpPlayback(device, plan);
+  const tones = createWarmUpPlayback(journal, plan);
   if (order === 'before') tones.open();
   await phone.until(journal.recorder.record({ withTones: true }));
   if (order === 'after') tones.open();
@@ -36,7 +35,7 @@ test.each(['before', 'after'])('tones loaded %s Record sound while the take is r
 });
 
 test('tones that a kill left behind are removed at launch', async () => {
-  createWarmUpPlayback(device, plan).open();
+  createWarmUpPlayback(await launch(), plan).open();
   await phone.flush();
   expect(phone.scratch.names()).toHaveLength(1);
   await relaunch();

@@ -29,7 +29,7 @@ beforeEach(async () => {
   global.requestAnimationFrame = (draw) => setTimeout(draw, 16);
   global.cancelAnimationFrame = clearTimeout;
   const sound = { uri: 'take.wav', durationMs: takeMs, release() {} };
-  playback = createPlayback({ load: async () => clockPlayer() }, async () => sound);
+  playback = createPlayback({ device: { speaker: { load: async () => clockPlayer() } } }, async () => sound);
   playback.open();
   timeline = createTimeline(playback, { startMs: 0, spanMs: 8_000, takeMs });
   close = timeline.open();

@@ -44,16 +44,26 @@ export async function measurePeaks(source: ByteSource): Promise<string> {
 
 /** A take whose loudest moment is under this (−42 dBFS) is not stretched to full height. */
 const QUIETEST_FULL_HEIGHT = 23;
+/** This many slices may be knocks, such as the tap on Stop, which would flatten the singing beside them. */
+const KNOCK_SLICES = 6;
+/** They are cut off at 3 dB over the rest. */
+const KNOCK_HEADROOM = 1.19;
 
-/** `count` bar heights from 0 to 1, relative to the take's loudest moment. */
+function fullHeight(peaks: Uint8Array): number {
+  const rising = peaks.slice().sort();
+  const fromTop = (rank: number): number => rising[rising.length - 1 - rank] ?? 0;
+  return Math.max(QUIETEST_FULL_HEIGHT, Math.min(fromTop(0), KNOCK_HEADROOM * fromTop(KNOCK_SLICES)));
+}
+
+/** `count` bar heights from 0 to 1, relative to the take's loudest singing. */
 export function barHeights(stored: string | null, count: number): number[] {
   const peaks = new Uint8Array(decode(stored ?? ''));
-  const top = Math.max(QUIETEST_FULL_HEIGHT, ...peaks);
+  const top = fullHeight(peaks);
   return Array.from({ length: count }, (_, bar) => {
     const first = Math.floor((bar * peaks.length) / count);
     const end = Math.ceil(((bar + 1) * peaks.length) / count);
     const slice = peaks.subarray(first, end);
     const mean = slice.reduce((sum, peak) => sum + peak, 0) / Math.max(1, slice.length);
-    return (mean / top) ** 2;
+    return Math.min(1, mean / top) ** 2;
   });
 }

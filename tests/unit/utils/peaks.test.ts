@@ -15,3 +15,10 @@ test('near silence is not stretched to full height, and no waveform is flat', as
   expect(Math.max(...(await barsOf(voice({ hz: 440, seconds: 1, dbfs: -70 }), 300)))).toBeLessThan(0.1);
   expect(barHeights(null, 2)).toEqual([0, 0]);
 });
+
+test('a knock on the phone does not flatten the singing', async () => {
+  const knock = voice({ hz: 100, seconds: 0.1, dbfs: -6 });
+  const bars = await barsOf(join(voice({ hz: 440, seconds: 12, dbfs: -30 }), knock), 60);
+  expect(Math.min(...bars)).toBeGreaterThan(0.6);
+  expect(Math.max(...bars)).toBe(1);
+});

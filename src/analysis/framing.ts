@@ -1,5 +1,5 @@
 export const ANALYSIS_RATE_HZ = 16_000;
-export const FRAME_MS = 40;
+const FRAME_MS = 40;
 export const HOP_MS = 10;
 export const MIN_HZ = 70;
 export const MAX_HZ = 1100;

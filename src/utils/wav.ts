@@ -101,7 +101,7 @@ export const durationMsOf = ({ sampleCount, rateHz }: Omit<WavLayout, 'dataOffse
   Math.round((1000 * sampleCount) / rateHz);
 
 /** The two header fields that give a file's length, each with the position it belongs at. */
-export function sizeFields({ dataOffset, sampleCount }: WavLayout): { offset: number; bytes: Uint8Array }[] {
+function sizeFields({ dataOffset, sampleCount }: WavLayout): { offset: number; bytes: Uint8Array }[] {
   const dataBytes = sampleCount * BYTES_PER_SAMPLE;
   return [
     { offset: 4, bytes: bytesOf(Uint32Array.of(dataOffset - 8 + dataBytes)) },

@@ -57,14 +57,14 @@ export function RecorderScreen({ route: { params }, navigation }: ScreenProps<'R
       footer={<RecorderControls phase={phase} withTones={Boolean(plan)} />}
     >
       {phase !== 'review' && <Explanation cause={cause} />}
+      {plan && <RecordingCue plan={plan} />}
+      <View className="grow justify-center">{microphoneOff ? <MicrophoneOff /> : <LevelMeter />}</View>
       {params?.first && !microphoneOff && (
         <Banner
           icon={Trace}
           text={`Sing for over ${FREE_ANALYSIS_OVER_MS / 1000} seconds, and your first studio analysis is free.`}
         />
       )}
-      {plan && <RecordingCue plan={plan} />}
-      <View className="grow justify-center">{microphoneOff ? <MicrophoneOff /> : <LevelMeter />}</View>
       {phase === 'review' && (
         <SaveSheet label={label} onSaved={(takeId) => setExit({ takeId })} onLeft={() => setExit({})} />
       )}

@@ -27,7 +27,7 @@ export function LevelMeter(): ReactNode {
     <View className="items-center gap-4">
       <View className="flex-row items-center gap-2">
         {phase === 'recording' && <View className="h-2.5 w-2.5 rounded-full bg-red" />}
-        <Text kind="label" aria-live="polite">
+        <Text kind="label" aria-live="polite" className="shrink text-center">
           {STATUS[phase]}
         </Text>
       </View>

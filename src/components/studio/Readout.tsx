@@ -4,11 +4,14 @@ import { useStore } from 'zustand';
 import { frameAt } from '@/analysis/framing';
 import { noteName } from '@/analysis/notes';
 import type { Traces } from '@/analysis/types';
-import { SNUG_GROWTH, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import type { Playback } from '@/services/playback/playback';
 import { formatCents, formatLevel } from '@/utils/chartWords';
 import { formatFineClock } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
+
+/** Any larger, and the digits run under the zoom buttons on a 320-wide phone. */
+const DIGITS_GROWTH = 1.2;
 
 /** The note, cents and level at the playhead. It changes at the player's pace, slowly enough to be read. */
 export function Readout({ playback, traces }: { playback: Playback; traces: Traces }): ReactNode {
@@ -29,10 +32,10 @@ export function Readout({ playback, traces }: { playback: Playback; traces: Trac
         {note ?? '–'}
       </Text>
       <View>
-        <Text kind="digits" maxFontSizeMultiplier={SNUG_GROWTH} className="text-foreground">
+        <Text kind="digits" maxFontSizeMultiplier={DIGITS_GROWTH} className="text-foreground">
           {cents}
         </Text>
-        <Text kind="digits" maxFontSizeMultiplier={SNUG_GROWTH}>
+        <Text kind="digits" maxFontSizeMultiplier={DIGITS_GROWTH}>
           {level}
         </Text>
       </View>

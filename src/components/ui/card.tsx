@@ -21,7 +21,7 @@ export interface RowCardProps extends Omit<PressableProps, 'children'> {
   trailing?: ReactNode;
 }
 
-/** A list row that leads somewhere. */
+/** A list row that leads somewhere. Its texts start at one edge, whichever way their script runs. */
 export function RowCard({
   title,
   detail,
@@ -39,12 +39,12 @@ export function RowCard({
     >
       {leading}
       <View className="flex-1">
-        <Text kind="row" numberOfLines={2} className="leading-6">
+        <Text kind="row" numberOfLines={2} className="self-start leading-6">
           {title}
         </Text>
         <Text kind="caption">{detail}</Text>
         {extra ? (
-          <Text kind="caption" numberOfLines={1}>
+          <Text kind="caption" numberOfLines={1} className="self-start">
             {extra}
           </Text>
         ) : null}

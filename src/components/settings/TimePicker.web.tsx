@@ -7,7 +7,7 @@ export function TimePicker({ label, time, onChange }: TimePickerProps): ReactNod
       type="time"
       aria-label={label}
       defaultValue={time}
-      className="min-h-12 rounded-md bg-secondary px-3 font-strong text-base text-foreground [color-scheme:light_dark]"
+      className="min-h-12 rounded-md bg-secondary pl-2.5 pr-1 font-strong text-base text-foreground [color-scheme:light_dark]"
       onChange={({ target }) => target.value && onChange(target.value)}
     />
   );

@@ -1,6 +1,6 @@
 /**
  * Writes the browser's private files (OPFS). Only a worker gets sync access handles, and only what is
- * flushed through one survives a closed tab. The page's end is src/device/opfs.web.ts.
+ * flushed through one survives a closed tab. The page's end is src/device/files/opfs.web.ts.
  */
 
 /** The worker of a page that was just reloaded can keep its lock for a moment. */

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { startFeedbackServer } from '../../scripts/feedback-server';
+import { startFeedbackServer } from '../../scripts/feedbackServer';
 import { serve } from '../../scripts/serve';
 import { voice, wavOf } from '../../tests/support/signals';
 import { APP_URL, FEEDBACK_URL, SUNG, SUNG_FILE } from './settings';

@@ -1,6 +1,6 @@
 /** The browser's private audio folder, as the app leaves it. */
 import type { Page } from '@playwright/test';
-import { readSamples, readWavLayout } from '@/utils/wav';
+import { readSamples, readWavLayout } from '@/audio/wav';
 import { sourceOf, wavOf } from '../../tests/support/signals';
 
 /** Closes the app and leaves recordings, by take id, which the next launch takes into the archive. */

@@ -1,10 +1,10 @@
-import { measureLevels } from './levels';
-import { choosePath } from './path';
+import { summarize } from './measures/summary';
+import { measureLevels } from './pitch/levels';
+import { choosePath } from './pitch/path';
+import { createTracker } from './pitch/tracker';
+import { voicingCosts } from './pitch/voicing';
 import type { Steps } from './steps';
-import { summarize } from './summary';
-import { createTracker } from './tracker';
 import type { VoiceAnalysis } from './types';
-import { voicingCosts } from './voicing';
 
 export interface Engine {
   /** Takes the next samples, in chunks of any size. None is kept for long. */

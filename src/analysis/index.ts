@@ -2,6 +2,8 @@ import { createEngine } from './engine';
 import { type Report, reportOf } from './report';
 import { runToEnd } from './steps';
 
+export { createEngine } from './engine';
+export { ANALYSIS_RATE_HZ, frameAt, frameTimeMs, HOP_MS, MAX_HZ, MIN_HZ } from './framing';
 export { NO_CLEAR_SINGING, type Report, reportOf } from './report';
 export type * from './types';
 

@@ -1,14 +1,14 @@
 import { inSlices, type Steps } from './steps';
 
-export interface Scale {
+export interface HistogramBins {
   min: number;
   max: number;
   /** Bins to a semitone or a decibel. */
   perUnit: number;
 }
 
-export const PITCH_SCALE: Scale = { min: 30, max: 90, perUnit: 100 };
-export const LEVEL_SCALE: Scale = { min: -100, max: 20, perUnit: 10 };
+export const PITCH_BINS: HistogramBins = { min: 30, max: 90, perUnit: 100 };
+export const LEVEL_BINS: HistogramBins = { min: -100, max: 20, perUnit: 10 };
 
 /** The value that a share of the weight, between 0 and 1, lies under. */
 export type Percentile = (share: number) => number;
@@ -16,7 +16,7 @@ export type Percentile = (share: number) => number;
 /** Percentiles without sorting, which could not be paused. A frame of weight 0 is left out. */
 export function* percentilesOf(
   values: Float32Array,
-  { min, max, perUnit }: Scale,
+  { min, max, perUnit }: HistogramBins,
   weightOf: (frame: number) => number,
 ): Steps<Percentile> {
   const last = (max - min) * perUnit;

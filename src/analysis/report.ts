@@ -1,5 +1,5 @@
+import { hzOfMidi, noteName } from '@/audio/noteNames';
 import { frameTimeMs } from './framing';
-import { hzOfMidi, noteName } from './notes';
 import type { Phrase, Summary, VoiceAnalysis } from './types';
 
 export const NO_CLEAR_SINGING = 'No clear singing found.';

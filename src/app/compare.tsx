@@ -27,10 +27,13 @@ function Pair({ a, b }: { a: Take; b: Take }): ReactNode {
   const second = useTakePlayback(b);
   const comparison = useMemo(() => createComparison([first, second]), [first, second]);
   const { mode, side } = useStore(comparison.state);
-  useEffect(() => void habit.reach({ compares: 1 }).catch(warnAndCarryOn), [habit]);
+  useEffect(() => void habit.awardMilestones({ compares: 1 }).catch(warnAndCarryOn), [habit]);
 
   return (
-    <Screen title="Compare" footer={<Button large icon={Swap} label="Swap A/B" onPress={comparison.swap} />}>
+    <Screen
+      title="Compare"
+      footer={<Button size="large" icon={Swap} label="Swap A/B" onPress={comparison.swap} />}
+    >
       <Segments label="Mode" options={MODES} value={mode} onChange={comparison.setMode} />
       {Object.entries({ A: a, B: b }).map(([name, take], index) => (
         <Card key={name} className={classes('gap-2', index === side && 'border-primary')}>

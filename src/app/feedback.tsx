@@ -12,7 +12,7 @@ import { FEEDBACK_CATEGORIES } from '@/constants/vocabulary';
 import { useAction } from '@/context/action';
 import { useJournal } from '@/context/journal';
 import type { ScreenProps } from '@/context/routes';
-import { feedbackProblem } from '@/rules/writing';
+import { feedbackProblem } from '@/rules/validation';
 import type { FeedbackMessage } from '@/services/feedback/outbox';
 
 export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactNode {
@@ -37,7 +37,10 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactNo
   );
 
   return (
-    <Screen title="Feedback" footer={<Button large label="Send" disabled={send.busy} onPress={send.run} />}>
+    <Screen
+      title="Feedback"
+      footer={<Button size="large" label="Send" disabled={send.busy} onPress={send.run} />}
+    >
       {!outbox.canSend && (
         <Banner text="This build has no feedback address, so messages wait on this device." />
       )}

@@ -25,7 +25,7 @@ export function MilestonesScreen(): ReactNode {
             return (
               <Card key={code} className="py-3">
                 <Row title={title} detail={earnedAt ? `Earned ${formatDate(earnedAt)}` : `Locked · ${goal}`}>
-                  <Icon of={earnedAt ? Award : Lock} tone={earnedAt ? 'foreground' : 'faint'} size={24} />
+                  <Icon of={earnedAt ? Award : Lock} color={earnedAt ? 'foreground' : 'faint'} size={24} />
                 </Row>
               </Card>
             );

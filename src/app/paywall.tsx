@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card, RowCard } from '@/components/ui/card';
+import { Checkmark } from '@/components/ui/checkmark';
 import { choosable } from '@/components/ui/choosable';
 import { ProblemText } from '@/components/ui/field';
-import { Mark } from '@/components/ui/mark';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Banner, Failure, Spinner } from '@/components/ui/states';
@@ -39,13 +39,13 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
     <>
       <ProblemText text={buy.problem} />
       <Button
-        large
+        size="large"
         label="Subscribe"
         disabled={!plan || buy.busy}
         onPress={() => buy.run(() => subscription.subscribe(planId))}
       />
       <Button
-        look="ghost"
+        variant="ghost"
         label="Restore"
         disabled={buy.busy}
         onPress={() => buy.run(subscription.restore)}
@@ -81,7 +81,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
               title={title}
               detail={`${price} a ${period}`}
               className="p-4"
-              trailing={<Mark on={id === planId} />}
+              trailing={<Checkmark on={id === planId} />}
             />
           ))}
         </View>

@@ -2,8 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Explanation, MicrophoneOff } from '@/components/recorder/Hindrances';
 import { LevelMeter } from '@/components/recorder/LevelMeter';
+import { RecorderAlert, MicrophoneOff } from '@/components/recorder/RecorderAlerts';
 import { RecorderControls } from '@/components/recorder/RecorderControls';
 import { SaveSheet } from '@/components/recorder/SaveSheet';
 import { Screen } from '@/components/ui/screen';
@@ -13,7 +13,7 @@ import { FREE_ANALYSIS_OVER_MS } from '@/constants/limits';
 import { useReport } from '@/context/action';
 import { useJournal } from '@/context/journal';
 import type { ScreenProps } from '@/context/routes';
-import { Trace } from '@/lib/icons';
+import { Chart } from '@/lib/icons';
 import { chooseWarmUp, planWarmUp } from '@/rules/warmUp';
 import { NO_LABEL, type TakeLabel } from '@/services/takes/label';
 import { warnAndCarryOn } from '@/utils/errors';
@@ -33,7 +33,7 @@ export function RecorderScreen({ route: { params }, navigation }: ScreenProps<'R
   useEffect(() => {
     const check = (): void => void recorder.check().catch(warnAndCarryOn);
     check();
-    const unwatch = device.shell.onForeground(check);
+    const unwatch = device.system.onForeground(check);
     return () => {
       unwatch();
       void recorder.leave(label);
@@ -56,12 +56,12 @@ export function RecorderScreen({ route: { params }, navigation }: ScreenProps<'R
       title={label.title || 'New take'}
       footer={<RecorderControls phase={phase} withTones={Boolean(plan)} />}
     >
-      {phase !== 'review' && <Explanation cause={cause} />}
+      {phase !== 'review' && <RecorderAlert cause={cause} />}
       {plan && <RecordingCue plan={plan} />}
       <View className="grow justify-center">{microphoneOff ? <MicrophoneOff /> : <LevelMeter />}</View>
       {params?.first && !microphoneOff && (
         <Banner
-          icon={Trace}
+          icon={Chart}
           text={`Sing for over ${FREE_ANALYSIS_OVER_MS / 1000} seconds, and your first studio analysis is free.`}
         />
       )}

@@ -4,8 +4,8 @@ import { TakeRow } from '@/components/lists/TakeRow';
 import { TakesByDay } from '@/components/lists/TakesByDay';
 import { SongActions } from '@/components/takes/SongActions';
 import { Button } from '@/components/ui/button';
+import { Checkmark } from '@/components/ui/checkmark';
 import { choosable } from '@/components/ui/choosable';
-import { Mark } from '@/components/ui/mark';
 import { Screen } from '@/components/ui/screen';
 import { Panel } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
@@ -40,7 +40,7 @@ export function SongScreen({ route, navigation }: ScreenProps<'Song'>): ReactNod
         aria-label={`Select ${formatWhenSung(take)}`}
         className="h-14 w-11 justify-center active:opacity-70"
       >
-        <Mark on={picked.includes(take.id)} />
+        <Checkmark on={picked.includes(take.id)} />
       </Pressable>
       <TakeRow take={take} title={formatTime(take.recordedAt)} className="flex-1" />
     </View>
@@ -50,7 +50,9 @@ export function SongScreen({ route, navigation }: ScreenProps<'Song'>): ReactNod
       list
       title="Song"
       actions={song && <SongActions song={song} />}
-      footer={<Button large icon={Swap} label="Compare" disabled={pair.length < 2} onPress={compare} />}
+      footer={
+        <Button size="large" icon={Swap} label="Compare" disabled={pair.length < 2} onPress={compare} />
+      }
     >
       <TakesByDay
         filter={{ songId }}

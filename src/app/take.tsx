@@ -47,7 +47,7 @@ function TakeDetail({ take }: { take: Take }): ReactNode {
     <Screen title="Take" actions={actions} footer={analyzable && <AnalyzeButton take={take} />}>
       <Card>
         <Scrubber take={take} playback={playback} label="Position" height={120} />
-        <Transport playback={playback} large />
+        <Transport playback={playback} size="large" />
       </Card>
       <View className="gap-2">
         <Heading kind="title">{take.title ?? UNLABELED}</Heading>

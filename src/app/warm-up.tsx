@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { noteName } from '@/analysis/notes';
+import { noteName } from '@/audio/noteNames';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
@@ -30,14 +30,14 @@ function WarmUp({ initial }: { initial: WarmUpChoice }): ReactNode {
   const buttons = (
     <>
       <Button
-        large
+        size="large"
         solid
         icon={playing ? Stop : Play}
         label={playing ? 'Stop' : 'Play'}
         onPress={playing ? stop : playback.play}
       />
       <Button
-        look="outline"
+        variant="outline"
         icon={Mic}
         label="Record while doing"
         onPress={() => stack.navigate('Recorder', { exerciseId: exercise.id, startMidi, bpm })}

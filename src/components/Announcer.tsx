@@ -19,7 +19,7 @@ const LOOK: ToastConfig = {
         role="status"
         className="mx-4 max-w-md flex-row items-center gap-3 rounded-lg bg-primary px-4 py-3"
       >
-        <Icon of={props.kind === 'problem' ? Warning : Check} tone="on-primary" />
+        <Icon of={props.kind === 'problem' ? Warning : Check} color="on-primary" />
         <Text className="shrink text-sm text-on-primary">{text1}</Text>
       </View>
     ),

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { choosable } from '@/components/ui/choosable';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/screen';
-import { SNUG_GROWTH, Text } from '@/components/ui/text';
+import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
 import { useJournal } from '@/context/journal';
 import type { TabRoutes } from '@/context/routes';
 import { Gear, type Glyph, House, Library, Music } from '@/lib/icons';
@@ -32,9 +32,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             aria-label={label}
             className="grow flex-row items-center justify-center gap-2 px-3 active:opacity-70"
           >
-            <Icon of={icon} size={22} tone={name === current ? 'foreground' : 'muted'} />
+            <Icon of={icon} size={22} color={name === current ? 'foreground' : 'muted'} />
             {name === current && (
-              <Text kind="label" maxFontSizeMultiplier={SNUG_GROWTH}>
+              <Text kind="label" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}>
                 {label}
               </Text>
             )}

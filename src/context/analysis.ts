@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { VoiceAnalysis } from '@/analysis/types';
+import type { VoiceAnalysis } from '@/analysis';
 import { useJournal } from './journal';
 
 /** From 0 to 1 while the take is being analyzed or waits its turn. */

@@ -7,7 +7,7 @@ const RECHECK_MS = 30_000;
 
 /** The local day, kept right across midnight and time in the background. */
 export function useToday(): string {
-  const { shell } = useJournal().device;
+  const { system } = useJournal().device;
   const [, setShownDay] = useState('');
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -17,11 +17,11 @@ export function useToday(): string {
       timer = setTimeout(check, Math.min(RECHECK_MS, msUntilTomorrow(new Date())));
     }
     check();
-    const unwatch = shell.onForeground(check);
+    const unwatch = system.onForeground(check);
     return () => {
       clearTimeout(timer);
       unwatch();
     };
-  }, [shell]);
+  }, [system]);
   return localDayOf(new Date());
 }

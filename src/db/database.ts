@@ -1,8 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { type Connection, inTransaction } from './connection';
+import type { SqlConnection } from '@/device/sqlite/types';
 import { migrate } from './migrate';
+import { inTransaction } from './transaction';
 
 export type Sql = SqliteRemoteDatabase;
 
@@ -20,7 +21,7 @@ function throwCause(error: unknown): never {
   throw error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-export async function openDatabase(connection: Connection): Promise<Database> {
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrate(connection);
   const sql = drizzle(async (text, params, method) => {
     const rows = await connection.query(text, params);

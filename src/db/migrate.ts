@@ -1,10 +1,11 @@
 import bundle from '~drizzle/migrations';
-import { type Connection, inTransaction } from './connection';
+import type { SqlConnection } from '@/device/sqlite/types';
+import { inTransaction } from './transaction';
 
 const MIGRATIONS: string[] = Object.values(bundle.migrations);
 
 /** `user_version` counts the migrations applied. One that fails changes nothing. */
-export async function migrate(connection: Connection, migrations = MIGRATIONS): Promise<void> {
+export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
   const [[applied]] = (await connection.query('PRAGMA user_version', [])) as number[][];
   if (applied > migrations.length) {
     throw new Error('This journal was written by a newer version of the app. Update the app to open it.');

@@ -1,5 +1,5 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { Phrase, Summary } from '@/analysis/types';
+import type { Phrase, Summary } from '@/analysis';
 import type { FeedbackCategory, FeedbackStatus, TakeKind } from '@/constants/vocabulary';
 import type { MilestoneCode } from '@/rules/milestones';
 

@@ -4,10 +4,10 @@ import type { Sql } from './database';
 import { songs, takes } from './schema';
 import { matching } from './search';
 
-type TakeRow = typeof takes.$inferSelect;
-export type Take = TakeRow & { title: string | null };
-export type StoredLabel = Pick<TakeRow, 'songId' | 'kind' | 'note'>;
-type NewTake = StoredLabel & Pick<TakeRow, 'id' | 'filePath' | 'durationMs' | 'recordedAt' | 'localDay'>;
+type StoredTake = typeof takes.$inferSelect;
+export type Take = StoredTake & { title: string | null };
+export type StoredLabel = Pick<StoredTake, 'songId' | 'kind' | 'note'>;
+type NewTake = StoredLabel & Pick<StoredTake, 'id' | 'filePath' | 'durationMs' | 'recordedAt' | 'localDay'>;
 
 export interface TakeFilter {
   query?: string;
@@ -65,7 +65,7 @@ export async function insertTake(db: Sql, take: NewTake): Promise<void> {
     .values({ ...take, ...labelColumns(take), recordedAtMs: Date.parse(take.recordedAt) });
 }
 
-export async function updateTake(db: Sql, id: string, change: Partial<TakeRow>): Promise<void> {
+export async function updateTake(db: Sql, id: string, change: Partial<StoredTake>): Promise<void> {
   await db.update(takes).set(change).where(withId(id));
 }
 

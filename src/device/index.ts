@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { files } from './files';
-import { microphone } from './microphone';
-import { network } from './network';
-import { scheduler } from './scheduler';
-import { shell } from './shell';
-import { speaker } from './speaker';
-import { openSql } from './sql';
+import { files } from './files/files';
+import { microphone } from './microphone/microphone';
+import { scheduler } from './notifications/scheduler';
+import { speaker } from './player/speaker';
+import { openSql } from './sqlite/openSql';
+import { network } from './system/network';
+import { system } from './system/system';
 import type { Device } from './types';
 
 export const device: Device = {
@@ -17,5 +17,5 @@ export const device: Device = {
   keyValue: AsyncStorage,
   scheduler,
   network,
-  shell,
+  system,
 };

@@ -3,7 +3,7 @@ export { default as Back } from 'lucide-react-native/icons/arrow-left';
 export { default as Swap } from 'lucide-react-native/icons/arrow-up-down';
 export { default as Waves } from 'lucide-react-native/icons/audio-lines';
 export { default as Award } from 'lucide-react-native/icons/award';
-export { default as Trace } from 'lucide-react-native/icons/chart-spline';
+export { default as Chart } from 'lucide-react-native/icons/chart-spline';
 export { default as Check } from 'lucide-react-native/icons/check';
 export { default as Chevron } from 'lucide-react-native/icons/chevron-right';
 export { default as Warning } from 'lucide-react-native/icons/circle-alert';

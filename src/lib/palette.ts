@@ -15,7 +15,7 @@ const light = {
 };
 
 export type Palette = typeof light;
-export type Tone = keyof Palette;
+export type ColorName = keyof Palette;
 
 const dark: Palette = {
   background: '#09090B',

@@ -1,6 +1,6 @@
+import { pitchAlong, type Tone } from '@/audio/tones';
 import { type Exercise, EXERCISES, START_NOTES, TEMPOS } from '@/constants/exercises';
 import { clamp } from '@/utils/numbers';
-import { pitchAlong, type Tone } from '@/utils/tones';
 
 const MAX_RISE_SEMITONES = 12;
 /** C6. */

@@ -4,7 +4,7 @@ import { daysWithTakes } from '@/db/takes';
 import { readTally } from '@/db/tallies';
 import { type HabitCounts, MILESTONES, milestonesReached } from '@/rules/milestones';
 import { longestStreak } from '@/rules/streak';
-import type { Base } from './base';
+import type { ServiceDeps } from './deps';
 import { loadStoredValue } from './storedValue';
 
 export interface HabitState {
@@ -20,17 +20,17 @@ export interface Habit {
   state: StoreApi<HabitState>;
   /** Takes in the days and milestones of every saved take. Doing it twice changes nothing. */
   catchUp(): Promise<void>;
-  reach(counts: Partial<HabitCounts>): Promise<void>;
+  awardMilestones(counts: Partial<HabitCounts>): Promise<void>;
   progress(): Promise<Progress>;
   reset(): Promise<void>;
 }
 
-export async function loadHabit({ db, device, notices }: Base): Promise<Habit> {
+export async function loadHabit({ db, device, notices }: ServiceDeps): Promise<Habit> {
   const { state, update, reset } = await loadStoredValue<HabitState>(device.keyValue, 'habit', {
     practiceDays: [],
   });
 
-  async function reach(counts: Partial<HabitCounts>): Promise<void> {
+  async function awardMilestones(counts: Partial<HabitCounts>): Promise<void> {
     const earned = await db.read(earnedMilestones);
     const due = milestonesReached(counts).filter((code) => !earned[code]);
     if (due.length === 0) return;
@@ -46,7 +46,7 @@ export async function loadHabit({ db, device, notices }: Base): Promise<Habit> {
       return days.size === habit.practiceDays.length ? habit : { practiceDays: [...days].sort() };
     });
     const takes = await db.read((sql) => readTally(sql, 'takesSaved'));
-    await reach({ takes, streak: longestStreak(state.getState().practiceDays) });
+    await awardMilestones({ takes, streak: longestStreak(state.getState().practiceDays) });
   }
 
   const progress: Habit['progress'] = () =>
@@ -55,5 +55,5 @@ export async function loadHabit({ db, device, notices }: Base): Promise<Habit> {
       takesSaved: await readTally(sql, 'takesSaved'),
     }));
 
-  return { state, catchUp, reach, progress, reset };
+  return { state, catchUp, awardMilestones, progress, reset };
 }

@@ -3,10 +3,10 @@ import { openDatabase } from '@/db/database';
 import { takesWithoutWaveform } from '@/db/takes';
 import type { Device } from '@/device/types';
 import { messageOf, warnAndCarryOn } from '@/utils/errors';
-import type { Base } from './base';
 import type { Billing } from './billing/billing';
 import { loadLocalBilling } from './billing/localBilling';
 import { loadSubscription, type Subscription } from './billing/subscription';
+import type { ServiceDeps } from './deps';
 import { feedbackEndpoint } from './feedback/endpoint';
 import { createOutbox, type Outbox } from './feedback/outbox';
 import { type Habit, loadHabit } from './habit';
@@ -33,7 +33,7 @@ interface Services {
   afterSave(takeId: string): Promise<void>;
 }
 
-export interface Journal extends Base, Services {
+export interface Journal extends ServiceDeps, Services {
   /** The launch work that no screen waits for. Never rejects. */
   settled: Promise<void>;
 }
@@ -43,20 +43,20 @@ export interface JournalOptions {
   billing?: Billing;
 }
 
-async function loadServices(base: Base, { feedbackUrl, billing }: JournalOptions): Promise<Services> {
-  const { device } = base;
+async function loadServices(deps: ServiceDeps, { feedbackUrl, billing }: JournalOptions): Promise<Services> {
+  const { device } = deps;
   const [habit, reminders, onboarded, subscription] = await Promise.all([
-    loadHabit(base),
+    loadHabit(deps),
     loadReminders(device),
     loadStoredValue(device.keyValue, 'onboarded', false),
     loadSubscription(device, billing ?? (await loadLocalBilling(device.keyValue))),
   ]);
-  const archive = createArchive(base, habit);
+  const archive = createArchive(deps, habit);
 
   async function afterSave(takeId: string): Promise<void> {
     await habit.catchUp().catch(warnAndCarryOn);
     await onboarded.update(() => true).catch(warnAndCarryOn);
-    archive.drawWaveform(takeId).catch(warnAndCarryOn);
+    archive.ensureWaveform(takeId).catch(warnAndCarryOn);
   }
 
   return {
@@ -66,10 +66,10 @@ async function loadServices(base: Base, { feedbackUrl, billing }: JournalOptions
     onboarded,
     subscription,
     afterSave,
-    recorder: createRecorder(base, afterSave),
-    studio: createStudio(base, subscription),
-    outbox: createOutbox(base, feedbackEndpoint(feedbackUrl)),
-    wipe: createWipe(base, [reminders, habit, onboarded]),
+    recorder: createRecorder(deps, afterSave),
+    studio: createStudio(deps, subscription),
+    outbox: createOutbox(deps, feedbackEndpoint(feedbackUrl)),
+    wipe: createWipe(deps, [reminders, habit, onboarded]),
   };
 }
 
@@ -78,29 +78,29 @@ async function clearScratch({ files: { scratch } }: Device): Promise<void> {
 }
 
 /** Puts right what a kill left undone, before anything new can be recorded or analyzed. */
-async function repair(base: Base, { wipe, afterSave }: Services): Promise<void> {
+async function repair(deps: ServiceDeps, { wipe, afterSave }: Services): Promise<void> {
   await wipe.finish().catch(warnAndCarryOn);
-  await base.db.write(resetRunningAnalyses).catch(warnAndCarryOn);
-  for (const takeId of await recoverDrafts(base)) await afterSave(takeId);
-  await clearScratch(base.device).catch(warnAndCarryOn);
+  await deps.db.write(resetRunningAnalyses).catch(warnAndCarryOn);
+  for (const takeId of await recoverDrafts(deps)) await afterSave(takeId);
+  await clearScratch(deps.device).catch(warnAndCarryOn);
 }
 
-async function settle(base: Base, services: Services): Promise<void> {
+async function settle(deps: ServiceDeps, services: Services): Promise<void> {
   // Not awaited: a store may be slow to answer.
   services.subscription.check().catch(warnAndCarryOn);
   await services.habit.catchUp().catch(warnAndCarryOn);
-  await services.reminders.renew().catch((error) => base.notices.say(messageOf(error), 'problem'));
-  for (const takeId of await recoverStrayAudio(base)) await services.afterSave(takeId);
-  for (const takeId of await base.db.read(takesWithoutWaveform))
-    await services.archive.drawWaveform(takeId).catch(warnAndCarryOn);
+  await services.reminders.renew().catch((error) => deps.notices.say(messageOf(error), 'problem'));
+  for (const takeId of await recoverStrayAudio(deps)) await services.afterSave(takeId);
+  for (const takeId of await deps.db.read(takesWithoutWaveform))
+    await services.archive.ensureWaveform(takeId).catch(warnAndCarryOn);
   await services.outbox.flush();
 }
 
 function watchDevice(
-  { shell, network, scheduler }: Device,
+  { system, network, scheduler }: Device,
   { subscription, outbox, recorder }: Services,
 ): void {
-  shell.onForeground(() => {
+  system.onForeground(() => {
     subscription.check().catch(warnAndCarryOn);
     void outbox.flush();
   });
@@ -115,9 +115,9 @@ function watchDevice(
 
 /** Opens the stored journal and starts its services. It changes nothing if the database can't be opened. */
 export async function openJournal(device: Device, options: JournalOptions = {}): Promise<Journal> {
-  const base = { db: await openDatabase(await device.openSql()), device, notices: createNotices() };
-  const services = await loadServices(base, options);
-  await repair(base, services);
+  const deps = { db: await openDatabase(await device.openSql()), device, notices: createNotices() };
+  const services = await loadServices(deps, options);
+  await repair(deps, services);
   watchDevice(device, services);
-  return { ...base, ...services, settled: settle(base, services).catch(warnAndCarryOn) };
+  return { ...deps, ...services, settled: settle(deps, services).catch(warnAndCarryOn) };
 }

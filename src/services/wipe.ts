@@ -1,6 +1,6 @@
 import { deleteAllRows, markFiles } from '@/db/deletions';
 import { clearTally, raiseTally, readTally } from '@/db/tallies';
-import type { Base } from './base';
+import type { ServiceDeps } from './deps';
 import { emptyTrash } from './takes/trash';
 
 export interface Wipe {
@@ -13,15 +13,15 @@ export interface Wipe {
  * One transaction empties the tables and marks the files that exist at that moment, so finishing the
  * job later can't touch a take recorded since. `stores` are the parts kept outside the database.
  */
-export function createWipe(base: Base, stores: { reset(): Promise<void> }[]): Wipe {
-  const { db, device } = base;
+export function createWipe(deps: ServiceDeps, stores: { reset(): Promise<void> }[]): Wipe {
+  const { db, device } = deps;
 
   async function finish(): Promise<void> {
     if (await db.read((sql) => readTally(sql, 'unfinishedWipes'))) {
       for (const store of stores) await store.reset();
       await db.write((sql) => clearTally(sql, 'unfinishedWipes'));
     }
-    await emptyTrash(base);
+    await emptyTrash(deps);
   }
 
   return {

@@ -3,16 +3,16 @@ import { phone } from './phone';
 import { loadEngine } from './sqlite';
 
 jest.mock('expo-audio', () => require('./audio'));
-jest.mock('expo-file-system', () => require('./file-system'));
-jest.mock('expo-file-system/legacy', () => require('./file-system'));
+jest.mock('expo-file-system', () => require('./fileSystem'));
+jest.mock('expo-file-system/legacy', () => require('./fileSystem'));
 jest.mock('expo-sqlite', () => require('./sqlite'));
 jest.mock('expo-notifications', () => require('./notifications'));
-jest.mock('expo-haptics', () => require('./shell'));
-jest.mock('expo-keep-awake', () => require('./shell'));
-jest.mock('expo-crypto', () => require('./shell'));
-jest.mock('@react-native-async-storage/async-storage', () => require('./key-value'));
-jest.mock('@react-native-community/netinfo', () => require('./net-info'));
-jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: require('./shell').AppState }));
+jest.mock('expo-haptics', () => require('./system'));
+jest.mock('expo-keep-awake', () => require('./system'));
+jest.mock('expo-crypto', () => require('./system'));
+jest.mock('@react-native-async-storage/async-storage', () => require('./keyValue'));
+jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: require('./system').AppState }));
 
 // What screens need in order to render.
 jest.mock(

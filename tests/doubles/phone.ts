@@ -4,20 +4,20 @@
  */
 import { setImmediate as settle } from 'node:timers/promises';
 
-import { enterPlaybackMode } from '@/device/audio-session';
+import { enterPlaybackMode } from '@/device/audioSession';
 
 import { currentInput, hardware, type Route, session, type Signal } from './audio/hardware';
 import { AudioPlayer } from './audio/player';
-import { decode } from './audio/wav-file';
+import { decode } from './audio/wavFile';
 import { createFile, deleteFile, disk, namesIn } from './disk';
-import { handles } from './file-system';
-import { keyValue } from './key-value';
-import { connectivity, setOnline } from './net-info';
+import { handles } from './fileSystem';
+import { keyValue } from './keyValue';
+import { connectivity, setOnline } from './netInfo';
 import { deliverDue, nextDue, system, tap } from './notifications';
 import { permissions, type Status, type Subject } from './permissions';
 import { app, die, isIos, resetLastingState } from './process';
-import { counts, running } from './shell';
 import { dump, load, rows, stored } from './sqlite';
+import { counts, running } from './system';
 
 const STEP_MS = 100;
 const PATIENCE_MS = 60_000;

@@ -1,5 +1,5 @@
 /** Synthetic voices and noises. Samples lie within ±1, levels are RMS dBFS, and everything is repeatable. */
-import { type ByteSource, encodeWav } from '@/utils/wav';
+import { type ByteSource, encodeWav } from '@/audio/wav';
 
 // Globals are slow to look up under jest.
 const { PI, abs, ceil, cos, floor, max, min, round, sin, sqrt } = Math;

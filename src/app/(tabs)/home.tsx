@@ -30,15 +30,15 @@ export function HomeScreen(): ReactNode {
       </View>
       <View className="gap-3">
         <Button
-          large
-          look="red"
+          size="large"
+          variant="red"
           icon={Mic}
           label="Record"
           className="min-h-20"
           onPress={() => stack.navigate('Recorder')}
         />
         <Button
-          look="secondary"
+          variant="secondary"
           icon={Music}
           label="Warm-ups"
           onPress={() => stack.navigate('Tabs', { screen: 'WarmUps' })}

@@ -17,7 +17,7 @@ export function SettingsScreen(): ReactNode {
       <ReminderCard />
       <Card>
         <Row title="Subscription" detail={formatSubscription(entitlement)}>
-          <Button look="secondary" label="Manage" onPress={() => stack.navigate('Paywall')} />
+          <Button variant="secondary" label="Manage" onPress={() => stack.navigate('Paywall')} />
         </Row>
       </Card>
       <RowCard

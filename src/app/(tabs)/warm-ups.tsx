@@ -5,7 +5,7 @@ import { Tile } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { EXERCISES } from '@/constants/exercises';
 import { useStack } from '@/context/routes';
-import { Music, Trace } from '@/lib/icons';
+import { Music, Chart } from '@/lib/icons';
 
 export function WarmUpsScreen(): ReactNode {
   const stack = useStack();
@@ -17,7 +17,7 @@ export function WarmUpsScreen(): ReactNode {
             key={id}
             title={name}
             detail={hint}
-            leading={<Tile of={glides ? Trace : Music} />}
+            leading={<Tile of={glides ? Chart : Music} />}
             onPress={() => stack.navigate('WarmUp', { exerciseId: id })}
           />
         ))}

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import type { Summary } from '@/analysis/types';
+import type { Summary } from '@/analysis';
+import { formatLevel, formatWhole } from '@/components/studio/wording';
+import type { Timeline } from '@/components/timeline/timeline';
 import { usePalette } from '@/lib/theme';
-import { hillPath, rulesPath } from '@/utils/chartPaths';
-import { extremesOf, type Pyramid } from '@/utils/chartPyramid';
-import { levelScale, multiplesOf } from '@/utils/chartScales';
-import { formatLevel, formatWhole } from '@/utils/chartWords';
+import { levelAxis, multiplesOf } from './geometry/axes';
+import { hillPath, rulesPath } from './geometry/paths';
+import { extremesOf, type Pyramid } from './geometry/pyramid';
 import { Plot } from './Plot';
-import type { Timeline } from './timeline';
-import { Trace } from './Trace';
+import { TracePath } from './TracePath';
 
 const HEIGHT = 96;
 
@@ -20,27 +20,23 @@ interface Props {
 
 export function DynamicsChart({ timeline, summary: { softestDbfs, loudestDbfs }, levels }: Props): ReactNode {
   const { foreground, muted } = usePalette();
-  const scale = levelScale(softestDbfs, extremesOf(levels).high, HEIGHT);
-  const marked = multiplesOf(scale.high - scale.low > 60 ? 20 : 10, scale.low, scale.high);
+  const axis = levelAxis(softestDbfs, extremesOf(levels).high, HEIGHT);
+  const marked = multiplesOf(axis.high - axis.low > 60 ? 20 : 10, axis.low, axis.high);
   return (
     <Plot
       timeline={timeline}
       summary={`Dynamics: the singing runs from ${formatLevel(softestDbfs)} to ${formatLevel(loudestDbfs)}.`}
-      scale={scale}
+      axis={axis}
       marks={marked.map((dbfs) => ({ value: dbfs, name: formatWhole(dbfs) }))}
       grid={(width) => (
         <>
-          <Path d={rulesPath(marked, scale, width)} stroke={foreground} strokeOpacity={0.08} />
-          <Path
-            d={rulesPath([softestDbfs, loudestDbfs], scale, width)}
-            stroke={muted}
-            strokeDasharray="2 4"
-          />
+          <Path d={rulesPath(marked, axis, width)} stroke={foreground} strokeOpacity={0.08} />
+          <Path d={rulesPath([softestDbfs, loudestDbfs], axis, width)} stroke={muted} strokeDasharray="2 4" />
         </>
       )}
     >
       {(canvas) => (
-        <Trace path={hillPath(levels, canvas, scale)} ink={foreground} weight={1.25} fillOpacity={0.1} />
+        <TracePath path={hillPath(levels, canvas, axis)} ink={foreground} weight={1.25} fillOpacity={0.1} />
       )}
     </Plot>
   );

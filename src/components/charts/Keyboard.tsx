@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { noteName } from '@/analysis/notes';
-import type { Summary } from '@/analysis/types';
-import { useWidth } from '@/components/ui/use-width';
+import type { Summary } from '@/analysis';
+import { noteName } from '@/audio/noteNames';
+import { formatNoteSpan } from '@/components/studio/wording';
+import { useWidth } from '@/components/ui/useWidth';
 import { PALETTES } from '@/lib/palette';
 import { usePalette } from '@/lib/theme';
-import { isC, isNatural, multiplesOf } from '@/utils/chartScales';
-import { formatNoteSpan } from '@/utils/chartWords';
+import { isC, isNatural, multiplesOf } from './geometry/axes';
 import { Label } from './Label';
 
 const BAR_ROOM = 9;

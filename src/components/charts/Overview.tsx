@@ -3,20 +3,28 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { useStore } from 'zustand';
+import { Playhead } from '@/components/timeline/Playhead';
+import type { Timeline } from '@/components/timeline/timeline';
+import {
+  endOf,
+  panned,
+  placed,
+  shows,
+  timeAt,
+  type Viewport,
+  wholeTake,
+} from '@/components/timeline/viewport';
 import { adjustable } from '@/components/ui/adjustable';
 import { LETS_PAGE_SCROLL, useDragOrTap } from '@/components/ui/touch';
-import { useWidth } from '@/components/ui/use-width';
+import { useWidth } from '@/components/ui/useWidth';
 import { usePalette } from '@/lib/theme';
-import { ribbonPath } from '@/utils/chartPaths';
-import type { Extremes, Pyramid } from '@/utils/chartPyramid';
-import { pitchScale } from '@/utils/chartScales';
-import { endOf, panned, placed, shows, timeAt, type Viewport, wholeTake } from '@/utils/chartViewport';
 import { formatClock, formatFineClock } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
-import { Playhead } from './Playhead';
+import { pitchAxis } from './geometry/axes';
+import { ribbonPath } from './geometry/paths';
+import type { Extremes, Pyramid } from './geometry/pyramid';
 import { GUTTER } from './Plot';
-import type { Timeline } from './timeline';
-import { Trace } from './Trace';
+import { TracePath } from './TracePath';
 
 const HEIGHT = 44;
 const MIN_FRAME_WIDTH = 12;
@@ -78,11 +86,11 @@ export function Overview({ timeline, pitches, sung }: Props): ReactNode {
             <>
               <View aria-hidden className="overflow-hidden rounded-md bg-secondary">
                 <Svg width={width} height={HEIGHT}>
-                  <Trace
+                  <TracePath
                     path={ribbonPath(
                       pitches,
                       canvas,
-                      pitchScale({ low: sung.low - 2, high: sung.high + 2 }, HEIGHT),
+                      pitchAxis({ low: sung.low - 2, high: sung.high + 2 }, HEIGHT),
                     )}
                     ink={ink}
                     weight={1}

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { useStore } from 'zustand';
+import { Playhead } from '@/components/timeline/Playhead';
+import type { Timeline } from '@/components/timeline/timeline';
+import { useSteering } from '@/components/timeline/useSteering';
+import { useWheel } from '@/components/timeline/useWheel';
 import { LETS_PAGE_SCROLL } from '@/components/ui/touch';
-import { useWidth } from '@/components/ui/use-width';
-import type { Canvas } from '@/utils/chartPaths';
-import { type Scale, yOf } from '@/utils/chartScales';
+import { useWidth } from '@/components/ui/useWidth';
+import { type ValueAxis, yOf } from './geometry/axes';
+import type { Canvas } from './geometry/paths';
 import { Label } from './Label';
-import { Playhead } from './Playhead';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
-import type { Timeline } from './timeline';
-import { useSteering } from './use-steering';
-import { useWheel } from './use-wheel';
 
 /** The room for the names of values, left of every plot. */
 export const GUTTER = 28;
@@ -23,7 +23,7 @@ interface Props {
   timeline: Timeline;
   /** What the chart shows, for screen readers. */
   summary: string;
-  scale: Scale;
+  axis: ValueAxis;
   marks: { value: number; name: string; strong?: boolean }[];
   /** What stays still while the view moves. */
   grid(width: number): ReactNode;
@@ -49,10 +49,10 @@ function Moving({ timeline, width, height, children }: MovingProps): ReactNode {
 }
 
 /** A chart of something over time, on the shared view and with the shared playhead. */
-export function Plot({ timeline, summary, scale, marks, grid, children }: Props): ReactNode {
+export function Plot({ timeline, summary, axis, marks, grid, children }: Props): ReactNode {
   const [width, onLayout] = useWidth();
   const wheel = useWheel(timeline);
-  const { height } = scale;
+  const { height } = axis;
   return (
     <View accessible role="img" aria-label={summary} style={{ paddingLeft: GUTTER }}>
       <View className="absolute left-0" style={{ top: -OVERHANG }}>
@@ -61,7 +61,7 @@ export function Plot({ timeline, summary, scale, marks, grid, children }: Props)
             <Label
               key={value}
               x={GUTTER - 5}
-              y={OVERHANG + yOf(scale, value)}
+              y={OVERHANG + yOf(axis, value)}
               textAnchor="end"
               strong={strong}
             >

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { SNUG_GROWTH, Text } from '@/components/ui/text';
+import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes';
 import { Check } from '@/lib/icons';
 import { currentStreak, longestStreak } from '@/rules/streak';
@@ -30,7 +30,7 @@ function Day({ day, sung, isToday }: { day: string; sung: boolean; isToday: bool
     >
       <Text
         kind="caption"
-        maxFontSizeMultiplier={SNUG_GROWTH}
+        maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
         className={classes('text-xs', isToday && 'font-strong text-foreground')}
       >
         {formatWeekday(date.weekday, 'narrow')}
@@ -43,9 +43,9 @@ function Day({ day, sung, isToday }: { day: string; sung: boolean; isToday: bool
         )}
       >
         {sung ? (
-          <Icon of={Check} tone="on-primary" size={16} />
+          <Icon of={Check} color="on-primary" size={16} />
         ) : (
-          <Text kind="caption" maxFontSizeMultiplier={SNUG_GROWTH} className="text-xs">
+          <Text kind="caption" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE} className="text-xs">
             {date.day}
           </Text>
         )}

@@ -8,7 +8,7 @@ import { Heading, Text } from '@/components/ui/text';
 import { useAction } from '@/context/action';
 import { useJournal } from '@/context/journal';
 import { useStack } from '@/context/routes';
-import { Headphones, Mic, Phone, Trace, Waves } from '@/lib/icons';
+import { Headphones, Mic, Phone, Chart, Waves } from '@/lib/icons';
 import { warnAndCarryOn } from '@/utils/errors';
 
 const PANELS = [
@@ -19,7 +19,7 @@ const PANELS = [
     next: 'Continue',
   },
   {
-    icon: Trace,
+    icon: Chart,
     title: 'See what your voice did',
     text: 'Pitch, range, dynamics, sustain and phrases, drawn for your own listening. Never a score.',
     next: 'Continue',
@@ -62,8 +62,8 @@ export function Introduction(): ReactNode {
 
   const buttons = (
     <>
-      <Button large label={next} onPress={advance.run} />
-      <Button look="ghost" label="Skip" onPress={skip.run} />
+      <Button size="large" label={next} onPress={advance.run} />
+      <Button variant="ghost" label="Skip" onPress={skip.run} />
     </>
   );
   return (
@@ -72,7 +72,7 @@ export function Introduction(): ReactNode {
         <Meter label="Introduction" share={(step + 1) / PANELS.length} />
       </View>
       <View aria-live="polite" className="grow items-center justify-center gap-5">
-        <Tile large of={icon} />
+        <Tile size="large" of={icon} />
         <Heading kind="hero" aria-level={1} className="text-center">
           {title}
         </Heading>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { adjustable } from '@/components/ui/adjustable';
 import { Text } from '@/components/ui/text';
 import { LETS_PAGE_SCROLL, useDragOrTap } from '@/components/ui/touch';
-import { useWidth } from '@/components/ui/use-width';
+import { useWidth } from '@/components/ui/useWidth';
 import type { Take } from '@/db/takes';
 import type { Playback } from '@/services/playback/playback';
 import { formatClock } from '@/utils/format';

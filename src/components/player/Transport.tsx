@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton } from '@/components/ui/button';
+import { type ButtonProps, IconButton } from '@/components/ui/button';
 import { Banner } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Forward, Pause, Play, Rewind } from '@/lib/icons';
@@ -39,11 +39,11 @@ interface Props {
   playback: Playback;
   /** Tells the controls of two players apart, as in "Play A". */
   name?: string;
-  large?: boolean;
+  size?: ButtonProps['size'];
 }
 
 /** Play, pause and skip; or, in their place, why the take can't be played. */
-export function Transport({ playback, name, large }: Props): ReactNode {
+export function Transport({ playback, name, size }: Props): ReactNode {
   const playing = useStore(playback.state, (state) => state.playing);
   const error = useStore(playback.state, (state) => state.error);
   const suffix = name ? ` ${name}` : '';
@@ -54,9 +54,9 @@ export function Transport({ playback, name, large }: Props): ReactNode {
       <IconButton
         label={`${playing ? 'Pause' : 'Play'}${suffix}`}
         icon={playing ? Pause : Play}
-        look="filled"
+        variant="filled"
         solid
-        large={large}
+        size={size}
         onPress={playing ? playback.pause : playback.play}
       />
       <SkipButton playback={playback} direction={1} suffix={suffix} />

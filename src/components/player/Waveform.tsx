@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
+import { barHeights } from '@/audio/waveform';
 import { usePalette } from '@/lib/theme';
-import { barHeights } from '@/utils/peaks';
 
 const BAR_PX = 2.5;
 const BAR_SPACING_PX = 4.5;

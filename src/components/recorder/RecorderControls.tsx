@@ -19,20 +19,20 @@ function Control({
   red?: boolean;
   act(): Promise<void>;
 }): ReactNode {
-  const { shell } = useJournal().device;
+  const { system } = useJournal().device;
   const report = useReport();
   function press(): void {
-    shell.haptic();
+    system.haptic();
     act().catch(report);
   }
   return (
     <View className="items-center gap-2">
       <IconButton
-        large
+        size="large"
         label={label}
         icon={icon}
         solid={icon !== Mic}
-        look={red ? 'red' : 'secondary'}
+        variant={red ? 'red' : 'secondary'}
         className="h-20 w-20"
         onPress={press}
       />

@@ -12,7 +12,7 @@ import { useAction } from '@/context/action';
 import { useJournal } from '@/context/journal';
 import type { TakeLabel } from '@/services/takes/label';
 import { formatClock } from '@/utils/format';
-import { Explanation } from './Hindrances';
+import { RecorderAlert } from './RecorderAlerts';
 
 interface Props {
   label: TakeLabel;
@@ -51,7 +51,7 @@ export function SaveSheet({ label, onSaved, onLeft }: Props): ReactNode {
       <View className="flex-row gap-3">
         <Button
           label="Discard"
-          look="danger"
+          variant="danger"
           className="flex-1"
           disabled={busy}
           onPress={() => setDiscarding(true)}
@@ -68,7 +68,7 @@ export function SaveSheet({ label, onSaved, onLeft }: Props): ReactNode {
       onDismiss={dismiss}
       footer={buttons}
     >
-      <Explanation cause={cause} />
+      <RecorderAlert cause={cause} />
       <LabelFields control={control} />
     </Overlay>
   );

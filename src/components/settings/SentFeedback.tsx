@@ -27,7 +27,9 @@ export function SentFeedback(): ReactNode {
             <Tag label={FEEDBACK_STATUSES[status]} />
           </View>
           <Text numberOfLines={4}>{message}</Text>
-          {status === 'failed' && <Button look="outline" label="Send again" onPress={() => again.run(id)} />}
+          {status === 'failed' && (
+            <Button variant="outline" label="Send again" onPress={() => again.run(id)} />
+          )}
         </Card>
       ))}
     </View>

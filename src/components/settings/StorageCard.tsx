@@ -29,7 +29,7 @@ export function StorageCard(): ReactNode {
         <Text kind="label">{used.data === undefined ? '…' : formatBytes(used.data)}</Text>
       </Row>
       <ProblemText text={used.error?.message} />
-      <Button look="danger" icon={Trash} label="Delete all data" onPress={() => setAsking(true)} />
+      <Button variant="danger" icon={Trash} label="Delete all data" onPress={() => setAsking(true)} />
       {asking && (
         <Confirmation
           title="Delete all data?"

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { formatTime } from '@/utils/format';
-import type { TimePickerProps } from './time-picker-props';
+import type { TimePickerProps } from './timePickerProps';
 
 /** iOS has an inline picker; Android has a dialog. */
 export function TimePicker({ label, time, onChange }: TimePickerProps): ReactNode {
@@ -17,7 +17,7 @@ export function TimePicker({ label, time, onChange }: TimePickerProps): ReactNod
     <DateTimePicker accessibilityLabel={label} {...picker} />
   ) : (
     <Button
-      look="secondary"
+      variant="secondary"
       label={formatTime(time)}
       aria-label={`${label}, ${formatTime(time)}`}
       onPress={() => DateTimePickerAndroid.open(picker)}

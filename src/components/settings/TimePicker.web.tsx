@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { TimePickerProps } from './time-picker-props';
+import type { TimePickerProps } from './timePickerProps';
 
 export function TimePicker({ label, time, onChange }: TimePickerProps): ReactNode {
   return (

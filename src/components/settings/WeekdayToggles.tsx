@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { choosable } from '@/components/ui/choosable';
-import { SNUG_GROWTH, Text } from '@/components/ui/text';
+import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
 import { formatWeekday } from '@/utils/format';
 
 /** Where seven don't fit on a line, the weekend moves down together. */
@@ -31,7 +31,7 @@ export function WeekdayToggles({ weekdays, onToggle }: Props): ReactNode {
         >
           <Text
             kind="label"
-            maxFontSizeMultiplier={SNUG_GROWTH}
+            maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
             className={on ? 'text-sm text-on-primary' : 'text-sm'}
           >
             {formatWeekday(weekday, 'narrow')}

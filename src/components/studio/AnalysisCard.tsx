@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { NO_CLEAR_SINGING } from '@/analysis/index';
-import { noteName } from '@/analysis/notes';
+import { NO_CLEAR_SINGING } from '@/analysis';
+import { noteName } from '@/audio/noteNames';
 import { RowCard } from '@/components/ui/card';
 import { Tile } from '@/components/ui/icon';
 import { Banner } from '@/components/ui/states';
@@ -8,7 +8,7 @@ import { useLive } from '@/context/queries';
 import { useStack } from '@/context/routes';
 import type { StoredAnalysis } from '@/db/analyses';
 import type { Take } from '@/db/takes';
-import { Trace } from '@/lib/icons';
+import { Chart } from '@/lib/icons';
 import { countOf, formatSeconds } from '@/utils/format';
 
 function inBrief({ summary: { lowMidi, highMidi, longestSustain: held }, phrases }: StoredAnalysis): string {
@@ -28,7 +28,7 @@ export function AnalysisCard({ take: { id, analysisStatus } }: { take: Take }): 
     <RowCard
       title="Studio analysis"
       detail={data ? inBrief(data) : 'Working…'}
-      leading={<Tile of={Trace} />}
+      leading={<Tile of={Chart} />}
       onPress={() => stack.navigate('Analysis', { takeId: id })}
     />
   );

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { MAX_HZ, MIN_HZ } from '@/analysis/framing';
+import { MAX_HZ, MIN_HZ } from '@/analysis';
 import { IconButton } from '@/components/ui/button';
 import { Overlay } from '@/components/ui/overlay';
 import { Heading, Text } from '@/components/ui/text';

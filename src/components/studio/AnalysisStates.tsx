@@ -8,7 +8,7 @@ import { useJournal } from '@/context/journal';
 import { useStack } from '@/context/routes';
 import { useFreeAnalysisUsed } from '@/context/subscription';
 import type { Take } from '@/db/takes';
-import { Mic, MicOff, Trace } from '@/lib/icons';
+import { Mic, MicOff, Chart } from '@/lib/icons';
 import { AnalysisFrame } from './AnalysisFrame';
 import { AnalyzeButton } from './AnalyzeButton';
 
@@ -32,7 +32,7 @@ export function AnalysisRunning({ takeId, share }: { takeId: string; share: numb
           It all happens on this device.
         </Text>
         {/* Not in the footer, where the second half of a double tap on Analyze would land on it. */}
-        <Button label="Cancel" look="outline" className="mt-3 self-stretch" onPress={cancel} />
+        <Button label="Cancel" variant="outline" className="mt-3 self-stretch" onPress={cancel} />
       </View>
     </AnalysisFrame>
   );
@@ -44,7 +44,12 @@ export function AnalysisFailed(): ReactNode {
   return (
     <AnalysisFrame
       footer={
-        <Button large icon={Mic} label="Record another take" onPress={() => stack.replace('Recorder')} />
+        <Button
+          size="large"
+          icon={Mic}
+          label="Record another take"
+          onPress={() => stack.replace('Recorder')}
+        />
       }
     >
       <Panel
@@ -63,7 +68,7 @@ export function AnalysisOffer({ take }: { take: Take }): ReactNode {
   return (
     <AnalysisFrame footer={<AnalyzeButton take={take} />}>
       <Panel
-        icon={Trace}
+        icon={Chart}
         text="This take has not been analyzed."
         detail="An analysis shows its pitch trace, range, dynamics, sustain and phrases."
       />

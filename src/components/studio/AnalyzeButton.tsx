@@ -6,7 +6,7 @@ import { useJournal } from '@/context/journal';
 import { useStack } from '@/context/routes';
 import { useAnalyzeAccess } from '@/context/subscription';
 import type { Take } from '@/db/takes';
-import { Trace } from '@/lib/icons';
+import { Chart } from '@/lib/icons';
 
 /** Starts an analysis and opens it, or leads to the Paywall, or says what the take lacks. */
 export function AnalyzeButton({ take }: { take: Take }): ReactNode {
@@ -25,8 +25,8 @@ export function AnalyzeButton({ take }: { take: Take }): ReactNode {
   return (
     <>
       <Button
-        large
-        icon={Trace}
+        size="large"
+        icon={Chart}
         label={access?.kind === 'free' ? 'Analyze free' : 'Analyze'}
         accessibilityHint={hint}
         disabled={!access || hint !== undefined}

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { noteName } from '@/analysis/notes';
-import type { HeldNote, Summary } from '@/analysis/types';
+import type { HeldNote, Summary } from '@/analysis';
+import { noteName } from '@/audio/noteNames';
 import { Keyboard } from '@/components/charts/Keyboard';
-import type { Timeline } from '@/components/charts/timeline';
+import type { Timeline } from '@/components/timeline/timeline';
 import { RowCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Play } from '@/lib/icons';
-import { formatHeld, formatNoteSpan } from '@/utils/chartWords';
 import { countOf, formatFineClock } from '@/utils/format';
 import { Section } from './Section';
+import { formatHeld, formatNoteSpan } from './wording';
 
 interface Props {
   timeline: Timeline;

@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Phrase } from '@/analysis/types';
-import type { Timeline } from '@/components/charts/timeline';
+import type { Phrase } from '@/analysis';
+import type { Timeline } from '@/components/timeline/timeline';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes';
 import { Repeat } from '@/lib/icons';
-import { formatLength, formatNoteSpan, formatTimes } from '@/utils/chartWords';
+import { formatLength, formatNoteSpan, formatTimes } from './wording';
 
 interface Props {
   timeline: Timeline;
@@ -65,7 +65,7 @@ export const PhraseRow = memo(function PhraseRow({ timeline, phrase, number }: P
       <IconButton
         label={`${looping ? 'Stop looping' : 'Loop'} phrase ${number}`}
         icon={Repeat}
-        look={looping ? 'filled' : 'ghost'}
+        variant={looping ? 'filled' : 'ghost'}
         onPress={looping ? stopLooping : () => timeline.hear(phrase, true)}
       />
     </View>

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { frameAt } from '@/analysis/framing';
-import { noteName } from '@/analysis/notes';
-import type { Traces } from '@/analysis/types';
+import { frameAt, type Traces } from '@/analysis';
+import { noteName } from '@/audio/noteNames';
 import { Text } from '@/components/ui/text';
 import type { Playback } from '@/services/playback/playback';
-import { formatCents, formatLevel } from '@/utils/chartWords';
 import { formatFineClock } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
+import { formatCents, formatLevel } from './wording';
 
 /** Any larger, and the digits run under the zoom buttons on a 320-wide phone. */
 const DIGITS_GROWTH = 1.2;

@@ -1,21 +1,21 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import type { VoiceAnalysis } from '@/analysis/types';
+import type { VoiceAnalysis } from '@/analysis';
 import { DynamicsChart } from '@/components/charts/DynamicsChart';
+import { sungPitches } from '@/components/charts/geometry/axes';
+import { buildPyramid, extremesOf } from '@/components/charts/geometry/pyramid';
 import { Overview } from '@/components/charts/Overview';
 import { PitchChart } from '@/components/charts/PitchChart';
-import type { Timeline } from '@/components/charts/timeline';
+import type { Timeline } from '@/components/timeline/timeline';
+import { MIN_SPAN_MS } from '@/components/timeline/viewport';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { ZoomIn, ZoomOut } from '@/lib/icons';
-import { buildPyramid, extremesOf } from '@/utils/chartPyramid';
-import { sungPitches } from '@/utils/chartScales';
-import { MIN_SPAN_MS } from '@/utils/chartViewport';
-import { formatLevel } from '@/utils/chartWords';
 import { formatClock, formatFineClock } from '@/utils/format';
 import { Readout } from './Readout';
 import { Section } from './Section';
+import { formatLevel } from './wording';
 
 const ZOOM_STEP = 2;
 
@@ -33,14 +33,14 @@ function ZoomButtons({ timeline }: { timeline: Timeline }): ReactNode {
       <IconButton
         label="Zoom out"
         icon={ZoomOut}
-        look="secondary"
+        variant="secondary"
         disabled={widest}
         onPress={() => timeline.zoom(1 / ZOOM_STEP)}
       />
       <IconButton
         label="Zoom in"
         icon={ZoomIn}
-        look="secondary"
+        variant="secondary"
         disabled={closest}
         onPress={() => timeline.zoom(ZOOM_STEP)}
       />

@@ -6,7 +6,7 @@ import { Field } from '@/components/ui/field';
 import { MAX_SEARCH_LENGTH } from '@/constants/limits';
 import { TAKE_KINDS } from '@/constants/vocabulary';
 import { useLive } from '@/context/queries';
-import { noteProblem, optionalTitleProblem } from '@/rules/writing';
+import { noteProblem, optionalTitleProblem } from '@/rules/validation';
 import type { TakeLabel } from '@/services/takes/label';
 import { sameTextKey } from '@/utils/text';
 

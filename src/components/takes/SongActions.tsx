@@ -6,7 +6,7 @@ import { useJournal } from '@/context/journal';
 import { useStack } from '@/context/routes';
 import type { Song } from '@/db/songs';
 import { Pencil, Trash } from '@/lib/icons';
-import { titleProblem } from '@/rules/writing';
+import { titleProblem } from '@/rules/validation';
 import { EditSheet } from './EditSheet';
 
 /** Rename and Delete, for a song's header. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { classes } from '@/lib/classes';
 import type { Glyph } from '@/lib/icons';
-import type { Tone } from '@/lib/palette';
+import type { ColorName } from '@/lib/palette';
 import { usePalette } from '@/lib/theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -15,11 +15,11 @@ const INKS = {
   secondary: 'foreground',
   ghost: 'foreground',
   danger: 'red-text',
-} satisfies Record<string, Tone>;
+} satisfies Record<string, ColorName>;
 
 const surface = cva('flex-row items-center justify-center gap-2 active:opacity-70', {
   variants: {
-    look: {
+    variant: {
       filled: 'bg-primary',
       red: 'bg-red',
       outline: 'border border-border bg-background',
@@ -38,36 +38,36 @@ export interface ButtonProps extends Omit<PressableProps, 'children' | 'onPress'
   icon?: Glyph;
   /** Draws the icon solid, as for Play and Stop. */
   solid?: boolean;
-  look?: keyof typeof INKS;
-  large?: boolean;
+  variant?: keyof typeof INKS;
+  size?: 'regular' | 'large';
 }
 
 export function Button({
   label,
   icon,
   solid,
-  look = 'filled',
-  large,
+  variant = 'filled',
+  size,
   className,
   onPress,
   ...props
 }: ButtonProps): ReactNode {
-  const color = usePalette()[INKS[look]];
-  const size = large ? 'min-h-14' : 'min-h-12';
+  const color = usePalette()[INKS[variant]];
+  const large = size === 'large';
   return (
     <Pressable
       role="button"
       aria-label={label}
       className={classes(
-        surface({ look, disabled: props.disabled }),
+        surface({ variant, disabled: props.disabled }),
         'rounded-md px-4 py-2',
-        size,
+        large ? 'min-h-14' : 'min-h-12',
         className,
       )}
       onPress={() => onPress()}
       {...props}
     >
-      {icon && <Icon of={icon} tone={INKS[look]} filled={solid} />}
+      {icon && <Icon of={icon} color={INKS[variant]} filled={solid} />}
       <Text kind={large ? 'row' : 'label'} className="shrink text-center" style={{ color }}>
         {label}
       </Text>
@@ -77,17 +77,22 @@ export function Button({
 
 /** Round, with only an icon. */
 export function IconButton(button: ButtonProps & { icon: Glyph }): ReactNode {
-  const { label, icon, solid, look = 'ghost', large, className, onPress, ...props } = button;
-  const size = large ? 'h-16 w-16' : 'h-12 w-12';
+  const { label, icon, solid, variant = 'ghost', size, className, onPress, ...props } = button;
+  const large = size === 'large';
   return (
     <Pressable
       role="button"
       aria-label={label}
-      className={classes(surface({ look, disabled: props.disabled }), 'rounded-full', size, className)}
+      className={classes(
+        surface({ variant, disabled: props.disabled }),
+        'rounded-full',
+        large ? 'h-16 w-16' : 'h-12 w-12',
+        className,
+      )}
       onPress={() => onPress()}
       {...props}
     >
-      <Icon of={icon} tone={INKS[look]} filled={solid} size={large ? 28 : 22} />
+      <Icon of={icon} color={INKS[variant]} filled={solid} size={large ? 28 : 22} />
     </Pressable>
   );
 }

@@ -49,7 +49,7 @@ export function RowCard({
           </Text>
         ) : null}
       </View>
-      {trailing ?? <Icon of={Chevron} tone="muted" />}
+      {trailing ?? <Icon of={Chevron} color="muted" />}
     </Pressable>
   );
 }

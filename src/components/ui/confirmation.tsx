@@ -38,12 +38,12 @@ export function useQuestion({ title, text, choices, onCancel }: Question): Overl
           <Button
             key={choice.label}
             label={choice.label}
-            look={choice.safe ? 'filled' : 'red'}
+            variant={choice.safe ? 'filled' : 'red'}
             disabled={busy}
             onPress={() => run(choice)}
           />
         ))}
-        <Button label="Cancel" look="outline" disabled={busy} onPress={onCancel} />
+        <Button label="Cancel" variant="outline" disabled={busy} onPress={onCancel} />
       </>
     ),
   };

@@ -3,14 +3,14 @@ import { type Control, type FieldValues, type Path, useController } from 'react-
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { usePalette } from '@/lib/theme';
-import type { TextRule } from '@/rules/writing';
-import { MAX_GROWTH, Text } from './text';
+import type { TextRule } from '@/rules/validation';
+import { MAX_FONT_SCALE, Text } from './text';
 
 export function Input({ className, multiline, ...props }: TextInputProps): ReactNode {
   return (
     <TextInput
       multiline={multiline}
-      maxFontSizeMultiplier={MAX_GROWTH}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={usePalette().muted}
       textAlignVertical={multiline ? 'top' : 'center'}
       className={classes(

@@ -24,7 +24,7 @@ interface PanelProps {
 export function Panel({ icon, text, detail, alert, children }: PanelProps): ReactNode {
   return (
     <View role={alert ? 'alert' : undefined} className="items-center gap-3 rounded-lg bg-secondary p-6">
-      <Icon of={icon} tone="muted" size={28} />
+      <Icon of={icon} color="muted" size={28} />
       <Text kind="label" className="text-center">
         {text}
       </Text>

@@ -24,14 +24,14 @@ export function Stepper({ label, value, text, range: { min, max, step }, onChang
         </Text>
       </View>
       <IconButton
-        look="secondary"
+        variant="secondary"
         icon={Minus}
         label={`Lower ${what}`}
         disabled={value <= min}
         onPress={() => onChange(value - step)}
       />
       <IconButton
-        look="secondary"
+        variant="secondary"
         icon={Plus}
         label={`Raise ${what}`}
         disabled={value >= max}

@@ -22,15 +22,15 @@ type Kind = NonNullable<VariantProps<typeof typeScale>['kind']>;
 type Props = TextProps & { kind?: Kind };
 
 /** The most that a phone's text size setting enlarges each kind. Text that is big already grows less. */
-const GROWTH: Partial<Record<Kind, number>> = { hero: 1.3, title: 1.5, section: 1.6, row: 1.8 };
-export const MAX_GROWTH = 2;
+const FONT_SCALE_LIMITS: Partial<Record<Kind, number>> = { hero: 1.3, title: 1.5, section: 1.6, row: 1.8 };
+export const MAX_FONT_SCALE = 2;
 /** For text in a place of fixed size. */
-export const SNUG_GROWTH = 1.3;
+export const FIXED_BOX_FONT_SCALE = 1.3;
 
 export function Text({ kind = 'body', className, ...props }: Props): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={GROWTH[kind] ?? MAX_GROWTH}
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[kind] ?? MAX_FONT_SCALE}
       className={classes(typeScale({ kind }), className)}
       {...props}
     />

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { noteName } from '@/analysis/notes';
+import { noteName } from '@/audio/noteNames';
 import { Card } from '@/components/ui/card';
 import { ProblemText } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';

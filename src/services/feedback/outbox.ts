@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import type { FeedbackCategory } from '@/constants/vocabulary';
 import * as rows from '@/db/feedback';
 import { retryWaitMs } from '@/rules/retry';
-import { feedbackProblem, refuse } from '@/rules/writing';
-import type { Base } from '@/services/base';
+import { feedbackProblem, refuse } from '@/rules/validation';
+import type { ServiceDeps } from '@/services/deps';
 import { warnAndCarryOn } from '@/utils/errors';
 import { tidyParagraphs } from '@/utils/text';
 import type { PostFeedback } from './endpoint';
@@ -26,8 +26,8 @@ export interface Outbox {
   flushNow(): Promise<void>;
 }
 
-export function createOutbox({ db, device }: Base, post: PostFeedback | null): Outbox {
-  const { network, shell } = device;
+export function createOutbox({ db, device }: ServiceDeps, post: PostFeedback | null): Outbox {
+  const { network, system } = device;
   const turns = new Mutex();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -65,7 +65,7 @@ export function createOutbox({ db, device }: Base, post: PostFeedback | null): O
     list: () => db.read(rows.allFeedback),
     async submit({ message, category }) {
       refuse(feedbackProblem(message));
-      const item = { id: shell.newId(), category, message: tidyParagraphs(message) };
+      const item = { id: system.newId(), category, message: tidyParagraphs(message) };
       await db.write((sql) => rows.insertFeedback(sql, { ...item, createdAt: new Date().toISOString() }));
       void flush();
     },

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Span } from '@/analysis/types';
-import type { Player, PlayerStatus } from '@/device/types';
-import type { Base } from '@/services/base';
+import type { Span } from '@/analysis';
+import type { Player, PlayerStatus } from '@/device/player/types';
+import type { ServiceDeps } from '@/services/deps';
 import { messageOf } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
 
@@ -41,7 +41,7 @@ export type HeardListener = (heardMs: number, ended: boolean, durationMs: number
 const MAX_STEP_MS = 1_500;
 
 export function createPlayback(
-  { device, notices }: Base,
+  { device, notices }: ServiceDeps,
   locate: () => Promise<Sound>,
   onHeard?: HeardListener,
 ): Playback {

@@ -1,10 +1,9 @@
 import { LISTEN_MS } from '@/constants/limits';
 import type { Take } from '@/db/takes';
-import type { Base } from '@/services/base';
+import type { ServiceDeps } from '@/services/deps';
 import type { Archive } from '@/services/takes/archive';
-import { withAudioFile } from '@/services/takes/audioFile';
+import { withTakeAudio } from '@/services/takes/audioFile';
 import { warnAndCarryOn } from '@/utils/errors';
-import { durationMsOf, readWavLayout, WavError } from '@/utils/wav';
 import { createPlayback, type HeardListener, type Playback, type Sound } from './playback';
 
 export type PlayableTake = Pick<Take, 'id' | 'filePath'>;
@@ -24,22 +23,20 @@ function listenCounter(onListen: () => void): HeardListener {
 }
 
 /** A visit to a take's player. */
-export function createTakePlayback(base: Base, archive: Archive, take: PlayableTake): Playback {
-  const { files } = base.device;
+export function createTakePlayback(deps: ServiceDeps, archive: Archive, take: PlayableTake): Playback {
+  const { files } = deps.device;
 
   async function locate(): Promise<Sound> {
-    const layout = await withAudioFile(files.audio, take.filePath, 'read', readWavLayout).catch((error) => {
-      throw error instanceof WavError ? new Error(`The audio file is damaged. ${error.message}`) : error;
-    });
-    if (layout.sampleCount === 0) throw new Error('The audio file is damaged. It holds no audio.');
+    const { sampleCount, durationMs } = await withTakeAudio(files.audio, take.filePath, (audio) => audio);
+    if (sampleCount === 0) throw new Error('The audio file is damaged. It holds no audio.');
     const located = await files.audio.locate(take.filePath);
     archive.markOpened(take.id).catch(warnAndCarryOn);
-    archive.drawWaveform(take.id).catch(warnAndCarryOn);
-    return { ...located, durationMs: durationMsOf(layout) };
+    archive.ensureWaveform(take.id).catch(warnAndCarryOn);
+    return { ...located, durationMs };
   }
 
   return createPlayback(
-    base,
+    deps,
     locate,
     listenCounter(() => archive.countListen(take.id).catch(warnAndCarryOn)),
   );

@@ -1,13 +1,13 @@
+import { renderTones, TONE_RATE_HZ } from '@/audio/tones';
+import { encodeWav } from '@/audio/wav';
 import type { Device } from '@/device/types';
 import type { WarmUpPlan } from '@/rules/warmUp';
-import type { Base } from '@/services/base';
+import type { ServiceDeps } from '@/services/deps';
 import { warnAndCarryOn } from '@/utils/errors';
-import { renderTones, TONE_RATE_HZ } from '@/utils/tones';
-import { encodeWav } from '@/utils/wav';
 import { createPlayback, type Playback, type Sound } from './playback';
 
-async function writeTones({ files, shell }: Device, plan: WarmUpPlan): Promise<Sound> {
-  const name = `${shell.newId()}.wav`;
+async function writeTones({ files, system }: Device, plan: WarmUpPlan): Promise<Sound> {
+  const name = `${system.newId()}.wav`;
   await files.scratch.put(name, encodeWav(await renderTones(plan.tones, plan.durationMs), TONE_RATE_HZ));
   const { uri, release } = await files.scratch.locate(name);
   return {
@@ -21,10 +21,10 @@ async function writeTones({ files, shell }: Device, plan: WarmUpPlan): Promise<S
 }
 
 /** The whole warm-up is one file, so its timing is the audio's own. `onEnded` follows its last breath. */
-export function createWarmUpPlayback(base: Base, plan: WarmUpPlan, onEnded?: () => void): Playback {
+export function createWarmUpPlayback(deps: ServiceDeps, plan: WarmUpPlan, onEnded?: () => void): Playback {
   return createPlayback(
-    base,
-    () => writeTones(base.device, plan),
+    deps,
+    () => writeTones(deps.device, plan),
     (_heardMs, ended) => ended && onEnded?.(),
   );
 }

@@ -1,19 +1,11 @@
-import { createResampler } from '@/analysis/resampler';
-import type { OpenFile } from '@/device/types';
+import { BYTES_PER_SAMPLE, toPcm } from '@/audio/pcm';
+import { createResampler } from '@/audio/resampling/resampler';
+import { type ByteSource, bytesOf, readSamples, type WavLayout } from '@/audio/wav';
+import type { OpenFile } from '@/device/files/types';
 import { createPacer } from '@/utils/pacer';
-import { type ByteSource, BYTES_PER_SAMPLE, bytesOf, readSamples, type WavLayout } from '@/utils/wav';
 
 const COPY_SAMPLES = 1_048_576;
 const RESAMPLE_SAMPLES = 2_048;
-
-function toPcm(samples: Float32Array): Int16Array {
-  const pcm = new Int16Array(samples.length);
-  for (let i = 0; i < pcm.length; i++) {
-    const sample = samples[i];
-    pcm[i] = sample > 32767 ? 32767 : sample < -32768 ? -32768 : sample;
-  }
-  return pcm;
-}
 
 /** Writes a segment's audio after the last sample of `into`, at its rate. Returns the grown layout. */
 export async function appendAudio(

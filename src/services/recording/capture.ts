@@ -1,4 +1,5 @@
-import type { CaptureFault, CaptureOptions, CaptureProgress, Device } from '@/device/types';
+import type { CaptureFault, CaptureOptions, CaptureProgress } from '@/device/microphone/types';
+import type { Device } from '@/device/types';
 
 const STALL_CHECK_MS = 500;
 /** Silent checks in a row. Counting them, not clock time, keeps a busy JS thread from looking like a stall. */
@@ -15,7 +16,7 @@ export interface SegmentListener {
 
 /** Records one unbroken stretch, and watches for everything that ends it early. Resolves to its stop. */
 export async function recordSegment(
-  { microphone, shell }: Device,
+  { microphone, system }: Device,
   name: string,
   options: CaptureOptions,
   listener: SegmentListener,
@@ -31,15 +32,15 @@ export async function recordSegment(
   const watchdog = setInterval(() => {
     if (--checksLeft === 0) listener.onInterrupted('stalled');
   }, STALL_CHECK_MS);
-  const unwatch = shell.onBackground(() => listener.onInterrupted('background'));
+  const unwatch = system.onBackground(() => listener.onInterrupted('background'));
   // The app may have left the screen while the microphone was opening.
-  if (shell.isInBackground()) listener.onInterrupted('background');
-  shell.keepAwake(true);
+  if (system.isInBackground()) listener.onInterrupted('background');
+  system.keepAwake(true);
 
   return () => {
     clearInterval(watchdog);
     unwatch();
-    shell.keepAwake(false);
+    system.keepAwake(false);
     return capture.stop();
   };
 }

@@ -1,8 +1,3 @@
-import { MAX_TAKE_MS, RECORDING_RATE_HZ } from '@/constants/limits';
-import { findDraft, markJoining } from '@/db/drafts';
-import type { Folder, OpenFile } from '@/device/types';
-import type { Base } from '@/services/base';
-import { withAudioFile } from '@/services/takes/audioFile';
 import {
   durationMsOf,
   readUnfinishedLayout,
@@ -10,7 +5,12 @@ import {
   wavHeader,
   type WavLayout,
   writeSizes,
-} from '@/utils/wav';
+} from '@/audio/wav';
+import { MAX_TAKE_MS, RECORDING_RATE_HZ } from '@/constants/limits';
+import { findDraft, markJoining } from '@/db/drafts';
+import type { Folder, OpenFile } from '@/device/files/types';
+import type { ServiceDeps } from '@/services/deps';
+import { withAudioFile } from '@/services/takes/audioFile';
 import { appendAudio } from './append';
 
 export interface JoinedAudio {
@@ -46,7 +46,7 @@ async function present(folder: Folder, names: string[]): Promise<string[]> {
  * It can be cut off at any point and run again: nothing is lost or doubled.
  */
 export async function joinSegments(
-  { db, device }: Base,
+  { db, device }: ServiceDeps,
   draftId: string,
   segments: string[],
 ): Promise<JoinedAudio | null> {

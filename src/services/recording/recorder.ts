@@ -2,9 +2,9 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MAX_TAKE_MS } from '@/constants/limits';
 import type { Draft } from '@/db/drafts';
-import type { CaptureProgress } from '@/device/types';
+import type { CaptureProgress } from '@/device/microphone/types';
 import { canContinueTake, canStartTake } from '@/rules/space';
-import type { Base } from '@/services/base';
+import type { ServiceDeps } from '@/services/deps';
 import type { TakeLabel } from '@/services/takes/label';
 import { messageOf, warnAndCarryOn } from '@/utils/errors';
 import { type Interruption, recordSegment } from './capture';
@@ -46,8 +46,8 @@ interface Session {
 const segmentsOf = ({ draft, segmentsMs }: Session): string[] =>
   segmentsMs.map((_, index) => segmentName(draft.id, index));
 
-export function createRecorder(base: Base, afterSave: (takeId: string) => Promise<void>): Recorder {
-  const { device, notices } = base;
+export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) => Promise<void>): Recorder {
+  const { device, notices } = deps;
   const { microphone, files } = device;
   const state = createStore<RecorderState>(() => IDLE);
   const turns = new Mutex();
@@ -106,19 +106,19 @@ export function createRecorder(base: Base, afterSave: (takeId: string) => Promis
 
   async function record(withTones: boolean): Promise<void> {
     if (await isBlocked((await microphone.requestPermission()) !== 'granted')) return;
-    session = { draft: await beginDraft(base, device.shell.newId()), withTones, segmentsMs: [] };
+    session = { draft: await beginDraft(deps, device.system.newId()), withTones, segmentsMs: [] };
     try {
       await startSegment();
     } catch (error) {
       await microphone.release();
-      await discardDraft(base, session.draft, segmentsOf(session)).catch(warnAndCarryOn);
+      await discardDraft(deps, session.draft, segmentsOf(session)).catch(warnAndCarryOn);
       throw error;
     }
   }
 
   /** Resolves to null, and goes idle, for a take that is too short. */
   async function joined(): Promise<JoinedAudio | null> {
-    session.audio ??= await finishDraft(base, session.draft, segmentsOf(session));
+    session.audio ??= await finishDraft(deps, session.draft, segmentsOf(session));
     if (!session.audio) state.setState({ ...IDLE, cause: 'too-short' });
     return session.audio;
   }
@@ -137,7 +137,7 @@ export function createRecorder(base: Base, afterSave: (takeId: string) => Promis
     const audio = await joined();
     if (!audio) return;
     const { draft } = session;
-    await saveDraft(base, draft, audio, label);
+    await saveDraft(deps, draft, audio, label);
     await afterSave(draft.id);
     state.setState(IDLE);
     return { id: draft.id, durationMs: audio.durationMs };
@@ -169,7 +169,7 @@ export function createRecorder(base: Base, afterSave: (takeId: string) => Promis
     save: (label) => during(['review'], () => save(label)),
     discard: () =>
       during(['review'], async () => {
-        await discardDraft(base, session.draft, segmentsOf(session));
+        await discardDraft(deps, session.draft, segmentsOf(session));
         state.setState(IDLE);
       }),
     leave: (label) => turns.runExclusive(() => leave(label)),

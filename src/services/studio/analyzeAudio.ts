@@ -1,11 +1,10 @@
-import { createEngine } from '@/analysis/engine';
-import { ANALYSIS_RATE_HZ } from '@/analysis/framing';
-import { createResampler, resampledCount } from '@/analysis/resampler';
-import type { VoiceAnalysis } from '@/analysis/types';
+import { ANALYSIS_RATE_HZ, createEngine, type VoiceAnalysis } from '@/analysis';
+import { FULL_SCALE } from '@/audio/pcm';
+import { openAudio } from '@/audio/reader';
+import { createResampler, resampledCount } from '@/audio/resampling/resampler';
+import type { ByteSource } from '@/audio/wav';
 import { createPacer } from '@/utils/pacer';
-import { type ByteSource, readSamples, readWavLayout } from '@/utils/wav';
 
-const INT16_FULL_SCALE = 32_768;
 /** Reads are large because each one crosses to native code. */
 const READ_SAMPLES = 131_072;
 /** A few milliseconds of work on Hermes. */
@@ -28,13 +27,12 @@ export async function analyzeAudio(
   { signal, onProgress }: AnalyzeOptions = {},
 ): Promise<VoiceAnalysis | null> {
   const pace = createPacer(signal);
-  const layout = await readWavLayout(source);
-  const { rateHz, sampleCount } = layout;
+  const { rateHz, sampleCount, read } = await openAudio(source);
   const resampler = createResampler(rateHz, ANALYSIS_RATE_HZ, 'analysis');
-  const engine = createEngine(resampledCount(sampleCount, rateHz, ANALYSIS_RATE_HZ), INT16_FULL_SCALE);
+  const engine = createEngine(resampledCount(sampleCount, rateHz, ANALYSIS_RATE_HZ), FULL_SCALE);
 
   for (let first = 0; first < sampleCount; first += READ_SAMPLES) {
-    const samples = await readSamples(source, layout, first, READ_SAMPLES);
+    const samples = await read(first, READ_SAMPLES);
     for (let at = 0; at < samples.length; at += STEP_SAMPLES) {
       await pace();
       engine.push(resampler.push(samples.subarray(at, at + STEP_SAMPLES)));

@@ -1,12 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { VoiceAnalysis } from '@/analysis/types';
+import type { VoiceAnalysis } from '@/analysis';
 import { findAnalysis, findTraceBlocks, insertAnalysis, type StoredAnalysis } from '@/db/analyses';
 import { findTake, type Take, updateTake } from '@/db/takes';
 import { raiseTally, readTally } from '@/db/tallies';
 import { type AnalyzeAccess, analyzeAccess } from '@/rules/analyzeButton';
-import type { Base } from '@/services/base';
 import type { Subscription } from '@/services/billing/subscription';
+import type { ServiceDeps } from '@/services/deps';
 import { withAudioFile } from '@/services/takes/audioFile';
 import { warnAndCarryOn } from '@/utils/errors';
 import { analyzeAudio } from './analyzeAudio';
@@ -23,7 +23,7 @@ export interface Studio {
   load(takeId: string): Promise<VoiceAnalysis | null>;
 }
 
-export function createStudio({ db, device }: Base, subscription: Subscription): Studio {
+export function createStudio({ db, device }: ServiceDeps, subscription: Subscription): Studio {
   const progress: Studio['progress'] = createStore(() => ({}));
   const runs = new Map<string, { cancel: AbortController; done: Promise<void> }>();
   /** One at a time, so that two takes can't both claim the free analysis. */
@@ -48,7 +48,7 @@ export function createStudio({ db, device }: Base, subscription: Subscription): 
   async function keep(takeId: string, result: VoiceAnalysis, freeGrant: boolean, signal: AbortSignal) {
     const { traces, ...measures } = result;
     const blocks = await packTraces(traces);
-    const analysis = { id: device.shell.newId(), takeId, createdAt: new Date().toISOString(), freeGrant };
+    const analysis = { id: device.system.newId(), takeId, createdAt: new Date().toISOString(), freeGrant };
     await db.write(async (sql) => {
       if (!(await findTake(sql, takeId))) return;
       await insertAnalysis(sql, { ...analysis, ...measures }, blocks);

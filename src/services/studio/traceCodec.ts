@@ -7,7 +7,7 @@
  */
 import { decode, encode } from 'base64-arraybuffer';
 
-import type { Traces } from '@/analysis/types';
+import type { Traces } from '@/analysis';
 import { createPacer } from '@/utils/pacer';
 
 const BYTES_PER_FRAME = 3;

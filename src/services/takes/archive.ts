@@ -1,13 +1,13 @@
+import { measurePeaks } from '@/audio/waveform';
 import type { Sql } from '@/db/database';
-import { deleteTakes } from '@/db/deletions';
 import * as songs from '@/db/songs';
 import * as takes from '@/db/takes';
-import { refuse, titleProblem } from '@/rules/writing';
-import type { Base } from '@/services/base';
+import { deleteTakes } from '@/db/deletions';
+import { refuse, titleProblem } from '@/rules/validation';
+import type { ServiceDeps } from '@/services/deps';
 import type { Habit } from '@/services/habit';
 import { warnAndCarryOn } from '@/utils/errors';
-import { measurePeaks } from '@/utils/peaks';
-import { withAudioFile } from './audioFile';
+import { withTakeAudio } from './audioFile';
 import { storedLabel, type TakeLabel } from './label';
 import { emptyTrash } from './trash';
 
@@ -26,13 +26,13 @@ export interface Archive {
   markOpened(takeId: string): Promise<void>;
   countListen(takeId: string): Promise<void>;
   /** Measures and stores the take's waveform, unless it has one. */
-  drawWaveform(takeId: string): Promise<void>;
+  ensureWaveform(takeId: string): Promise<void>;
   deleteTake(id: string): Promise<void>;
   deleteSong(id: string, itsTakes: 'delete' | 'keep'): Promise<void>;
 }
 
-export function createArchive(base: Base, habit: Habit): Archive {
-  const { db, device } = base;
+export function createArchive(deps: ServiceDeps, habit: Habit): Archive {
+  const { db, device } = deps;
   const drawing = new Set<string>();
   const take: Archive['take'] = async (id) => (await db.read((sql) => takes.findTake(sql, id))) ?? null;
 
@@ -40,7 +40,7 @@ export function createArchive(base: Base, habit: Habit): Archive {
     // A take may be the only record of its practice day until the habit has caught up.
     await habit.catchUp();
     await db.write(work);
-    await emptyTrash(base).catch(warnAndCarryOn);
+    await emptyTrash(deps).catch(warnAndCarryOn);
   }
 
   return {
@@ -56,7 +56,7 @@ export function createArchive(base: Base, habit: Habit): Archive {
 
     relabel: (takeId, label) =>
       db.write(async (sql) =>
-        takes.relabelTake(sql, takeId, await storedLabel(sql, label, device.shell.newId)),
+        takes.relabelTake(sql, takeId, await storedLabel(sql, label, device.system.newId)),
       ),
     renameSong: (song) =>
       db.write(async (sql) => {
@@ -71,14 +71,14 @@ export function createArchive(base: Base, habit: Habit): Archive {
       db.write((sql) => takes.updateTake(sql, id, { lastListenedAt: new Date().toISOString() })),
     async countListen(id) {
       await db.write((sql) => takes.countListen(sql, id));
-      await habit.reach({ listens: 1 });
+      await habit.awardMilestones({ listens: 1 });
     },
-    async drawWaveform(id) {
+    async ensureWaveform(id) {
       const found = await take(id);
       if (!found || found.peaks || drawing.has(id)) return;
       drawing.add(id);
       try {
-        const peaks = await withAudioFile(device.files.audio, found.filePath, 'read', measurePeaks);
+        const peaks = await withTakeAudio(device.files.audio, found.filePath, measurePeaks);
         await db.write((sql) => takes.updateTake(sql, id, { peaks }));
       } finally {
         drawing.delete(id);

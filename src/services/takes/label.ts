@@ -2,7 +2,7 @@ import type { TakeKind } from '@/constants/vocabulary';
 import type { Sql } from '@/db/database';
 import { findSongByTitle, insertSong } from '@/db/songs';
 import type { StoredLabel } from '@/db/takes';
-import { isBlank, noteProblem, optionalTitleProblem, refuse } from '@/rules/writing';
+import { isBlank, noteProblem, optionalTitleProblem, refuse } from '@/rules/validation';
 
 /** What the singer says about a take. A blank title leaves it unlabeled. */
 export interface TakeLabel {

@@ -1,10 +1,10 @@
 import { markedFiles, unmarkFiles } from '@/db/deletions';
-import type { Base } from '@/services/base';
+import type { ServiceDeps } from '@/services/deps';
 
 const BATCH = 200;
 
 /** Removes the files that are marked for deletion. A mark outlives its file, so a kill only delays this. */
-export async function emptyTrash({ db, device }: Base): Promise<void> {
+export async function emptyTrash({ db, device }: ServiceDeps): Promise<void> {
   for (;;) {
     const names = await db.read((sql) => markedFiles(sql, BATCH));
     if (names.length === 0) return;

@@ -2,7 +2,7 @@
 import { disk, pathOf } from '../disk';
 import { app, isIos, native, SharedObject } from '../process';
 import { type Component, hardware, session, type Signal } from './hardware';
-import { decode } from './wav-file';
+import { decode } from './wavFile';
 
 export class AudioPlayer extends SharedObject implements Component {
   audio: ReturnType<typeof decode> = null;

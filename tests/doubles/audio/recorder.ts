@@ -11,7 +11,7 @@ import {
   session,
   type Signal,
 } from './hardware';
-import { beginWav, patchSizes } from './wav-file';
+import { beginWav, patchSizes } from './wavFile';
 
 const HEADER_BYTES = 4096;
 

@@ -2,7 +2,7 @@
 import { disk, DiskFull, type DiskFile, pathOf } from '../disk';
 import { isIos, native, SharedObject } from '../process';
 import { checkPermission, type Component, hardware, sample, session, type Signal } from './hardware';
-import { beginWav, patchSizes } from './wav-file';
+import { beginWav, patchSizes } from './wavFile';
 
 const HEADER_BYTES = 44;
 const BUFFERS_PER_SECOND = 10;

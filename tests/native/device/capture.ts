@@ -1,5 +1,5 @@
 import { device } from '@/device';
-import type { CaptureFault, CaptureProgress } from '@/device/types';
+import type { CaptureFault, CaptureProgress } from '@/device/microphone/types';
 
 /** Starts a segment and collects what its listener is told. */
 export async function startCapture(name: string, options = { withTones: false }) {

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
+import { readWavLayout } from '@/audio/wav';
 import { device } from '@/device';
-import { readWavLayout } from '@/utils/wav';
 
 import { phone, tone } from '../../doubles/phone';
 import { startCapture } from './capture';

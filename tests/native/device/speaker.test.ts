@@ -1,6 +1,6 @@
+import { encodeWav } from '@/audio/wav';
 import { device } from '@/device';
-import type { PlayerStatus } from '@/device/types';
-import { encodeWav } from '@/utils/wav';
+import type { PlayerStatus } from '@/device/player/types';
 
 import { phone } from '../../doubles/phone';
 

@@ -86,7 +86,7 @@ test('each milestone is earned and announced once, with its date, and deleting t
   await singAt(...Array.from({ length: 50 }, (_, day) => start + day * DAY_MS));
   for (let visit = 0; visit < 2; visit++) {
     await journal.archive.countListen((await allTakes(journal))[0].id);
-    await journal.habit.reach({ compares: 1 });
+    await journal.habit.awardMilestones({ compares: 1 });
   }
   expect(noticesOf(journal).map((text) => text.replace('Milestone: ', ''))).toEqual([
     'First take',

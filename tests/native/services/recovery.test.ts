@@ -1,7 +1,7 @@
 import { device } from '@/device';
 import { openJournal } from '@/services/journal';
 
-import { emptyHeader } from '../../doubles/audio/wav-header';
+import { emptyHeader } from '../../doubles/audio/wavHeader';
 import { phone, tone } from '../../doubles/phone';
 import {
   allTakes,

@@ -5,8 +5,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { noteName } from '@/analysis/notes';
-import { barHeights } from '@/utils/peaks';
+import { noteName } from '@/audio/noteNames';
+import { barHeights } from '@/audio/waveform';
 
 import { phone } from '../../doubles/phone';
 import { allTakes, hzBySecond, launch, openPlayer, seconds } from '../../support/journal';

@@ -1,4 +1,4 @@
-import { noteName } from '@/analysis/notes';
+import { noteName } from '@/audio/noteNames';
 
 import { phone } from '../../doubles/phone';
 import { countRows, launch, relaunch, saveTake } from '../../support/journal';

@@ -4,8 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { reportOf } from '@/analysis';
+import { WavError } from '@/audio/wav';
 import { analyzeAudio } from '@/services/studio/analyzeAudio';
-import { WavError } from '@/utils/wav';
 
 import { silence, sourceOf, voice, wavOf } from '../../support/signals';
 import { between, expectWithin, pitchesFrom, worstCents } from './helpers';

@@ -1,4 +1,4 @@
-import { noteName } from '@/analysis/notes';
+import { noteName } from '@/audio/noteNames';
 
 import { join, melody, mix, noise, silence, vibrato, voice } from '../../support/signals';
 import { analyzeSinging, between, expectWithin, sungHz, worstCents } from './helpers';

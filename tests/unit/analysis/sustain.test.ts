@@ -1,4 +1,4 @@
-import { hzOfMidi, noteName } from '@/analysis/notes';
+import { hzOfMidi, noteName } from '@/audio/noteNames';
 
 import { join, melody, silence, siren, vibrato, voice } from '../../support/signals';
 import { analyzeSinging, expectWithin } from './helpers';

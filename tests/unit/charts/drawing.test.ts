@@ -1,10 +1,17 @@
 import * as fc from 'fast-check';
 import { frameTimeMs } from '@/analysis/framing';
-import { hillPath, ribbonPath, spansPath, UNITS_PER_POINT } from '@/utils/chartPaths';
-import { buildPyramid, extremesOf } from '@/utils/chartPyramid';
-import { levelScale, namedNotes, pitchScale, sungPitches, timeTicks, yOf } from '@/utils/chartScales';
-import { wholeTake } from '@/utils/chartViewport';
-import { formatCents, formatNoteSpan } from '@/utils/chartWords';
+import {
+  levelAxis,
+  namedNotes,
+  pitchAxis,
+  sungPitches,
+  timeTicks,
+  yOf,
+} from '@/components/charts/geometry/axes';
+import { hillPath, ribbonPath, spansPath, UNITS_PER_POINT } from '@/components/charts/geometry/paths';
+import { buildPyramid, extremesOf } from '@/components/charts/geometry/pyramid';
+import { formatCents, formatNoteSpan } from '@/components/studio/wording';
+import { wholeTake } from '@/components/timeline/viewport';
 
 const LONG_MS = 1_200_000;
 const width = 300;
@@ -85,8 +92,8 @@ test('only phrases in view are shaded, and those too close to tell apart are joi
 
 describe('axes', () => {
   test('a pitch scale holds the singing, and gives one note some room', () => {
-    expect(pitchScale({ low: 45.2, high: 63.7 }, 300)).toMatchObject({ low: 43.5, high: 65.5 });
-    expect(pitchScale({ low: 64, high: 64 }, 300)).toMatchObject({ low: 59.5, high: 68.5 });
+    expect(pitchAxis({ low: 45.2, high: 63.7 }, 300)).toMatchObject({ low: 43.5, high: 65.5 });
+    expect(pitchAxis({ low: 64, high: 64 }, 300)).toMatchObject({ low: 59.5, high: 68.5 });
   });
 
   test('a brief stray far below gets no room, but a low phrase and a brief top note do', () => {
@@ -97,17 +104,17 @@ describe('axes', () => {
   });
 
   test('note names never overlap, up to the whole range on the smallest chart', () => {
-    expect(namedNotes(pitchScale({ low: 60, high: 72 }, 220))).toEqual([59, 60, 62, 64, 65, 67, 69, 71, 72]);
+    expect(namedNotes(pitchAxis({ low: 60, high: 72 }, 220))).toEqual([59, 60, 62, 64, 65, 67, 69, 71, 72]);
     for (let high = 38; high <= 85; high++) {
-      const fitted = pitchScale({ low: 37, high }, 220);
+      const fitted = pitchAxis({ low: 37, high }, 220);
       const ys = namedNotes(fitted).map((note) => yOf(fitted, note));
       ys.slice(1).forEach((y, index) => expect(ys[index] - y).toBeGreaterThanOrEqual(9.99));
     }
   });
 
   test('a level scale holds the softest singing and the loudest sound', () => {
-    expect(levelScale(-38, -12, 100)).toMatchObject({ low: -55, high: -5 });
-    expect(levelScale(-3, -3, 100)).toMatchObject({ low: -25, high: 5 });
+    expect(levelAxis(-38, -12, 100)).toMatchObject({ low: -55, high: -5 });
+    expect(levelAxis(-3, -3, 100)).toMatchObject({ low: -25, high: 5 });
   });
 
   test('times are round at every zoom', () => {

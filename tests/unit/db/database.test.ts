@@ -2,7 +2,7 @@ import { openDatabase } from '@/db/database';
 import { migrate } from '@/db/migrate';
 import { findSong, insertSong } from '@/db/songs';
 
-import { memorySql } from '../../support/memory-sql';
+import { memorySql } from '../../support/memorySql';
 
 const FIRST = "CREATE TABLE kept (word text); INSERT INTO kept VALUES ('la')";
 

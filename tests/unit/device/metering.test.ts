@@ -1,4 +1,4 @@
-import { meter, SILENCE_DB } from '@/device/metering';
+import { meter, SILENCE_DB } from '@/device/microphone/metering';
 
 const sine = (amplitude: number) =>
   Int16Array.from({ length: 3_200 }, (_, i) =>

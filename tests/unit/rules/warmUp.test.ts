@@ -1,8 +1,8 @@
 import { analyze } from '@/analysis';
-import { midiOfHz } from '@/analysis/notes';
+import { midiOfHz } from '@/audio/noteNames';
+import { renderTones, TONE_RATE_HZ } from '@/audio/tones';
 import { EXERCISES, START_NOTES, TEMPOS } from '@/constants/exercises';
 import { cueAt, planWarmUp } from '@/rules/warmUp';
-import { renderTones, TONE_RATE_HZ } from '@/utils/tones';
 
 const [ARPEGGIO, SCALE, SIRENS, TRILL] = EXERCISES;
 const SAMPLES_PER_MS = TONE_RATE_HZ / 1000;

@@ -4,8 +4,8 @@ import { openDatabase } from '@/db/database';
 import { feedbackEndpoint } from '@/services/feedback/endpoint';
 import { createOutbox } from '@/services/feedback/outbox';
 
-import { startFeedbackServer } from '../../../scripts/feedback-server';
-import { memorySql } from '../../support/memory-sql';
+import { startFeedbackServer } from '../../../scripts/feedbackServer';
+import { memorySql } from '../../support/memorySql';
 
 const MESSAGE = { message: 'Les sirènes sont belles 🎵', category: 'idea' };
 
@@ -15,7 +15,7 @@ describe('over HTTP to the stand-in', () => {
   beforeEach(async () => {
     online = true;
     server = await startFeedbackServer({ port: 0 });
-    const device = { network: { isOnline: async () => online }, shell: { newId: randomUUID } };
+    const device = { network: { isOnline: async () => online }, system: { newId: randomUUID } };
     outbox = createOutbox(
       { db: await openDatabase(await memorySql()), device },
       feedbackEndpoint(server.url),

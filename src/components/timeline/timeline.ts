@@ -1,0 +1,109 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Span } from '@/analysis';
+import type { Playback, PlaybackState } from '@/services/playback/playback';
+import { following, revealing, shareOf, shows, type Viewport, zoomed } from './viewport';
+
+/** How long a view that was moved by hand stays put before it follows playback again. */
+const LINGER_MS = 2_500;
+
+/** The one view and playhead that all of a screen's charts share. */
+export interface Timeline {
+  playback: Playback;
+  view: StoreApi<Viewport>;
+  /** In milliseconds. It changes on every frame of playback. */
+  playhead: StoreApi<number>;
+  /** Follows playback, and returns the function that stops following. */
+  open(): () => void;
+  /** Moves the view by hand. */
+  steer(move: (view: Viewport) => Viewport): void;
+  /** The view never moves by itself under a finger. */
+  grab(): void;
+  letGo(): void;
+  /** Zooms around the playhead if it is in view, else around the middle. */
+  zoom(factor: number): void;
+  seek(tMs: number): void;
+  /** Seeks to a span's start and shows it. */
+  visit(span: Span): void;
+  /** Plays a span on its own and shows it. */
+  hear(span: Span, loop: boolean): void;
+}
+
+export function createTimeline(playback: Playback, opening: Viewport): Timeline {
+  const view = createStore(() => opening);
+  const playhead = createStore(() => playback.exactPositionMs());
+  const change = (move: (view: Viewport) => Viewport): void => view.setState(move, true);
+  let fingersDown = 0;
+  let lingerUntil = 0;
+  let frame = 0;
+
+  function advance(): void {
+    const stopMs = playback.state.getState().passage?.endMs ?? Infinity;
+    // The player runs a little past a passage's end before it is stopped.
+    const tMs = Math.min(stopMs, playback.exactPositionMs());
+    playhead.setState(tMs);
+    if (fingersDown === 0 && Date.now() >= lingerUntil) change((now) => following(now, tMs, stopMs));
+    frame = requestAnimationFrame(advance);
+  }
+
+  function onPlayback({ playing, positionMs }: PlaybackState, before: PlaybackState): void {
+    if (playing !== before.playing) {
+      cancelAnimationFrame(frame);
+      lingerUntil = 0;
+      if (playing) advance();
+    }
+    if (playing) return;
+    playhead.setState(positionMs);
+    const skipped = !before.playing && positionMs !== before.positionMs;
+    if (skipped) show({ startMs: positionMs, endMs: positionMs });
+  }
+
+  function show(span: Span): void {
+    lingerUntil = 0;
+    change((now) => revealing(now, span));
+  }
+
+  function linger(): void {
+    lingerUntil = Date.now() + LINGER_MS;
+  }
+
+  return {
+    playback,
+    view,
+    playhead,
+    open() {
+      const unsubscribe = playback.state.subscribe(onPlayback);
+      if (playback.state.getState().playing) advance();
+      return () => {
+        unsubscribe();
+        cancelAnimationFrame(frame);
+      };
+    },
+    steer(move) {
+      linger();
+      change(move);
+    },
+    grab() {
+      fingersDown++;
+    },
+    letGo() {
+      linger();
+      fingersDown--;
+    },
+    zoom(factor) {
+      const tMs = playhead.getState();
+      change((now) => zoomed(now, factor, shows(now, tMs) ? shareOf(now, tMs) : 0.5));
+    },
+    seek(tMs) {
+      show({ startMs: tMs, endMs: tMs });
+      void playback.seek(tMs);
+    },
+    visit(span) {
+      show(span);
+      void playback.seek(span.startMs);
+    },
+    hear(span, loop) {
+      show(span);
+      void playback.playPassage(span, loop);
+    },
+  };
+}

@@ -1,16 +1,6 @@
-import { createEngine } from './engine';
-import { type Report, reportOf } from './report';
-import { runToEnd } from './steps';
-
+/** The rest of the app comes in here. */
+export { analyze } from './analyze';
 export { createEngine } from './engine';
 export { ANALYSIS_RATE_HZ, frameAt, frameTimeMs, HOP_MS, MAX_HZ, MIN_HZ } from './framing';
 export { NO_CLEAR_SINGING, type Report, reportOf } from './report';
 export type * from './types';
-
-/** Analyzes mono samples at 16 kHz, within ±1, in one synchronous call. NaN and ±Infinity count as 0. */
-export function analyze(samples: Float32Array): Report {
-  const engine = createEngine(samples.length);
-  const damaged = [NaN, Infinity, -Infinity].some((value) => samples.includes(value));
-  engine.push(damaged ? samples.map((sample) => (Number.isFinite(sample) ? sample : 0)) : samples);
-  return reportOf(runToEnd(engine.finish()));
-}

@@ -19,3 +19,13 @@ export function createPacer(signal?: AbortSignal): () => Promise<void> {
     if (signal?.aborted) throw new Error('Cancelled.');
   };
 }
+
+/** Runs work that yields between small steps, at a pacer's pace. */
+export async function runPaced<Result>(steps: Iterator<void, Result>, signal?: AbortSignal): Promise<Result> {
+  const pace = createPacer(signal);
+  for (;;) {
+    await pace();
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}

@@ -3,7 +3,7 @@ import { FULL_SCALE } from '@/audio/pcm';
 import { openAudio } from '@/audio/reader';
 import { createResampler, resampledCount } from '@/audio/resampling/resampler';
 import type { ByteSource } from '@/audio/wav';
-import { createPacer } from '@/utils/pacer';
+import { createPacer, runPaced } from '@/utils/pacer';
 
 /** Reads are large because each one crosses to native code. */
 const READ_SAMPLES = 131_072;
@@ -41,12 +41,7 @@ export async function analyzeAudio(
   }
   engine.push(resampler.flush());
 
-  const steps = engine.finish();
-  for (;;) {
-    await pace();
-    const step = steps.next();
-    if (!step.done) continue;
-    onProgress?.(1);
-    return step.value;
-  }
+  const analysis = await runPaced(engine.finish(), signal);
+  onProgress?.(1);
+  return analysis;
 }

@@ -1,6 +1,6 @@
 import { hzOfMidi, noteName } from '@/audio/noteNames';
 import { frameTimeMs } from './framing';
-import type { Phrase, Summary, VoiceAnalysis } from './types';
+import type { Phrase, Summary, SungNote, VoiceAnalysis } from './types';
 
 export const NO_CLEAR_SINGING = 'No clear singing found.';
 
@@ -14,13 +14,14 @@ export type Report =
       dynamics: { tMs: number; dbfs: number }[];
       longestSustainMs: number;
       phrases: Phrase[];
+      notes: SungNote[];
       summary: Summary;
     }
   | { status: 'failed'; message: string };
 
 export function reportOf(analysis: VoiceAnalysis | null): Report {
   if (!analysis) return { status: 'failed', message: NO_CLEAR_SINGING };
-  const { traces, summary, phrases } = analysis;
+  const { traces, summary, phrases, notes = [] } = analysis;
   const pitchTrace = [];
   const dynamics = [];
   for (let frame = 0; frame < traces.midi.length; frame++) {
@@ -38,6 +39,7 @@ export function reportOf(analysis: VoiceAnalysis | null): Report {
     dynamics,
     longestSustainMs: sustain ? sustain.endMs - sustain.startMs : 0,
     phrases,
+    notes,
     summary,
   };
 }

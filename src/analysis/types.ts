@@ -9,6 +9,19 @@ export interface HeldNote extends Span {
   midi: number;
 }
 
+export interface Vibrato {
+  rateHz: number;
+  /** The swing to either side of the centre. */
+  extentCents: number;
+}
+
+export interface SungNote extends Span {
+  /** The centre, unbent by scoops and vibrato. */
+  midi: number;
+  /** Null for a straight tone, and for a note too short to tell. */
+  vibrato: Vibrato | null;
+}
+
 export interface Phrase extends Span {
   lowMidi: number;
   highMidi: number;
@@ -37,4 +50,6 @@ export interface VoiceAnalysis {
   traces: Traces;
   summary: Summary;
   phrases: Phrase[];
+  /** In order, and never overlapping. */
+  notes?: SungNote[];
 }

@@ -34,5 +34,10 @@ export function* summarize(traces: Traces, sungDbfs: number): Steps<VoiceAnalysi
     softestDbfs: level(0.05),
     loudestDbfs: level(0.995),
   };
-  return { traces, summary, phrases };
+  const notes = held.map((note, i) => ({
+    ...note,
+    endMs: Math.min(note.endMs, held[i + 1]?.startMs ?? Infinity),
+    vibrato: null,
+  }));
+  return { traces, summary, phrases, notes };
 }

@@ -9,13 +9,24 @@ const LAYERS = [
   ['context'],
   ['services'],
   ['db', 'device'],
-  ['rules', 'lib'],
-  ['utils'],
-  ['analysis', 'constants'],
+  ['rules', 'analysis', 'lib'],
+  ['audio'],
+  ['utils', 'constants'],
 ];
 
 const outsideDevice = { group: ['expo', 'expo-*', '!expo-status-bar'], message: 'Use a device module.' };
 const outsideDb = { group: ['drizzle-orm', 'drizzle-orm/*'], message: 'Queries belong in src/db.' };
+const outsideAnalysis = { group: ['@/analysis/*'], message: 'Import from @/analysis.' };
+const outsideContext = {
+  group: ['@/context/*'],
+  importNames: ['useJournal', 'useLive'],
+  message: 'Use a named hook, or add one to src/context.',
+};
+const noQueries = {
+  group: ['@tanstack/react-query'],
+  allowTypeImports: true,
+  message: 'Queries belong in src/context.',
+};
 
 const oneWayImports = LAYERS.flatMap((row, depth) =>
   row.map((folder) => {
@@ -23,8 +34,9 @@ const oneWayImports = LAYERS.flatMap((row, depth) =>
     // Only context wires device code in, and only services reach the database.
     if (depth < 2) barred.push('db', 'device');
     const upward = {
-      group: barred.filter((other) => other !== folder).map((other) => `@/${other}/*`),
-      allowTypeImports: depth < 2,
+      group: barred.filter((other) => other !== folder).map((other) => `@/${other}`),
+      // Screens name the types of rows, and the database names the type of its connection.
+      allowTypeImports: depth < 2 || folder === 'db',
       message: 'Imports go one way; see docs/architecture.md.',
     };
     const patterns = [
@@ -32,6 +44,8 @@ const oneWayImports = LAYERS.flatMap((row, depth) =>
       { group: ['../*'], message: 'Import from another folder with @/.' },
       ...(folder === 'device' ? [] : [outsideDevice]),
       ...(folder === 'db' ? [] : [outsideDb]),
+      ...(folder === 'analysis' ? [] : [outsideAnalysis]),
+      ...(depth < 2 ? [outsideContext, noQueries] : []),
     ];
     return {
       files: [`src/${folder}/**/*.{ts,tsx}`],

@@ -6,10 +6,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Platform } from 'react-native';
 import { TabBar } from '@/components/TabBar';
-import { useJournal } from '@/context/journal';
+import { useReminderTap } from '@/context/reminders';
 import type { Routes, TabRoutes } from '@/context/routes';
 import { usePalette } from '@/lib/theme';
 import { ArchiveScreen } from './(tabs)/archive';
@@ -62,17 +62,14 @@ function Tabs(): ReactNode {
 
 /** `fromHome` ignores the address, which may name the screen that has just failed. */
 export function Navigator({ fromHome }: { fromHome: boolean }): ReactNode {
-  const { scheduler } = useJournal().device;
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
   const { background } = usePalette();
 
-  useEffect(() => {
-    if (!ready) return;
-    return scheduler.onTap(() => {
-      if (navigation.getCurrentRoute()?.name !== 'Recorder') navigation.navigate('Recorder');
-    });
-  }, [ready, scheduler, navigation]);
+  const openRecorder = useCallback(() => {
+    if (navigation.getCurrentRoute()?.name !== 'Recorder') navigation.navigate('Recorder');
+  }, [navigation]);
+  useReminderTap(ready ? openRecorder : null);
 
   return (
     <NavigationContainer

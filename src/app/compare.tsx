@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Scrubber } from '@/components/player/Scrubber';
@@ -9,25 +9,18 @@ import { Card } from '@/components/ui/card';
 import { Segments, Tag } from '@/components/ui/choices';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useJournal } from '@/context/journal';
-import { useTakePlayback } from '@/context/playback';
+import { useComparison } from '@/context/comparison';
 import type { ScreenProps } from '@/context/routes';
 import type { Take } from '@/db/takes';
 import { classes } from '@/lib/classes';
 import { Swap } from '@/lib/icons';
-import { createComparison } from '@/services/playback/comparison';
-import { warnAndCarryOn } from '@/utils/errors';
 import { formatWhenSung } from '@/utils/format';
 
 const MODES = { single: 'Play one at a time', sync: 'Sync start' };
 
 function Pair({ a, b }: { a: Take; b: Take }): ReactNode {
-  const { habit } = useJournal();
-  const first = useTakePlayback(a);
-  const second = useTakePlayback(b);
-  const comparison = useMemo(() => createComparison([first, second]), [first, second]);
+  const comparison = useComparison(a, b);
   const { mode, side } = useStore(comparison.state);
-  useEffect(() => void habit.awardMilestones({ compares: 1 }).catch(warnAndCarryOn), [habit]);
 
   return (
     <Screen

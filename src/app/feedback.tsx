@@ -10,13 +10,13 @@ import { Screen } from '@/components/ui/screen';
 import { Banner } from '@/components/ui/states';
 import { FEEDBACK_CATEGORIES } from '@/constants/vocabulary';
 import { useAction } from '@/context/action';
-import { useJournal } from '@/context/journal';
+import { useOutbox } from '@/context/feedback';
 import type { ScreenProps } from '@/context/routes';
 import { feedbackProblem } from '@/rules/validation';
 import type { FeedbackMessage } from '@/services/feedback/outbox';
 
 export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactNode {
-  const { outbox } = useJournal();
+  const outbox = useOutbox();
   const { control, handleSubmit, reset, formState } = useForm<FeedbackMessage>({
     defaultValues: { message: '', category: null },
   });

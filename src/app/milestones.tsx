@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Pending } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useMilestones } from '@/context/queries';
+import { useMilestones } from '@/context/habit';
 import { Award, Lock } from '@/lib/icons';
 import { MILESTONES } from '@/rules/milestones';
 import { countOf, formatDate } from '@/utils/format';

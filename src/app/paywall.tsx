@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -12,16 +11,17 @@ import { Banner, Failure, Spinner } from '@/components/ui/states';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/context/action';
-import { useJournal } from '@/context/journal';
+import { useNotices } from '@/context/notices';
 import type { ScreenProps } from '@/context/routes';
-import { useActiveEntitlement } from '@/context/subscription';
+import { useActiveEntitlement, usePlans, useSubscription } from '@/context/subscription';
 import { formatSubscription } from '@/utils/format';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
-  const { subscription, notices } = useJournal();
+  const subscription = useSubscription();
+  const notices = useNotices();
   const { clearSample } = subscription;
   const entitlement = useActiveEntitlement();
-  const plans = useQuery({ queryKey: ['plans'], queryFn: subscription.plans });
+  const plans = usePlans();
   const [planId, setPlanId] = useState(entitlement?.planId ?? 'monthly');
   const plan = plans.data?.find(({ id }) => id === planId);
 

@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { LevelMeter } from '@/components/recorder/LevelMeter';
 import { RecorderAlert, MicrophoneOff } from '@/components/recorder/RecorderAlerts';
 import { RecorderControls } from '@/components/recorder/RecorderControls';
@@ -11,18 +10,17 @@ import { Banner } from '@/components/ui/states';
 import { RecordingCue } from '@/components/warmups/Cue';
 import { FREE_ANALYSIS_OVER_MS } from '@/constants/limits';
 import { useReport } from '@/context/action';
-import { useJournal } from '@/context/journal';
+import { useRecorder, useRecorderState, useRecorderVisit } from '@/context/recorder';
 import type { ScreenProps } from '@/context/routes';
 import { Chart } from '@/lib/icons';
 import { chooseWarmUp, planWarmUp } from '@/rules/warmUp';
 import { NO_LABEL, type TakeLabel } from '@/services/takes/label';
-import { warnAndCarryOn } from '@/utils/errors';
 
 export function RecorderScreen({ route: { params }, navigation }: ScreenProps<'Recorder'>): ReactNode {
-  const { recorder, device } = useJournal();
-  const phase = useStore(recorder.state, (state) => state.phase);
-  const cause = useStore(recorder.state, (state) => state.cause);
-  const microphoneOff = useStore(recorder.state, (state) => state.microphoneOff);
+  const recorder = useRecorder();
+  const phase = useRecorderState('phase');
+  const cause = useRecorderState('cause');
+  const microphoneOff = useRecorderState('microphoneOff');
   const report = useReport();
   const [{ plan, label }] = useState(() => {
     const warmUp = chooseWarmUp(params ?? {});
@@ -30,15 +28,7 @@ export function RecorderScreen({ route: { params }, navigation }: ScreenProps<'R
     return { plan: warmUp && planWarmUp(warmUp), label: named };
   });
 
-  useEffect(() => {
-    const check = (): void => void recorder.check().catch(warnAndCarryOn);
-    check();
-    const unwatch = device.system.onForeground(check);
-    return () => {
-      unwatch();
-      void recorder.leave(label);
-    };
-  }, [recorder, device, label]);
+  useRecorderVisit(label);
 
   // Going back in the middle of a take ends it and opens the save sheet.
   usePreventRemove(phase !== 'idle' && phase !== 'review', () => void recorder.stop().catch(report));

@@ -10,20 +10,18 @@ import { Screen } from '@/components/ui/screen';
 import { Panel } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
 import { UNLABELED } from '@/constants/vocabulary';
-import { useLive } from '@/context/queries';
 import { type ScreenProps, UNLABELED_ID } from '@/context/routes';
+import { useSong } from '@/context/songs';
+import { useTakesOfSong } from '@/context/takes';
 import type { Take } from '@/db/takes';
 import { Swap, Waves } from '@/lib/icons';
 import { formatTime, formatWhenSung } from '@/utils/format';
 
 export function SongScreen({ route, navigation }: ScreenProps<'Song'>): ReactNode {
   const songId = route.params.songId === UNLABELED_ID ? null : route.params.songId;
-  const { data: song } = useLive(['song', songId], ({ archive }) => archive.song(route.params.songId));
+  const { data: song } = useSong(route.params.songId);
   const [picked, setPicked] = useState<string[]>([]);
-  // A picked take may since have been deleted, or moved to another song.
-  const { data: pair = [] } = useLive(['picked', picked], async ({ archive }) =>
-    (await Promise.all(picked.map(archive.take))).filter((take): take is Take => take?.songId === songId),
-  );
+  const pair = useTakesOfSong(picked, songId);
 
   const toggle = (id: string): void =>
     setPicked(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id].slice(-2));

@@ -14,16 +14,20 @@ import { Confirmation } from '@/components/ui/confirmation';
 import { Screen } from '@/components/ui/screen';
 import { Heading, Text } from '@/components/ui/text';
 import { TAKE_KINDS, UNLABELED } from '@/constants/vocabulary';
-import { useJournal } from '@/context/journal';
+import { useStudio } from '@/context/analysis';
+import { useNotices } from '@/context/notices';
 import { useTakePlayback } from '@/context/playback';
 import { type ScreenProps, useStack } from '@/context/routes';
+import { useArchive } from '@/context/takes';
 import type { Take } from '@/db/takes';
 import { Pencil, Trash } from '@/lib/icons';
 import type { TakeLabel } from '@/services/takes/label';
 import { countOf, formatWhenSung } from '@/utils/format';
 
 function TakeDetail({ take }: { take: Take }): ReactNode {
-  const { archive, studio, notices } = useJournal();
+  const archive = useArchive();
+  const studio = useStudio();
+  const notices = useNotices();
   const stack = useStack();
   const playback = useTakePlayback(take);
   const [open, setOpen] = useState<'edit' | 'delete' | null>(null);

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useJournal } from '@/context/journal';
+import { useNotices } from '@/context/notices';
 import { Check, Warning } from '@/lib/icons';
 import type { Notice } from '@/services/notices';
 
@@ -27,7 +27,7 @@ const LOOK: ToastConfig = {
 
 /** Shows the journal's notices as toasts, one after another. Touches pass through them. */
 export function Announcer(): ReactNode {
-  const { notices } = useJournal();
+  const notices = useNotices();
   const notice = useStore(notices.queue, (queue) => queue.at(0));
   const { top } = useSafeAreaInsets();
 

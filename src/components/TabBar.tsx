@@ -1,12 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 import { choosable } from '@/components/ui/choosable';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/screen';
 import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
-import { useJournal } from '@/context/journal';
+import { useIsOnboarded } from '@/context/onboarding';
 import type { TabRoutes } from '@/context/routes';
 import { Gear, type Glyph, House, Library, Music } from '@/lib/icons';
 
@@ -18,7 +17,7 @@ const TABS: Record<keyof TabRoutes, { label: string; icon: Glyph }> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const onboarded = useStore(useJournal().onboarded.state);
+  const onboarded = useIsOnboarded();
   const current = state.routes[state.index].name;
   // Onboarding stands in for Home, and fills the screen.
   if (!onboarded && current === 'Home') return null;

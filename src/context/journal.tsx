@@ -1,6 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { device } from '@/device/index';
+import { device } from '@/device';
 import { useSplash } from '@/device/system/splash';
 import { FONT_FILES } from '@/lib/fonts';
 import { type Journal, openJournal } from '@/services/journal';

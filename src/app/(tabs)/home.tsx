@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { NextMilestone } from '@/components/home/NextMilestone';
 import { RecentTakes } from '@/components/home/RecentTakes';
 import { Streaks } from '@/components/home/Streaks';
@@ -8,18 +7,18 @@ import { Introduction } from '@/components/onboarding/Introduction';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Heading, Text } from '@/components/ui/text';
-import { useJournal } from '@/context/journal';
+import { usePracticeDays } from '@/context/habit';
+import { useIsOnboarded } from '@/context/onboarding';
 import { useStack } from '@/context/routes';
 import { useToday } from '@/context/today';
 import { Mic, Music } from '@/lib/icons';
 import { formatLongDay } from '@/utils/format';
 
 export function HomeScreen(): ReactNode {
-  const { habit, onboarded } = useJournal();
   const stack = useStack();
   const today = useToday();
-  const { practiceDays } = useStore(habit.state);
-  if (!useStore(onboarded.state)) return <Introduction />;
+  const practiceDays = usePracticeDays();
+  if (!useIsOnboarded()) return <Introduction />;
   return (
     <Screen tab>
       <View className="pt-4">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { RowCard } from '@/components/ui/card';
 import { Tile } from '@/components/ui/icon';
-import { useMilestones } from '@/context/queries';
+import { useMilestones } from '@/context/habit';
 import { useStack } from '@/context/routes';
 import { Award } from '@/lib/icons';
 import { MILESTONES } from '@/rules/milestones';

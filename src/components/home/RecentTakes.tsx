@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { TakeRow } from '@/components/lists/TakeRow';
 import { Panel, Pending } from '@/components/ui/states';
 import { Heading } from '@/components/ui/text';
-import { useLive } from '@/context/queries';
+import { useRecentTakes } from '@/context/takes';
 import { Waves } from '@/lib/icons';
 import { formatDay } from '@/utils/format';
 
 export function RecentTakes({ today }: { today: string }): ReactNode {
-  const recent = useLive(['recent'], ({ archive }) => archive.takes({}, 3));
+  const recent = useRecentTakes(3);
   return (
     <View className="gap-3">
       <Heading>Recent takes</Heading>

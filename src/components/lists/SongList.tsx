@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { RowCard } from '@/components/ui/card';
 import { Tile } from '@/components/ui/icon';
 import { UNLABELED } from '@/constants/vocabulary';
-import { useLive } from '@/context/queries';
 import { UNLABELED_ID, useStack } from '@/context/routes';
+import { useSongs } from '@/context/songs';
 import { Music, Waves } from '@/lib/icons';
 import { countOf } from '@/utils/format';
 import { JournalList } from './JournalList';
@@ -12,7 +12,7 @@ export function SongList({ search, empty }: { search: string; empty: ReactNode }
   const stack = useStack();
   return (
     <JournalList
-      query={useLive(['songs', search], ({ archive }) => archive.songs(search))}
+      query={useSongs(search)}
       empty={empty}
       keyExtractor={({ id }) => id ?? UNLABELED_ID}
       renderItem={({ item: { id, title, takeCount } }) => (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Heading } from '@/components/ui/text';
-import { useTakePages } from '@/context/queries';
+import { useTakePages } from '@/context/takes';
 import { useToday } from '@/context/today';
 import type { Take, TakeFilter } from '@/db/takes';
 import { formatDay } from '@/utils/format';

@@ -6,10 +6,9 @@ import { Meter } from '@/components/ui/meter';
 import { Screen } from '@/components/ui/screen';
 import { Heading, Text } from '@/components/ui/text';
 import { useAction } from '@/context/action';
-import { useJournal } from '@/context/journal';
+import { useOnboarding } from '@/context/onboarding';
 import { useStack } from '@/context/routes';
 import { Headphones, Mic, Phone, Chart, Waves } from '@/lib/icons';
-import { warnAndCarryOn } from '@/utils/errors';
 
 const PANELS = [
   {
@@ -45,16 +44,14 @@ const PANELS = [
 ];
 
 export function Introduction(): ReactNode {
-  const { onboarded, device } = useJournal();
+  const { askForMicrophone, finish } = useOnboarding();
   const stack = useStack();
   const [step, setStep] = useState(0);
   const { icon, title, text, next } = PANELS[step];
-  const finish = (): Promise<void> => onboarded.update(() => true);
 
   const skip = useAction(finish);
   const advance = useAction(async () => {
-    // Whatever the answer, the way leads on: the Recorder explains a refusal.
-    if (icon === Mic) await device.microphone.requestPermission().catch(warnAndCarryOn);
+    if (icon === Mic) await askForMicrophone();
     if (step < PANELS.length - 1) return setStep(step + 1);
     stack.navigate('Recorder', { first: true });
     await finish();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '@/components/ui/text';
 import { MAX_TAKE_MS } from '@/constants/limits';
-import { useJournal } from '@/context/journal';
+import { useRecorder } from '@/context/recorder';
 import type { RecorderPhase } from '@/services/recording/recorderState';
 import { formatClock } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
@@ -21,7 +21,7 @@ const STATUS: Record<RecorderPhase, string> = {
 
 /** The timer and the live level: the only part of the Recorder that changes ten times a second. */
 export function LevelMeter(): ReactNode {
-  const { phase, elapsedMs, levelDb, tooLoud } = useStore(useJournal().recorder.state);
+  const { phase, elapsedMs, levelDb, tooLoud } = useStore(useRecorder().state);
   const lit = Math.round(BARS.length * clamp(1 - levelDb / FLOOR_DB, 0, 1));
   return (
     <View className="items-center gap-4">

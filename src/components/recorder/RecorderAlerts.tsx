@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button';
 import { Banner, Panel } from '@/components/ui/states';
 import { MAX_TAKE_MS, MIN_FREE_BYTES } from '@/constants/limits';
 import { useReport } from '@/context/action';
-import { useJournal } from '@/context/journal';
+import { useOpenMicrophoneSettings } from '@/context/recorder';
 import { MicOff } from '@/lib/icons';
 import type { RecorderCause } from '@/services/recording/recorderState';
 
@@ -24,7 +24,7 @@ export function RecorderAlert({ cause }: { cause: RecorderCause | null }): React
 }
 
 export function MicrophoneOff(): ReactNode {
-  const { openSettings } = useJournal().device.microphone;
+  const openSettings = useOpenMicrophoneSettings();
   const report = useReport();
   const how = openSettings
     ? 'Allow the microphone in system settings to record.'

@@ -4,7 +4,8 @@ import { IconButton } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useReport } from '@/context/action';
-import { useJournal } from '@/context/journal';
+import { useHaptic } from '@/context/haptics';
+import { useRecorder } from '@/context/recorder';
 import { type Glyph, Mic, Pause, Stop } from '@/lib/icons';
 import type { RecorderPhase } from '@/services/recording/recorderState';
 
@@ -19,10 +20,10 @@ function Control({
   red?: boolean;
   act(): Promise<void>;
 }): ReactNode {
-  const { system } = useJournal().device;
+  const haptic = useHaptic();
   const report = useReport();
   function press(): void {
-    system.haptic();
+    haptic();
     act().catch(report);
   }
   return (
@@ -51,7 +52,7 @@ export function RecorderControls({
   phase: RecorderPhase;
   withTones: boolean;
 }): ReactNode {
-  const { recorder } = useJournal();
+  const recorder = useRecorder();
   const paused = phase === 'paused';
   return (
     <View className="min-h-32 flex-row items-center justify-center gap-20">

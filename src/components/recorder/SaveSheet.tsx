@@ -9,7 +9,7 @@ import { useQuestion } from '@/components/ui/confirmation';
 import { ProblemText } from '@/components/ui/field';
 import { Overlay } from '@/components/ui/overlay';
 import { useAction } from '@/context/action';
-import { useJournal } from '@/context/journal';
+import { useRecorder } from '@/context/recorder';
 import type { TakeLabel } from '@/services/takes/label';
 import { formatClock } from '@/utils/format';
 import { RecorderAlert } from './RecorderAlerts';
@@ -22,7 +22,7 @@ interface Props {
 
 /** Only Discard, once confirmed, drops the take. Every other way out keeps it with what was typed. */
 export function SaveSheet({ label, onSaved, onLeft }: Props): ReactNode {
-  const { recorder } = useJournal();
+  const recorder = useRecorder();
   const { elapsedMs, cause } = useStore(recorder.state);
   const { control, handleSubmit } = useForm({ defaultValues: label });
   const [discarding, setDiscarding] = useState(false);

@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useStore } from 'zustand';
 import { Card } from '@/components/ui/card';
 import { ProblemText } from '@/components/ui/field';
 import { Row } from '@/components/ui/row';
 import { Switch } from '@/components/ui/switch';
-import { useJournal } from '@/context/journal';
+import { useReminderSetting } from '@/context/reminders';
 import type { Reminders } from '@/services/reminders';
 import { messageOf } from '@/utils/errors';
 import { TimePicker } from './TimePicker';
@@ -14,16 +13,16 @@ const toggled = (days: number[], day: number): number[] =>
   days.includes(day) ? days.filter((other) => other !== day) : [...days, day].sort();
 
 export function ReminderCard(): ReactNode {
-  const { reminders, device } = useJournal();
-  const { enabled, time, weekdays } = useStore(reminders.state);
+  const setting = useReminderSetting();
+  const { enabled, time, weekdays } = setting.reminder;
   const [problem, setProblem] = useState<string | null>(null);
   const change = (edit: Parameters<Reminders['change']>[0]): void =>
-    void reminders
+    void setting
       .change(edit)
       .then(() => null, messageOf)
       .then(setProblem);
 
-  const detail = device.scheduler.needsOpenApp
+  const detail = setting.needsOpenApp
     ? 'In a browser, it arrives only while the app is open.'
     : 'A nudge to sing';
   return (

@@ -7,13 +7,12 @@ import { Pending } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
 import { FEEDBACK_STATUSES } from '@/constants/vocabulary';
 import { useAction } from '@/context/action';
-import { useJournal } from '@/context/journal';
-import { useLive } from '@/context/queries';
+import { useFeedbackItems, useOutbox } from '@/context/feedback';
 import { formatDate } from '@/utils/format';
 
 export function SentFeedback(): ReactNode {
-  const { outbox } = useJournal();
-  const items = useLive(['feedback'], outbox.list);
+  const outbox = useOutbox();
+  const items = useFeedbackItems();
   const again = useAction(outbox.sendAgain);
   if (!items.data) return <Pending query={items} />;
   if (items.data.length === 0) return null;

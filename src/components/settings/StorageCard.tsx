@@ -5,20 +5,21 @@ import { Confirmation } from '@/components/ui/confirmation';
 import { ProblemText } from '@/components/ui/field';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { useJournal } from '@/context/journal';
-import { useLive } from '@/context/queries';
+import { useNotices } from '@/context/notices';
 import { useStack } from '@/context/routes';
+import { useDeleteAll, useStorageUsed } from '@/context/storage';
 import { Trash } from '@/lib/icons';
 import { formatBytes } from '@/utils/format';
 
 export function StorageCard(): ReactNode {
-  const { wipe, notices } = useJournal();
+  const wipe = useDeleteAll();
+  const notices = useNotices();
   const stack = useStack();
-  const used = useLive(['storage'], ({ device }) => device.files.audio.usedBytes());
+  const used = useStorageUsed();
   const [asking, setAsking] = useState(false);
 
   async function deleteAll(): Promise<void> {
-    await wipe.deleteAll();
+    await wipe();
     notices.say('Everything was deleted');
     stack.reset({ routes: [{ name: 'Tabs' }] });
   }

@@ -4,7 +4,7 @@ import { noteName } from '@/audio/noteNames';
 import { RowCard } from '@/components/ui/card';
 import { Tile } from '@/components/ui/icon';
 import { Banner } from '@/components/ui/states';
-import { useLive } from '@/context/queries';
+import { useAnalysisSummary } from '@/context/analysis';
 import { useStack } from '@/context/routes';
 import type { StoredAnalysis } from '@/db/analyses';
 import type { Take } from '@/db/takes';
@@ -21,7 +21,7 @@ function inBrief({ summary: { lowMidi, highMidi, longestSustain: held }, phrases
 /** Where the take's analysis stands, and the way to it. */
 export function AnalysisCard({ take: { id, analysisStatus } }: { take: Take }): ReactNode {
   const stack = useStack();
-  const { data } = useLive(['summary', id], ({ studio }) => studio.summary(id));
+  const { data } = useAnalysisSummary(id);
   if (analysisStatus === 'failed') return <Banner text={NO_CLEAR_SINGING} />;
   if (analysisStatus === 'none') return null;
   return (

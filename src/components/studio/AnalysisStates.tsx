@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Meter } from '@/components/ui/meter';
 import { Panel, Spinner } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useJournal } from '@/context/journal';
+import { useStudio } from '@/context/analysis';
 import { useStack } from '@/context/routes';
 import { useFreeAnalysisUsed } from '@/context/subscription';
 import type { Take } from '@/db/takes';
@@ -13,7 +13,7 @@ import { AnalysisFrame } from './AnalysisFrame';
 import { AnalyzeButton } from './AnalyzeButton';
 
 export function AnalysisRunning({ takeId, share }: { takeId: string; share: number }): ReactNode {
-  const { studio } = useJournal();
+  const studio = useStudio();
   const stack = useStack();
 
   function cancel(): void {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useReport } from '@/context/action';
-import { useJournal } from '@/context/journal';
+import { useStudio } from '@/context/analysis';
 import { useStack } from '@/context/routes';
 import { useAnalyzeAccess } from '@/context/subscription';
 import type { Take } from '@/db/takes';
@@ -10,7 +10,7 @@ import { Chart } from '@/lib/icons';
 
 /** Starts an analysis and opens it, or leads to the Paywall, or says what the take lacks. */
 export function AnalyzeButton({ take }: { take: Take }): ReactNode {
-  const { studio } = useJournal();
+  const studio = useStudio();
   const stack = useStack();
   const report = useReport();
   const access = useAnalyzeAccess(take.durationMs);

@@ -5,13 +5,13 @@ import { Chip, ChipChoice } from '@/components/ui/choices';
 import { Field } from '@/components/ui/field';
 import { MAX_SEARCH_LENGTH } from '@/constants/limits';
 import { TAKE_KINDS } from '@/constants/vocabulary';
-import { useLive } from '@/context/queries';
+import { useSongSuggestions } from '@/context/songs';
 import { noteProblem, optionalTitleProblem } from '@/rules/validation';
 import type { TakeLabel } from '@/services/takes/label';
 import { sameTextKey } from '@/utils/text';
 
 function KnownSongs({ typed, onPick }: { typed: string; onPick(title: string): void }): ReactNode {
-  const { data: songs } = useLive(['suggestions', typed], ({ archive }) => archive.suggestSongs(typed));
+  const { data: songs } = useSongSuggestions(typed);
   if (!songs?.length) return null;
   return (
     <ScrollView

@@ -2,8 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { IconButton } from '@/components/ui/button';
 import { Confirmation } from '@/components/ui/confirmation';
 import { Field } from '@/components/ui/field';
-import { useJournal } from '@/context/journal';
+import { useNotices } from '@/context/notices';
 import { useStack } from '@/context/routes';
+import { useArchive } from '@/context/takes';
 import type { Song } from '@/db/songs';
 import { Pencil, Trash } from '@/lib/icons';
 import { titleProblem } from '@/rules/validation';
@@ -11,7 +12,8 @@ import { EditSheet } from './EditSheet';
 
 /** Rename and Delete, for a song's header. */
 export function SongActions({ song }: { song: Song }): ReactNode {
-  const { archive, notices } = useJournal();
+  const archive = useArchive();
+  const notices = useNotices();
   const stack = useStack();
   const [open, setOpen] = useState<'rename' | 'delete'>();
   const close = (): void => setOpen(undefined);

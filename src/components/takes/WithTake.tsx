@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui/screen';
 import { Panel, Pending } from '@/components/ui/states';
-import { useTake } from '@/context/queries';
+import { useTake } from '@/context/takes';
 import type { Take } from '@/db/takes';
 import { Waves } from '@/lib/icons';
 

@@ -4,8 +4,8 @@ import { noteName } from '@/audio/noteNames';
 import { Card } from '@/components/ui/card';
 import { ProblemText } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
-import { useJournal } from '@/context/journal';
 import { useWarmUpPlayback } from '@/context/playback';
+import { useRecorder, useRecorderState } from '@/context/recorder';
 import { cueAt, type WarmUpPlan } from '@/rules/warmUp';
 import type { Playback } from '@/services/playback/playback';
 import { warnAndCarryOn } from '@/utils/errors';
@@ -25,8 +25,8 @@ export function Cue({ plan, playback }: { plan: WarmUpPlan; playback: Playback }
 
 /** Tones that sound while the recorder runs, and end the take when they are over. */
 export function RecordingCue({ plan }: { plan: WarmUpPlan }): ReactNode {
-  const { recorder } = useJournal();
-  const phase = useStore(recorder.state, (state) => state.phase);
+  const recorder = useRecorder();
+  const phase = useRecorderState('phase');
   const endTake = useMemo(() => () => void recorder.stop().catch(warnAndCarryOn), [recorder]);
   const playback = useWarmUpPlayback(plan, endTake);
   useEffect(() => {

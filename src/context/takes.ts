@@ -3,32 +3,28 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { Take, TakeFilter } from '@/db/takes';
-import type { Progress } from '@/services/habit';
-import type { Journal } from '@/services/journal';
+import type { Archive } from '@/services/takes/archive';
 import { LIVE, useJournal } from './journal';
+import { useLive } from './liveQuery';
 
-/** Reads from the journal, and again after each write. A screen that is out of sight catches up on return. */
-export function useLive<T>(key: unknown[], read: (journal: Journal) => Promise<T>): UseQueryResult<T> {
-  const journal = useJournal();
-  return useQuery({
-    queryKey: [LIVE, ...key],
-    queryFn: () => read(journal),
-    enabled: useIsFocused(),
-    placeholderData: keepPreviousData,
-  });
-}
+export const useArchive = (): Archive => useJournal().archive;
 
 /** Null once the take is gone. */
 export const useTake = (id: string): UseQueryResult<Take | null> =>
   useLive(['take', id], ({ archive }) => archive.take(id));
 
-export const useMilestones = (): UseQueryResult<Progress> =>
-  useLive(['milestones'], ({ habit }) => habit.progress());
+export const useRecentTakes = (count: number): UseQueryResult<Take[]> =>
+  useLive(['recent', count], ({ archive }) => archive.takes({}, count));
+
+/** Those of `ids` that are still takes of the song: one may have been deleted, or moved to another. */
+export const useTakesOfSong = (ids: string[], songId: string | null): Take[] =>
+  useLive(['picked', ids], async ({ archive }) =>
+    (await Promise.all(ids.map(archive.take))).filter((take): take is Take => take?.songId === songId),
+  ).data ?? [];
 
 /** The first page is small, to show at once. Later ones are large, since a write reads each page again. */
 const pageSize = (after: Take | null): number => (after ? 200 : 40);
@@ -47,7 +43,8 @@ export function useTakePages(filter: TakeFilter): [UseInfiniteQueryResult<Take[]
     placeholderData: keepPreviousData,
   });
 
-  // A list asks only once, and a write cancels the read. So the wish stands until its page has come.
+  // A list reports reaching its end only once, and a database write cancels the fetch that this starts.
+  // So the request is kept in state, and the fetch is repeated until the next page has arrived.
   const [wantedAfter, setWantedAfter] = useState<string>();
   const lastId = query.data?.at(-1)?.id;
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;

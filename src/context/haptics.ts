@@ -1,0 +1,3 @@
+import { useJournal } from './journal';
+
+export const useHaptic = (): (() => void) => useJournal().device.system.haptic;

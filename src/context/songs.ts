@@ -1,0 +1,13 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Song, SongCount } from '@/db/songs';
+import { useLive } from './liveQuery';
+
+/** Null once the song is gone. */
+export const useSong = (id: string): UseQueryResult<Song | null> =>
+  useLive(['song', id], ({ archive }) => archive.song(id));
+
+export const useSongs = (search: string): UseQueryResult<SongCount[]> =>
+  useLive(['songs', search], ({ archive }) => archive.songs(search));
+
+export const useSongSuggestions = (typed: string): UseQueryResult<Song[]> =>
+  useLive(['suggestions', typed], ({ archive }) => archive.suggestSongs(typed));

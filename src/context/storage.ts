@@ -1,0 +1,8 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useJournal } from './journal';
+import { useLive } from './liveQuery';
+
+export const useStorageUsed = (): UseQueryResult<number> =>
+  useLive(['storage'], ({ device }) => device.files.audio.usedBytes());
+
+export const useDeleteAll = (): (() => Promise<void>) => useJournal().wipe.deleteAll;

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { messageOf } from '@/utils/errors';
-import { useJournal } from './journal';
+import { explain } from '@/utils/errors';
+import { useNotices } from './notices';
 
 export interface Action<Args extends unknown[]> {
   run(...args: Args): Promise<void>;
@@ -14,7 +14,7 @@ export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
   { inline = false } = {},
 ): Action<Args> {
-  const { notices } = useJournal();
+  const notices = useNotices();
   const running = useRef(false);
   const [state, setState] = useState({ busy: false, problem: null as string | null });
 
@@ -22,7 +22,7 @@ export function useAction<Args extends unknown[]>(
     if (running.current) return;
     running.current = true;
     setState({ busy: true, problem: null });
-    const problem = await work(...args).then(() => null, messageOf);
+    const problem = await work(...args).then(() => null, explain);
     running.current = false;
     setState({ busy: false, problem });
     if (problem && !inline) notices.say(problem, 'problem');
@@ -32,7 +32,4 @@ export function useAction<Args extends unknown[]>(
 }
 
 /** For work that every tap should start: the handler that shows its failure. */
-export function useReport(): (error: unknown) => void {
-  const { notices } = useJournal();
-  return (error) => notices.say(messageOf(error), 'problem');
-}
+export const useReport = (): ((error: unknown) => void) => useNotices().report;

@@ -9,6 +9,9 @@ export function useComparison(a: Take, b: Take): Comparison {
   const { habit } = useJournal();
   const first = useTakePlayback(a);
   const second = useTakePlayback(b);
-  useEffect(() => void habit.awardMilestones({ compares: 1 }).catch(warnAndCarryOn), [habit]);
+  useEffect(
+    () => void habit.awardMilestones({ compares: 1 }).catch(warnAndCarryOn('awarding a milestone')),
+    [habit],
+  );
   return useMemo(() => createComparison([first, second]), [first, second]);
 }

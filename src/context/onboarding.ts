@@ -13,7 +13,8 @@ export interface Onboarding {
 export function useOnboarding(): Onboarding {
   const { onboarded, device } = useJournal();
   return {
-    askForMicrophone: () => device.microphone.requestPermission().catch(warnAndCarryOn),
+    askForMicrophone: () =>
+      device.microphone.requestPermission().catch(warnAndCarryOn('asking for the microphone')),
     finish: () => onboarded.update(() => true),
   };
 }

@@ -16,7 +16,8 @@ export const useRecorderState = <Field extends keyof RecorderState>(field: Field
 export function useRecorderVisit(label: TakeLabel): void {
   const { recorder, device } = useJournal();
   useEffect(() => {
-    const check = (): void => void recorder.check().catch(warnAndCarryOn);
+    const check = (): void =>
+      void recorder.check().catch(warnAndCarryOn('checking the microphone and free space'));
     check();
     const unwatch = device.system.onForeground(check);
     return () => {

@@ -2,7 +2,7 @@ import { resetRunningAnalyses } from '@/db/analyses';
 import { openDatabase } from '@/db/database';
 import { takesWithoutWaveform } from '@/db/takes';
 import type { Device } from '@/device/types';
-import { messageOf, warnAndCarryOn } from '@/utils/errors';
+import { warnAndCarryOn } from '@/utils/errors';
 import type { Billing } from './billing/billing';
 import { loadLocalBilling } from './billing/localBilling';
 import { loadSubscription, type Subscription } from './billing/subscription';
@@ -54,9 +54,9 @@ async function loadServices(deps: ServiceDeps, { feedbackUrl, billing }: Journal
   const archive = createArchive(deps, habit);
 
   async function afterSave(takeId: string): Promise<void> {
-    await habit.catchUp().catch(warnAndCarryOn);
-    await onboarded.update(() => true).catch(warnAndCarryOn);
-    archive.ensureWaveform(takeId).catch(warnAndCarryOn);
+    await habit.catchUp().catch(warnAndCarryOn('updating practice days'));
+    await onboarded.update(() => true).catch(warnAndCarryOn('ending onboarding'));
+    archive.ensureWaveform(takeId).catch(warnAndCarryOn('measuring a waveform'));
   }
 
   return {
@@ -79,20 +79,20 @@ async function clearScratch({ files: { scratch } }: Device): Promise<void> {
 
 /** Puts right what a kill left undone, before anything new can be recorded or analyzed. */
 async function repair(deps: ServiceDeps, { wipe, afterSave }: Services): Promise<void> {
-  await wipe.finish().catch(warnAndCarryOn);
-  await deps.db.write(resetRunningAnalyses).catch(warnAndCarryOn);
+  await wipe.finish().catch(warnAndCarryOn('finishing deletions'));
+  await deps.db.write(resetRunningAnalyses).catch(warnAndCarryOn('resetting unfinished analyses'));
   for (const takeId of await recoverDrafts(deps)) await afterSave(takeId);
-  await clearScratch(deps.device).catch(warnAndCarryOn);
+  await clearScratch(deps.device).catch(warnAndCarryOn('clearing scratch files'));
 }
 
 async function settle(deps: ServiceDeps, services: Services): Promise<void> {
   // Not awaited: a store may be slow to answer.
-  services.subscription.check().catch(warnAndCarryOn);
-  await services.habit.catchUp().catch(warnAndCarryOn);
-  await services.reminders.renew().catch((error) => deps.notices.say(messageOf(error), 'problem'));
+  services.subscription.check().catch(warnAndCarryOn('checking the subscription'));
+  await services.habit.catchUp().catch(warnAndCarryOn('updating practice days'));
+  await services.reminders.renew().catch(deps.notices.report);
   for (const takeId of await recoverStrayAudio(deps)) await services.afterSave(takeId);
   for (const takeId of await deps.db.read(takesWithoutWaveform))
-    await services.archive.ensureWaveform(takeId).catch(warnAndCarryOn);
+    await services.archive.ensureWaveform(takeId).catch(warnAndCarryOn('measuring a waveform'));
   await services.outbox.flush();
 }
 
@@ -101,11 +101,11 @@ function watchDevice(
   { subscription, outbox, recorder }: Services,
 ): void {
   system.onForeground(() => {
-    subscription.check().catch(warnAndCarryOn);
+    subscription.check().catch(warnAndCarryOn('checking the subscription'));
     void outbox.flush();
   });
   network.onReconnect(() => {
-    subscription.check().catch(warnAndCarryOn);
+    subscription.check().catch(warnAndCarryOn('checking the subscription'));
     void outbox.flushNow();
   });
   recorder.state.subscribe(({ phase }, before) => {
@@ -119,5 +119,9 @@ export async function openJournal(device: Device, options: JournalOptions = {}):
   const services = await loadServices(deps, options);
   await repair(deps, services);
   watchDevice(device, services);
-  return { ...deps, ...services, settled: settle(deps, services).catch(warnAndCarryOn) };
+  return {
+    ...deps,
+    ...services,
+    settled: settle(deps, services).catch(warnAndCarryOn('finishing the launch')),
+  };
 }

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { explain } from '@/utils/errors';
 
 export interface Notice {
   text: string;
@@ -9,14 +10,19 @@ export interface Notice {
 export interface Notices {
   queue: StoreApi<Notice[]>;
   say(text: string, kind?: Notice['kind']): void;
+  /** Shows a failure's message, and logs it with its causes. */
+  report(error: unknown): void;
   dismiss(notice: Notice): void;
 }
 
 export function createNotices(): Notices {
   const queue = createStore<Notice[]>(() => []);
+  const say: Notices['say'] = (text, kind = 'done') =>
+    queue.setState((waiting) => [...waiting, { text, kind }], true);
   return {
     queue,
-    say: (text, kind = 'done') => queue.setState((waiting) => [...waiting, { text, kind }], true),
+    say,
+    report: (error) => say(explain(error), 'problem'),
     dismiss: (notice) => queue.setState((waiting) => waiting.filter((other) => other !== notice), true),
   };
 }

@@ -62,7 +62,7 @@ export async function loadReminders({ keyValue, scheduler }: Device): Promise<Re
     async change(edit) {
       // The reminder is stored first, because the singer may not come back from the system's page.
       if (!(await apply(edit)) || !scheduler.askForExactTime) return;
-      await scheduler.askForExactTime().catch(warnAndCarryOn);
+      await scheduler.askForExactTime().catch(warnAndCarryOn('asking for exact alarms'));
       await renew();
     },
     renew,

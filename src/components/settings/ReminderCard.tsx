@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/row';
 import { Switch } from '@/components/ui/switch';
 import { useReminderSetting } from '@/context/reminders';
 import type { Reminders } from '@/services/reminders';
-import { messageOf } from '@/utils/errors';
+import { explain } from '@/utils/errors';
 import { TimePicker } from './TimePicker';
 import { WeekdayToggles } from './WeekdayToggles';
 
@@ -19,7 +19,7 @@ export function ReminderCard(): ReactNode {
   const change = (edit: Parameters<Reminders['change']>[0]): void =>
     void setting
       .change(edit)
-      .then(() => null, messageOf)
+      .then(() => null, explain)
       .then(setProblem);
 
   const detail = setting.needsOpenApp

@@ -27,7 +27,10 @@ export function Cue({ plan, playback }: { plan: WarmUpPlan; playback: Playback }
 export function RecordingCue({ plan }: { plan: WarmUpPlan }): ReactNode {
   const recorder = useRecorder();
   const phase = useRecorderState('phase');
-  const endTake = useMemo(() => () => void recorder.stop().catch(warnAndCarryOn), [recorder]);
+  const endTake = useMemo(
+    () => () => void recorder.stop().catch(warnAndCarryOn('ending the warm-up’s take')),
+    [recorder],
+  );
   const playback = useWarmUpPlayback(plan, endTake);
   useEffect(() => {
     if (phase === 'recording') playback.play();

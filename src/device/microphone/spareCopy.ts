@@ -26,7 +26,10 @@ export function keepSpareCopy(name: string): () => Promise<void> {
     older?.delete();
   }
 
-  const timer = setInterval(() => (copying = copying.then(copy).catch(warnAndCarryOn)), COPY_EVERY_MS);
+  const timer = setInterval(
+    () => (copying = copying.then(copy).catch(warnAndCarryOn('copying the segment'))),
+    COPY_EVERY_MS,
+  );
 
   return async () => {
     clearInterval(timer);

@@ -58,7 +58,7 @@ export function createOutbox({ db, device }: ServiceDeps, post: PostFeedback | n
     }
   }
 
-  const flush = (): Promise<void> => turns.runExclusive(sendDue).catch(warnAndCarryOn);
+  const flush = (): Promise<void> => turns.runExclusive(sendDue).catch(warnAndCarryOn('sending feedback'));
 
   return {
     canSend: post !== null,
@@ -74,6 +74,7 @@ export function createOutbox({ db, device }: ServiceDeps, post: PostFeedback | n
       void flush();
     },
     flush,
-    flushNow: () => db.write(rows.makeQueuedFeedbackDue).then(flush, warnAndCarryOn),
+    flushNow: () =>
+      db.write(rows.makeQueuedFeedbackDue).then(flush, warnAndCarryOn('making queued feedback due')),
   };
 }

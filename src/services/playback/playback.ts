@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Span } from '@/analysis';
 import type { Player, PlayerStatus } from '@/device/player/types';
 import type { ServiceDeps } from '@/services/deps';
-import { messageOf } from '@/utils/errors';
+import { explain } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
 
 export interface Sound {
@@ -59,7 +59,7 @@ export function createPlayback(
   let confirmed = false;
 
   const fail = (error: unknown): void =>
-    state.setState({ status: 'failed', error: messageOf(error), playing: false });
+    state.setState({ status: 'failed', error: explain(error), playing: false });
 
   function isAtEnd(positionMs = state.getState().positionMs): boolean {
     const { status, durationMs } = state.getState();

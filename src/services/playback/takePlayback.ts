@@ -30,14 +30,14 @@ export function createTakePlayback(deps: ServiceDeps, archive: Archive, take: Pl
     const { sampleCount, durationMs } = await withTakeAudio(files.audio, take.filePath, (audio) => audio);
     if (sampleCount === 0) throw new Error('The audio file is damaged. It holds no audio.');
     const located = await files.audio.locate(take.filePath);
-    archive.markOpened(take.id).catch(warnAndCarryOn);
-    archive.ensureWaveform(take.id).catch(warnAndCarryOn);
+    archive.markOpened(take.id).catch(warnAndCarryOn('noting that a take was opened'));
+    archive.ensureWaveform(take.id).catch(warnAndCarryOn('measuring a waveform'));
     return { ...located, durationMs };
   }
 
   return createPlayback(
     deps,
     locate,
-    listenCounter(() => archive.countListen(take.id).catch(warnAndCarryOn)),
+    listenCounter(() => archive.countListen(take.id).catch(warnAndCarryOn('counting a listen'))),
   );
 }

@@ -15,7 +15,7 @@ async function writeTones({ files, system }: Device, plan: WarmUpPlan): Promise<
     durationMs: plan.durationMs,
     release() {
       release();
-      files.scratch.remove(name).catch(warnAndCarryOn);
+      files.scratch.remove(name).catch(warnAndCarryOn('removing warm-up tones'));
     },
   };
 }

@@ -24,7 +24,7 @@ export async function discardDraft(deps: ServiceDeps, draft: Draft, segments: st
     await markFiles(sql, segments);
     await deleteDraft(sql, draft.id);
   });
-  await emptyTrash(deps).catch(warnAndCarryOn);
+  await emptyTrash(deps).catch(warnAndCarryOn('removing deleted files'));
 }
 
 /** Joins the audio. A draft that is too short to be a take is discarded, and gives null. */

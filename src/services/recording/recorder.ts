@@ -57,7 +57,7 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
   const isIn = (...phases: RecorderPhase[]): boolean => phases.includes(state.getState().phase);
   const during = <T>(phases: RecorderPhase[], work: () => Promise<T>): Promise<T | undefined> =>
     turns.runExclusive(() => (isIn(...phases) ? work() : undefined));
-  const report = (error: unknown): void => notices.say(messageOf(error), 'problem');
+  const { report } = notices;
 
   function onProgress({ recordedMs, levelDb, tooLoud }: CaptureProgress): void {
     const { segmentsMs } = session;
@@ -95,7 +95,7 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
     const stopped = session.stopSegment?.();
     session.stopSegment = undefined;
     state.setState({ ...next, ...QUIET });
-    await stopped?.catch(warnAndCarryOn);
+    await stopped?.catch(warnAndCarryOn('closing a segment'));
   }
 
   async function isBlocked(microphoneOff: boolean): Promise<boolean> {
@@ -111,7 +111,9 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
       await startSegment();
     } catch (error) {
       await microphone.release();
-      await discardDraft(deps, session.draft, segmentsOf(session)).catch(warnAndCarryOn);
+      await discardDraft(deps, session.draft, segmentsOf(session)).catch(
+        warnAndCarryOn('discarding a take that did not start'),
+      );
       throw error;
     }
   }
@@ -127,7 +129,7 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
     await endSegment({ phase: 'finishing', cause });
     await microphone.release().catch(report);
     // The sheet opens even if joining fails: Save joins again, and shows the error if it persists.
-    await joined().catch(warnAndCarryOn);
+    await joined().catch(warnAndCarryOn('joining segments'));
     if (isIn('finishing')) {
       state.setState({ phase: 'review', elapsedMs: session.audio?.durationMs ?? state.getState().elapsedMs });
     }
@@ -148,8 +150,10 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
       if (isIn('recording', 'paused')) await finish(null);
       if (isIn('review') && (await save(label)))
         notices.say('Your take was kept. It is in the archive.', 'news');
-    } catch (error) {
-      report(`Your take is safe, and will be saved at the next launch. ${messageOf(error)}`);
+    } catch (cause) {
+      report(
+        new Error(`Your take is safe, and will be saved at the next launch. ${messageOf(cause)}`, { cause }),
+      );
     }
     state.setState(IDLE);
   }

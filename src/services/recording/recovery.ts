@@ -1,7 +1,7 @@
 import { allDrafts, type Draft, unclaimedFiles } from '@/db/drafts';
 import type { ServiceDeps } from '@/services/deps';
 import { NO_LABEL } from '@/services/takes/label';
-import { messageOf } from '@/utils/errors';
+import { explain } from '@/utils/errors';
 import { formatClock, formatWhenSung } from '@/utils/format';
 import { beginDraft, finishDraft, saveDraft } from './drafts';
 import { segmentsByTake } from './segments';
@@ -15,7 +15,7 @@ async function recover(deps: ServiceDeps, draft: Draft, segments: string[]): Pro
     deps.notices.say(`Recovered an unsaved take, ${what}. It is in your archive without a song.`, 'news');
     return [draft.id];
   } catch (error) {
-    const cause = messageOf(error);
+    const cause = explain(error);
     deps.notices.say(`An unsaved take is safe, but must wait for the next launch. ${cause}`, 'problem');
     return [];
   }

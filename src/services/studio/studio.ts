@@ -71,7 +71,7 @@ export function createStudio({ db, device }: ServiceDeps, subscription: Subscrip
       );
       await (result ? keep(takeId, result, freeGrant, signal) : setStatus(takeId, 'failed'));
     } catch (error) {
-      await setStatus(takeId, 'none').catch(warnAndCarryOn);
+      await setStatus(takeId, 'none').catch(warnAndCarryOn('resetting an analysis'));
       if (!signal.aborted && (await find())) throw error;
     }
   }

@@ -40,7 +40,7 @@ export function createArchive(deps: ServiceDeps, habit: Habit): Archive {
     // A take may be the only record of its practice day until the habit has caught up.
     await habit.catchUp();
     await db.write(work);
-    await emptyTrash(deps).catch(warnAndCarryOn);
+    await emptyTrash(deps).catch(warnAndCarryOn('removing deleted files'));
   }
 
   return {

@@ -1,14 +1,12 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-import { APP_URL, SUNG_FILE } from './e2e/support/settings';
+import { APP_URL, FEEDBACK_SERVER_HOST, SUNG_FILE } from './e2e/support/settings';
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/setup.ts',
   fullyParallel: true,
   workers: '100%',
-  // The fake microphone runs in real time, so a starved machine can drop its audio.
-  retries: process.env.CI ? 2 : 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
@@ -22,7 +20,11 @@ export default defineConfig({
     actionTimeout: 10_000,
     launchOptions: {
       executablePath: execSync('command -v chromium', { encoding: 'utf8' }).trim(),
-      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${SUNG_FILE}`],
+      args: [
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-audio-capture=${SUNG_FILE}`,
+        `--host-resolver-rules=MAP localhost:80 ${FEEDBACK_SERVER_HOST}`,
+      ],
     },
   },
 });

@@ -1,8 +1,10 @@
 import { resolve } from 'node:path';
 
-export const APP_URL = 'http://127.0.0.1:4873';
-/** The `e2e` script builds this address into the app. */
-export const FEEDBACK_URL = 'http://127.0.0.1:4874/feedback';
+/** Both servers take a free port. The setup passes their addresses to the workers in the environment. */
+export const APP_URL = process.env.E2E_APP_URL;
+export const FEEDBACK_SERVER_HOST = process.env.E2E_FEEDBACK_HOST;
+/** The `e2e` script builds this address into the app, and the browser maps it to the server's port. */
+export const FEEDBACK_URL = 'http://localhost/feedback';
 
 /** What the microphone hears, over and over. It holds whole cycles, so the loop has no seam. */
 export const SUNG = { hz: 220, dbfs: -20, seconds: 30, rateHz: 48_000 };

@@ -6,10 +6,10 @@ import { AppState, type AppStateStatus } from 'react-native';
 import type { Unsubscribe } from '@/device/types';
 import type { System } from './types';
 
-const AWAKE_TAG = 'singing';
-
 /** Haptics and wake locks are comforts, which a device or a browser is free to refuse. */
 const ignore = (): void => {};
+
+let holdCount = 0;
 
 function onState(wanted: AppStateStatus, listener: () => void): Unsubscribe {
   const changes = AppState.addEventListener('change', (state) => state === wanted && listener());
@@ -21,8 +21,11 @@ export const system: System = {
   // Not iOS's 'inactive': under Control Centre or a banner the microphone keeps running.
   onBackground: (listener) => onState('background', listener),
   isInBackground: () => AppState.currentState === 'background',
-  keepAwake(awake) {
-    (awake ? activateKeepAwakeAsync : deactivateKeepAwake)(AWAKE_TAG).catch(ignore);
+  stayAwake() {
+    const tag = `hold-${++holdCount}`;
+    const held = activateKeepAwakeAsync(tag);
+    held.catch(ignore);
+    return () => void held.then(() => deactivateKeepAwake(tag)).catch(ignore);
   },
   haptic() {
     impactAsync().catch(ignore);

@@ -9,8 +9,8 @@ export interface System {
   onForeground(listener: () => void): Unsubscribe;
   onBackground(listener: () => void): Unsubscribe;
   isInBackground(): boolean;
-  /** Neither this nor `haptic` ever throws. */
-  keepAwake(awake: boolean): void;
+  /** Keeps the screen from locking until every caller has let go. Neither this nor `haptic` ever throws. */
+  stayAwake(): () => void;
   haptic(): void;
   newId(): string;
 }

@@ -35,12 +35,12 @@ export async function recordSegment(
   const unwatch = system.onBackground(() => listener.onInterrupted('background'));
   // The app may have left the screen while the microphone was opening.
   if (system.isInBackground()) listener.onInterrupted('background');
-  system.keepAwake(true);
+  const letSleep = system.stayAwake();
 
   return () => {
     clearInterval(watchdog);
     unwatch();
-    system.keepAwake(false);
+    letSleep();
     return capture.stop();
   };
 }

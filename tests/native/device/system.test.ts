@@ -26,12 +26,13 @@ test('leaving and returning are each heard once, and not after a kill', async ()
   expect(heard).toEqual(['left', 'returned']);
 });
 
-test('the screen is kept awake on request, and a needless release does not throw', async () => {
-  system.keepAwake(false);
-  system.keepAwake(true);
+test('the screen stays awake until every caller has let go, and a needless release does not throw', async () => {
+  const [first, second] = [system.stayAwake(), system.stayAwake()];
+  first();
+  first();
   await phone.flush();
   expect(phone.isAwake()).toBe(true);
-  system.keepAwake(false);
+  second();
   await phone.flush();
   expect(phone.isAwake()).toBe(false);
 });

@@ -17,21 +17,21 @@ export interface Candidate {
  * With these values the fundamental still wins under a second harmonic 15 dB stronger.
  */
 const OCTAVE_COST = 0.3;
-/** Aperiodicity (1 − clarity) that is put down to measurement. The full band holds more noise and distortion. */
-const LOW_BAND_SLACK = 0.08;
-const FULL_BAND_SLACK = 0.2;
+/** Aperiodicity (1 − clarity) under this floor is measurement error. The full band holds more noise and distortion. */
+const LOW_BAND_FLOOR = 0.08;
+const FULL_BAND_FLOOR = 0.2;
 
 const MIN_FULL_BAND_CLARITY = 0.75;
 
 /** The likeliest peaks of a clarity curve, best first. */
-function rank(curve: Float64Array, minLag: number, rateHz: number, slack: number): Candidate[] {
+function rank(curve: Float64Array, minLag: number, rateHz: number, floor: number): Candidate[] {
   const peaks = findPeaks(curve, minLag);
   const ranked: Candidate[] = [];
   let best: Peak | undefined;
   for (let i = 0; i < peaks.length; i++) {
     const { lag, clarity } = peaks[i];
     const midi = midiOfHz(rateHz / lag);
-    const cost = Math.log(1 - clarity + slack) - (OCTAVE_COST * midi) / 12;
+    const cost = Math.log(1 - clarity + floor) - (OCTAVE_COST * midi) / 12;
     let place = ranked.length;
     for (; place > 0 && ranked[place - 1].cost > cost; place--) ranked[place] = ranked[place - 1];
     ranked[place] = { midi, clarity, cost };
@@ -43,10 +43,10 @@ function rank(curve: Float64Array, minLag: number, rateHz: number, slack: number
 }
 
 export const lowBandCandidates = (curve: Float64Array): Candidate[] =>
-  rank(curve, 3, LOW_RATE_HZ, LOW_BAND_SLACK);
+  rank(curve, 3, LOW_RATE_HZ, LOW_BAND_FLOOR);
 
 /** The full band's best pitch, if it has a clear one. */
 export function fullBandCandidate(curve: Float64Array): Candidate | undefined {
-  const best: Candidate | undefined = rank(curve, 2, ANALYSIS_RATE_HZ, FULL_BAND_SLACK)[0];
+  const best: Candidate | undefined = rank(curve, 2, ANALYSIS_RATE_HZ, FULL_BAND_FLOOR)[0];
   return best?.clarity >= MIN_FULL_BAND_CLARITY ? best : undefined;
 }

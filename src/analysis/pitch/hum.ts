@@ -15,7 +15,7 @@ const AT_FLOOR_DB = 4;
 const FAR_UNDER_DB = 27.5;
 const UNDER_DB = 10;
 /** About a voice's whole range of levels. Further under, a swell in the room's rumble is likelier than a note. */
-const OUT_OF_REACH_DB = 40;
+const DYNAMIC_RANGE_DB = 40;
 
 /**
  * Whether a frame's pitch belongs to the room. No sign is enough alone: a voice can be very soft, can sing
@@ -24,7 +24,7 @@ const OUT_OF_REACH_DB = 40;
 export function isHum(evidence: Evidence, { sungDbfs, floorDbfs }: TakeLevels, frame: number): boolean {
   const dbfs = evidence.dbfs[frame];
   const unclear = evidence.clarity[frame] < NOTE_CLARITY;
-  if (unclear && dbfs < sungDbfs - OUT_OF_REACH_DB) return true;
+  if (unclear && dbfs < sungDbfs - DYNAMIC_RANGE_DB) return true;
 
   const atFloor = evidence.bandDbfs[frame] < floorDbfs + AT_FLOOR_DB;
   const farUnder = dbfs < sungDbfs - FAR_UNDER_DB;

@@ -2,7 +2,7 @@ import { LEVEL_BINS, percentilesOf } from '@/analysis/percentiles';
 import type { Steps } from '@/analysis/steps';
 import type { Evidence } from './evidence';
 
-/** The take's own yardsticks, so that nothing depends on the microphone's gain or distance. */
+/** The take's own reference levels, so that nothing depends on the microphone's gain or distance. */
 export interface TakeLevels {
   /** Half of the energy of the clearly pitched frames lies above it, so long pauses don't move it. */
   sungDbfs: number;

@@ -16,14 +16,14 @@ const COST_PER_SEMITONE = 0.7;
 const MAX_JUMP_COST = 8;
 /**
  * The weights of a candidate's own cost, when it lies below and above the frame's best. After a leap up, the
- * old note still fits as a multiple of the period, so staying under must be dear. A rough voice doubles its
+ * old note still fits as a multiple of the period, so staying under must be costly. A rough voice doubles its
  * period while the note goes on, so staying above must be cheap.
  */
 const BELOW_WEIGHT = 2;
 const ABOVE_WEIGHT = 0.18;
-/** A frame's clarity is held against the best within this many frames, with this much put down to measurement. */
+/** A frame's clarity is compared with the best within this many frames. Less aperiodicity than the floor is error. */
 const NEARBY_FRAMES = 6;
-const STEADINESS_SLACK = 0.03;
+const APERIODICITY_FLOOR = 0.03;
 /** With no frame this clear nearby, a dip is as likely to be noise as movement. */
 const CLEAN_CLARITY = 0.98;
 
@@ -49,7 +49,7 @@ function steadinessAt(clarity: Float32Array, frame: number): number {
     if (clarity[near] > clearest) clearest = clarity[near];
   }
   if (clearest < CLEAN_CLARITY) return 1;
-  return (1 - clearest + STEADINESS_SLACK) / (1 - clarity[frame] + STEADINESS_SLACK);
+  return (1 - clearest + APERIODICITY_FLOOR) / (1 - clarity[frame] + APERIODICITY_FLOOR);
 }
 
 /**

@@ -3,6 +3,7 @@ import type { Sql } from './database';
 import { analyses, takes, traceBlocks } from './schema';
 
 export type StoredAnalysis = typeof analyses.$inferSelect;
+type NewAnalysis = typeof analyses.$inferInsert;
 
 export const findAnalysis = (db: Sql, takeId: string): Promise<StoredAnalysis | undefined> =>
   db.select().from(analyses).where(eq(analyses.takeId, takeId)).get();
@@ -16,7 +17,7 @@ export async function findTraceBlocks(db: Sql, analysisId: string): Promise<stri
   return rows.map(({ data }) => data);
 }
 
-export async function insertAnalysis(db: Sql, analysis: StoredAnalysis, blocks: string[]): Promise<void> {
+export async function insertAnalysis(db: Sql, analysis: NewAnalysis, blocks: string[]): Promise<void> {
   await db.insert(analyses).values(analysis);
   for (const [position, data] of blocks.entries()) {
     await db.insert(traceBlocks).values({ analysisId: analysis.id, position, data });

@@ -110,7 +110,7 @@ export function createStudio({ db, device }: ServiceDeps, subscription: Subscrip
       const stored = await summary(takeId);
       if (!stored) return null;
       const traces = await unpackTraces(await db.read((sql) => findTraceBlocks(sql, stored.id)));
-      return { traces, summary: stored.summary, phrases: stored.phrases };
+      return { traces, summary: stored.summary, phrases: stored.phrases, notes: [] };
     },
   };
 }

@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { choosable } from '@/components/ui/choosable';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/screen';
 import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useIsOnboarded } from '@/context/onboarding';
 import type { TabRoutes } from '@/context/routes';
 import { Gear, type Glyph, House, Library, Music } from '@/lib/icons';
@@ -25,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className={`${COLUMN} h-14 flex-row px-2`}>
         {Object.entries(TABS).map(([name, { label, icon }]) => (
-          <Pressable
+          <Touchable
             key={name}
             {...choosable('tab', name === current, () => navigation.navigate(name))}
             aria-label={label}
@@ -37,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 {label}
               </Text>
             )}
-          </Pressable>
+          </Touchable>
         ))}
       </View>
     </View>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { choosable } from '@/components/ui/choosable';
 import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { formatWeekday } from '@/utils/format';
 
 /** Where seven don't fit on a line, the weekend moves down together. */
@@ -20,7 +21,7 @@ export function WeekdayToggles({ weekdays, onToggle }: Props): ReactNode {
   function toggle(weekday: number): ReactNode {
     const on = weekdays.includes(weekday);
     return (
-      <Pressable
+      <Touchable
         key={weekday}
         {...choosable('checkbox', on, () => onToggle(weekday))}
         aria-label={formatWeekday(weekday, 'long')}
@@ -37,7 +38,7 @@ export function WeekdayToggles({ weekdays, onToggle }: Props): ReactNode {
             {formatWeekday(weekday, 'narrow')}
           </Text>
         </View>
-      </Pressable>
+      </Touchable>
     );
   }
   return (

@@ -1,12 +1,12 @@
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
 import { classes } from '@/lib/classes';
 import type { Glyph } from '@/lib/icons';
 import type { ColorName } from '@/lib/palette';
 import { usePalette } from '@/lib/theme';
 import { Icon } from './icon';
 import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
 
 const INKS = {
   filled: 'on-primary',
@@ -31,7 +31,7 @@ const surface = cva('flex-row items-center justify-center gap-2 active:opacity-7
   },
 });
 
-export interface ButtonProps extends Omit<PressableProps, 'children' | 'onPress'> {
+export interface ButtonProps extends TouchableProps {
   /** Also the accessible name. */
   label: string;
   onPress(): unknown;
@@ -49,13 +49,12 @@ export function Button({
   variant = 'filled',
   size,
   className,
-  onPress,
   ...props
 }: ButtonProps): ReactNode {
   const color = usePalette()[INKS[variant]];
   const large = size === 'large';
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       className={classes(
@@ -64,23 +63,22 @@ export function Button({
         large ? 'min-h-14' : 'min-h-12',
         className,
       )}
-      onPress={() => onPress()}
       {...props}
     >
       {icon && <Icon of={icon} color={INKS[variant]} filled={solid} />}
       <Text kind={large ? 'row' : 'label'} className="shrink text-center" style={{ color }}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
 /** Round, with only an icon. */
 export function IconButton(button: ButtonProps & { icon: Glyph }): ReactNode {
-  const { label, icon, solid, variant = 'ghost', size, className, onPress, ...props } = button;
+  const { label, icon, solid, variant = 'ghost', size, className, ...props } = button;
   const large = size === 'large';
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       className={classes(
@@ -89,10 +87,9 @@ export function IconButton(button: ButtonProps & { icon: Glyph }): ReactNode {
         large ? 'h-16 w-16' : 'h-12 w-12',
         className,
       )}
-      onPress={() => onPress()}
       {...props}
     >
       <Icon of={icon} color={INKS[variant]} filled={solid} size={large ? 28 : 22} />
-    </Pressable>
+    </Touchable>
   );
 }

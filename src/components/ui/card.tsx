@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { classes } from '@/lib/classes';
 import { Chevron } from '@/lib/icons';
 import { Icon } from './icon';
 import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
 
 const CARD = 'rounded-lg border border-border bg-background shadow-sm shadow-black/5';
 
@@ -11,7 +12,7 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
   return <View className={classes(CARD, 'gap-3 p-4', className)} {...props} />;
 }
 
-export interface RowCardProps extends Omit<PressableProps, 'children'> {
+export interface RowCardProps extends TouchableProps {
   title: string;
   detail: string;
   /** A third line, cut to fit. */
@@ -32,7 +33,7 @@ export function RowCard({
   ...props
 }: RowCardProps): ReactNode {
   return (
-    <Pressable
+    <Touchable
       role="button"
       className={classes(CARD, 'flex-row items-center gap-3 p-3 active:opacity-70', className)}
       {...props}
@@ -50,6 +51,6 @@ export function RowCard({
         ) : null}
       </View>
       {trailing ?? <Icon of={Chevron} color="muted" />}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { choosable } from './choosable';
 import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
 
-interface ChipProps extends Omit<PressableProps, 'children'> {
+interface ChipProps extends TouchableProps {
   label: string;
   chosen?: boolean;
 }
 
 export function Chip({ label, chosen, className, ...props }: ChipProps): ReactNode {
   return (
-    <Pressable
+    <Touchable
       role="button"
       className={classes(
         'min-h-11 min-w-11 items-center justify-center rounded-full px-4 active:opacity-70',
@@ -23,7 +24,7 @@ export function Chip({ label, chosen, className, ...props }: ChipProps): ReactNo
       <Text kind="label" numberOfLines={1} className={classes('text-sm', chosen && 'text-on-primary')}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -82,7 +83,7 @@ export function Segments<Value extends string>({
   return (
     <View role="tablist" aria-label={label} className="flex-row rounded-md bg-secondary p-1">
       {entriesOf(options).map(([option, wording]) => (
-        <Pressable
+        <Touchable
           key={option}
           {...choosable('tab', option === value, () => onChange(option))}
           className={classes(
@@ -93,7 +94,7 @@ export function Segments<Value extends string>({
           <Text kind="label" className={classes('text-center text-sm', option !== value && 'text-muted')}>
             {wording}
           </Text>
-        </Pressable>
+        </Touchable>
       ))}
     </View>
   );

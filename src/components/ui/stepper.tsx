@@ -24,6 +24,7 @@ export function Stepper({ label, value, text, range: { min, max, step }, onChang
         </Text>
       </View>
       <IconButton
+        repeats
         variant="secondary"
         icon={Minus}
         label={`Lower ${what}`}
@@ -31,6 +32,7 @@ export function Stepper({ label, value, text, range: { min, max, step }, onChang
         onPress={() => onChange(value - step)}
       />
       <IconButton
+        repeats
         variant="secondary"
         icon={Plus}
         label={`Raise ${what}`}

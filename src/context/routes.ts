@@ -12,7 +12,8 @@ export type Routes = {
   Compare: { a: string; b: string };
   WarmUp: { exerciseId: string };
   Milestones: undefined;
-  Paywall: undefined;
+  /** `takeId` is the take that the singer asked to analyze. */
+  Paywall: { takeId?: string } | undefined;
   Feedback: undefined;
 };
 

@@ -1,11 +1,21 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TakeKind } from '@/constants/vocabulary';
 
 export type TabRoutes = { Home: undefined; Archive: undefined; WarmUps: undefined; Settings: undefined };
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Recorder: { first?: boolean; exerciseId?: string; startMidi?: number; bpm?: number } | undefined;
+  Recorder:
+    | {
+        first?: boolean;
+        songId?: string;
+        kind?: TakeKind;
+        exerciseId?: string;
+        startMidi?: number;
+        bpm?: number;
+      }
+    | undefined;
   Take: { takeId: string };
   Analysis: { takeId: string };
   Song: { songId: string };

@@ -17,17 +17,25 @@ export const hardware = lasting(() => ({
   speakerphone: false,
   stalled: false,
   inBackground: false,
+  /** How long iOS lets an app in the background run on after its audio has stopped. */
+  suspendsAfterMs: 1_000,
   /** Android has destroyed the app's activity, and kept its process. */
   noActivity: false,
   /** What a call leaves an Android stream with, or null outside a call. */
   call: null as 'zeros' | 'nothing' | null,
   /** Null gives the rate that was asked for. */
   rateHz: null as number | null,
+  /** Another app is playing a backing track. */
+  backingTrack: false,
+  /** What the library throws when it is next asked to open the microphone. */
+  startFailure: null as string | null,
 }));
 
 export const DEFAULT_MODE = {
   playsInSilentMode: !isIos,
   allowsRecording: false,
+  allowsBackgroundRecording: false,
+  shouldPlayInBackground: false,
   interruptionMode: 'mixWithOthers',
 };
 
@@ -47,7 +55,28 @@ export const session = volatile(() => ({
   mode: DEFAULT_MODE,
   preferredInput: null as string | null,
   components: new Set<Component>(),
+  capturedAt: -Infinity,
 }));
+
+/** After OnAppEntersBackground and OnAppEntersForeground: the mode says what is left to run. */
+export function moveAudio(toBackground: boolean) {
+  const { allowsBackgroundRecording, shouldPlayInBackground } = session.mode;
+  for (const component of [...session.components]) {
+    if ('capturing' in component ? allowsBackgroundRecording : shouldPlayInBackground) continue;
+    if (toBackground) component.pauseForSystem?.();
+    else component.resumeAfterSystemPause?.();
+  }
+}
+
+/** In the background Android runs no timers, and iOS runs them only while the app records, and a moment more. */
+export function isSuspended() {
+  if ([...session.components].some(({ capturing }) => capturing)) session.capturedAt = Date.now();
+  return hardware.inBackground && !(isIos && Date.now() - session.capturedAt <= hardware.suspendsAfterMs);
+}
+
+export function checkStart() {
+  if (hardware.startFailure) throw new Error(hardware.startFailure);
+}
 
 export const availableInputs = () => [...new Set([INPUTS.builtIn, INPUTS[hardware.route]])];
 

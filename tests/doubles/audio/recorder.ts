@@ -4,6 +4,7 @@ import { app, isIos, native, SharedObject } from '../process';
 import {
   availableInputs,
   checkPermission,
+  checkStart,
   type Component,
   currentInput,
   hardware,
@@ -72,6 +73,9 @@ export class AudioRecorder extends SharedObject implements Component {
     return native(() => {
       if (!isIos) throw new Error("Android's recorder can't write PCM");
       if (hardware.call) throw new Error('Failed to configure audio session: Session activation failed');
+      checkStart();
+      // Activating a session that doesn't mix stops other apps' audio.
+      if (session.mode.interruptionMode !== 'mixWithOthers') hardware.backingTrack = false;
       if (options) this.options = flatten(options);
       checkFormat(this.options);
       this.prepare();

@@ -1,7 +1,15 @@
 /** expo-audio's AudioStream, after AudioStream.kt and AudioStreamFileWriter.kt. */
 import { disk, DiskFull, type DiskFile, pathOf } from '../disk';
 import { isIos, native, SharedObject } from '../process';
-import { checkPermission, type Component, hardware, sample, session, type Signal } from './hardware';
+import {
+  checkPermission,
+  checkStart,
+  type Component,
+  hardware,
+  sample,
+  session,
+  type Signal,
+} from './hardware';
 import { beginWav, patchSizes } from './wavFile';
 
 const HEADER_BYTES = 44;
@@ -23,6 +31,7 @@ export class AudioStream extends SharedObject implements Component {
   start() {
     return native(() => {
       checkPermission();
+      checkStart();
       if (hardware.call === 'nothing') throw new Error('Failed to start the audio stream');
       this.sampleRate = hardware.rateHz ?? this.options.sampleRate;
       this.buffer = new Int16Array(this.sampleRate / BUFFERS_PER_SECOND);

@@ -1,13 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Song, SongCount } from '@/db/songs';
+import type { Song, SongCount, SongSuggestion } from '@/db/songs';
 import { useLive } from './liveQuery';
 
 /** Null once the song is gone. */
 export const useSong = (id: string): UseQueryResult<Song | null> =>
   useLive(['song', id], ({ archive }) => archive.song(id));
 
+export const useSongByTitle = (title: string): UseQueryResult<Song | null> =>
+  useLive(['song titled', title], ({ archive }) => archive.songByTitle(title));
+
 export const useSongs = (search: string): UseQueryResult<SongCount[]> =>
   useLive(['songs', search], ({ archive }) => archive.songs(search));
 
-export const useSongSuggestions = (typed: string): UseQueryResult<Song[]> =>
+export const useSongSuggestions = (typed: string): UseQueryResult<SongSuggestion[]> =>
   useLive(['suggestions', typed], ({ archive }) => archive.suggestSongs(typed));

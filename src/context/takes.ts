@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { Take, TakeFilter } from '@/db/takes';
+import type { Neighbours, Take, TakeFilter } from '@/db/takes';
 import type { Archive } from '@/services/takes/archive';
 import { LIVE, useJournal } from './journal';
 import { useLive } from './liveQuery';
@@ -16,6 +16,9 @@ export const useArchive = (): Archive => useJournal().archive;
 /** Null once the take is gone. */
 export const useTake = (id: string): UseQueryResult<Take | null> =>
   useLive(['take', id], ({ archive }) => archive.take(id));
+
+export const useNeighbours = (take: Take): UseQueryResult<Neighbours> =>
+  useLive(['neighbours', take.id, take.songId], ({ archive }) => archive.neighbours(take));
 
 export const useRecentTakes = (count: number): UseQueryResult<Take[]> =>
   useLive(['recent', count], ({ archive }) => archive.takes({}, count));

@@ -1,6 +1,6 @@
 import { inArray, type SQL, sql } from 'drizzle-orm';
 import type { Sql } from './database';
-import { deletions, drafts, feedback, milestones, songs, takes, tallies } from './schema';
+import { deletions, drafts, feedback, milestones, songs, takes, tallies, unreadableFiles } from './schema';
 
 export async function markFiles(db: Sql, names: string[]): Promise<void> {
   await db.run(sql`insert or ignore into ${deletions} select value from json_each(${JSON.stringify(names)})`);
@@ -27,5 +27,5 @@ export async function deleteTakes(db: Sql, which: SQL): Promise<void> {
 /** Empties every table but the marks themselves. */
 export async function deleteAllRows(db: Sql): Promise<void> {
   await deleteTakes(db, sql`1`);
-  for (const table of [songs, drafts, milestones, feedback, tallies]) await db.delete(table);
+  for (const table of [songs, drafts, milestones, feedback, tallies, unreadableFiles]) await db.delete(table);
 }

@@ -1,5 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { Phrase, Summary } from '@/analysis';
+import type { Phrase, Summary, SungNote } from '@/analysis';
+import type { Spelling } from '@/audio/noteNames';
 import type { FeedbackCategory, FeedbackStatus, TakeKind } from '@/constants/vocabulary';
 import type { MilestoneCode } from '@/rules/milestones';
 
@@ -9,6 +10,7 @@ export const songs = sqliteTable('songs', {
   titleKey: text().notNull().unique(),
   titleSearch: text().notNull(),
   createdAt: text().notNull(),
+  lyrics: text().notNull().default(''),
 });
 
 const whenSung = {
@@ -37,12 +39,45 @@ export const takes = sqliteTable(
       .notNull()
       .default('none'),
     peaks: text(),
+    starred: integer({ mode: 'boolean' }).notNull().default(false),
+    /** Its place in its song's day. Stored, so that "Take 3" keeps its name when takes 1 and 2 are deleted. */
+    number: integer().notNull().default(1),
+    /** The day when the singer pressed Save, which is a practice day too. Null for a recovered take. */
+    savedDay: text(),
+    /** Of its audio file; null until that has been measured. */
+    sizeBytes: integer(),
   },
   (take) => [
     index('takes_by_date').on(take.localDay, take.recordedAtMs, take.id),
     index('takes_by_song').on(take.songId, take.localDay, take.recordedAtMs, take.id),
   ],
 );
+
+/** A moment of a take that the singer wants to find again. */
+export const marks = sqliteTable(
+  'marks',
+  {
+    id: text().primaryKey(),
+    takeId: text()
+      .notNull()
+      .references(() => takes.id, { onDelete: 'cascade' }),
+    atMs: integer().notNull(),
+    text: text().notNull(),
+    textSearch: text().notNull(),
+  },
+  (mark) => [index('marks_by_take').on(mark.takeId, mark.atMs)],
+);
+
+export type DraftMark = Pick<typeof marks.$inferSelect, 'atMs' | 'text'>;
+
+/** What the singer says about a take. A blank title leaves it unlabeled. */
+export interface TakeLabel {
+  title: string;
+  kind: TakeKind;
+  note: string;
+  /** Left out, the star stays as it is. */
+  starred?: boolean;
+}
 
 /** A take from the press of Record until it is saved or discarded. */
 export const drafts = sqliteTable('drafts', {
@@ -51,10 +86,16 @@ export const drafts = sqliteTable('drafts', {
   /** The segment being appended, and the sample where it begins, so that a second try overwrites the first. */
   joiningName: text(),
   joiningAt: integer(),
+  /** As typed so far, and so not yet checked. */
+  label: text({ mode: 'json' }).$type<TakeLabel>(),
+  marks: text({ mode: 'json' }).$type<DraftMark[]>().notNull().default([]),
 });
 
 /** Files that the singer has asked to delete, until they are gone. */
 export const deletions = sqliteTable('deletions', { filePath: text().primaryKey() });
+
+/** Files that recovery can't read. It leaves them as they are, and tells the singer once. */
+export const unreadableFiles = sqliteTable('unreadableFiles', { filePath: text().primaryKey() });
 
 export const analyses = sqliteTable('analyses', {
   id: text().primaryKey(),
@@ -66,6 +107,12 @@ export const analyses = sqliteTable('analyses', {
   freeGrant: integer({ mode: 'boolean' }).notNull(),
   summary: text({ mode: 'json' }).$type<Summary>().notNull(),
   phrases: text({ mode: 'json' }).$type<Phrase[]>().notNull(),
+  engineVersion: integer().notNull().default(1),
+  /** These two repeat what the notes and phrases say, for screens that read many analyses. */
+  spelling: text().$type<Spelling>().notNull().default('sharps'),
+  longestPhrase: text({ mode: 'json' }).$type<Phrase>(),
+  /** Last, because SQLite reads through a long value to reach the columns after it. */
+  notes: text({ mode: 'json' }).$type<SungNote[]>().notNull().default([]),
 });
 
 export const traceBlocks = sqliteTable(

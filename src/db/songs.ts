@@ -1,12 +1,22 @@
-import { and, count, desc, eq, isNull, max } from 'drizzle-orm';
-import { sameTextKey, searchKey, tidyLine } from '@/utils/text';
+import { and, count, desc, eq, isNull, max, sql } from 'drizzle-orm';
+import type { TakeKind } from '@/constants/vocabulary';
+import { sameTextKey, searchKey, tidyLine, tidyParagraphs } from '@/utils/text';
 import type { Sql } from './database';
 import { songs, takes } from './schema';
 import { matching } from './search';
 
-export interface Song {
+export interface SongTitle {
   id: string;
   title: string;
+}
+
+export interface SongSuggestion extends SongTitle {
+  /** The kind of its latest take. */
+  lastKind: TakeKind | null;
+}
+
+export interface Song extends SongSuggestion {
+  lyrics: string;
 }
 
 export interface SongCount {
@@ -16,7 +26,12 @@ export interface SongCount {
   takeCount: number;
 }
 
-const SONG = { id: songs.id, title: songs.title };
+const TITLE = { id: songs.id, title: songs.title };
+// Tables are named in full: Drizzle leaves them out in a query without a join.
+const lastKind = sql<TakeKind | null>`(
+  select kind from takes latest where latest.songId = songs.id
+  order by latest.localDay desc, latest.recordedAtMs desc limit 1)`;
+const SONG = { ...TITLE, lastKind, lyrics: songs.lyrics };
 
 const titleColumns = (title: string) => ({
   title: tidyLine(title),
@@ -34,12 +49,19 @@ export const findSongByTitle = (db: Sql, title: string): Promise<Song | undefine
     .where(eq(songs.titleKey, sameTextKey(title)))
     .get();
 
-export async function insertSong(db: Sql, { id, title }: Song): Promise<void> {
+export async function insertSong(db: Sql, { id, title }: SongTitle): Promise<void> {
   await db.insert(songs).values({ id, ...titleColumns(title), createdAt: new Date().toISOString() });
 }
 
-export async function retitleSong(db: Sql, { id, title }: Song): Promise<void> {
+export async function retitleSong(db: Sql, { id, title }: SongTitle): Promise<void> {
   await db.update(songs).set(titleColumns(title)).where(eq(songs.id, id));
+}
+
+export async function setLyrics(db: Sql, id: string, lyrics: string): Promise<void> {
+  await db
+    .update(songs)
+    .set({ lyrics: tidyParagraphs(lyrics) })
+    .where(eq(songs.id, id));
 }
 
 /** Its takes become unlabeled. */
@@ -50,7 +72,7 @@ export async function deleteSong(db: Sql, id: string): Promise<void> {
 /** The songs that match, each with the number of its takes that do. */
 export async function countTakesBySong(db: Sql, query: string): Promise<SongCount[]> {
   const labeled = await db
-    .select({ ...SONG, takeCount: count(takes.id) })
+    .select({ ...TITLE, takeCount: count(takes.id) })
     .from(songs)
     .leftJoin(takes, eq(takes.songId, songs.id))
     .where(matching(query, songs.titleSearch, takes.noteSearch))
@@ -63,9 +85,9 @@ export async function countTakesBySong(db: Sql, query: string): Promise<SongCoun
 }
 
 /** The most recently sung first. */
-export const suggestSongs = (db: Sql, typed: string, limit: number): Promise<Song[]> =>
+export const suggestSongs = (db: Sql, typed: string, limit: number): Promise<SongSuggestion[]> =>
   db
-    .select(SONG)
+    .select({ ...TITLE, lastKind })
     .from(songs)
     .leftJoin(takes, eq(takes.songId, songs.id))
     .where(matching(typed, songs.titleSearch))

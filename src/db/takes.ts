@@ -1,4 +1,5 @@
 import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import { numberAmong } from '@/rules/takeNumber';
 import { searchKey, tidyParagraphs } from '@/utils/text';
 import type { Sql } from './database';
 import { songs, takes } from './schema';
@@ -6,8 +7,15 @@ import { matching } from './search';
 
 type StoredTake = typeof takes.$inferSelect;
 export type Take = StoredTake & { title: string | null };
-export type StoredLabel = Pick<StoredTake, 'songId' | 'kind' | 'note'>;
-type NewTake = StoredLabel & Pick<StoredTake, 'id' | 'filePath' | 'durationMs' | 'recordedAt' | 'localDay'>;
+export type StoredLabel = Pick<StoredTake, 'songId' | 'kind' | 'note'> & { starred?: boolean };
+type NewTake = StoredLabel &
+  Pick<typeof takes.$inferInsert, 'id' | 'filePath' | 'durationMs' | 'recordedAt' | 'localDay' | 'savedDay'>;
+
+/** The ids of the takes of the same song that were sung just before and just after one. */
+export interface Neighbours {
+  before: string | null;
+  after: string | null;
+}
 
 export interface TakeFilter {
   query?: string;
@@ -21,9 +29,10 @@ const selectTakes = (db: Sql) =>
     .from(takes)
     .leftJoin(songs, eq(takes.songId, songs.id));
 
-const labelColumns = ({ songId, kind, note }: StoredLabel) => ({
+const labelColumns = ({ songId, kind, note, starred }: StoredLabel) => ({
   songId,
   kind,
+  starred,
   note: tidyParagraphs(note),
   noteSearch: searchKey(note),
 });
@@ -31,6 +40,11 @@ const labelColumns = ({ songId, kind, note }: StoredLabel) => ({
 export const withId = (id: string): SQL => eq(takes.id, id);
 export const ofSong = (songId: string | null): SQL =>
   songId === null ? isNull(takes.songId) : eq(takes.songId, songId);
+
+const IN_TIME = [takes.localDay, takes.recordedAtMs, takes.id];
+
+const sung = (relation: '<' | '>', take: Take): SQL =>
+  sql`${IN_TIME} ${sql.raw(relation)} ${[take.localDay, take.recordedAtMs, take.id]}`;
 
 export const findTake = (db: Sql, id: string): Promise<Take | undefined> =>
   selectTakes(db).where(withId(id)).get();
@@ -42,12 +56,20 @@ export const pageOfTakes = (db: Sql, filter: TakeFilter, limit: number, after?: 
       and(
         filter.songId === undefined ? undefined : ofSong(filter.songId),
         matching(filter.query ?? '', songs.titleSearch, takes.noteSearch),
-        after &&
-          sql`(${takes.localDay}, ${takes.recordedAtMs}, ${takes.id}) < (${after.localDay}, ${after.recordedAtMs}, ${after.id})`,
+        after && sung('<', after),
       ),
     )
-    .orderBy(desc(takes.localDay), desc(takes.recordedAtMs), desc(takes.id))
+    .orderBy(...IN_TIME.map(desc))
     .limit(limit);
+
+export async function findNeighbours(db: Sql, take: Take): Promise<Neighbours> {
+  const [before] = await pageOfTakes(db, { songId: take.songId }, 1, take);
+  const [after] = await selectTakes(db)
+    .where(and(ofSong(take.songId), sung('>', take)))
+    .orderBy(...IN_TIME)
+    .limit(1);
+  return { before: before?.id ?? null, after: after?.id ?? null };
+}
 
 export async function daysWithTakes(db: Sql): Promise<string[]> {
   const rows = await db.selectDistinct({ day: takes.localDay }).from(takes);
@@ -59,18 +81,34 @@ export async function takesWithoutWaveform(db: Sql): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
+/** The number that a take gets on joining a song. */
+async function numberIn(
+  db: Sql,
+  songId: string | null,
+  take: Pick<NewTake, 'localDay' | 'recordedAt'>,
+): Promise<number> {
+  const others = await db
+    .select({ number: takes.number, recordedAtMs: takes.recordedAtMs })
+    .from(takes)
+    .where(and(ofSong(songId), eq(takes.localDay, take.localDay)));
+  return numberAmong(others, Date.parse(take.recordedAt));
+}
+
 export async function insertTake(db: Sql, take: NewTake): Promise<void> {
+  const number = await numberIn(db, take.songId, take);
   await db
     .insert(takes)
-    .values({ ...take, ...labelColumns(take), recordedAtMs: Date.parse(take.recordedAt) });
+    .values({ ...take, ...labelColumns(take), number, recordedAtMs: Date.parse(take.recordedAt) });
 }
 
 export async function updateTake(db: Sql, id: string, change: Partial<StoredTake>): Promise<void> {
   await db.update(takes).set(change).where(withId(id));
 }
 
-export const relabelTake = (db: Sql, id: string, label: StoredLabel): Promise<void> =>
-  updateTake(db, id, labelColumns(label));
+export async function relabelTake(db: Sql, take: Take, label: StoredLabel): Promise<void> {
+  const number = label.songId === take.songId ? take.number : await numberIn(db, label.songId, take);
+  await updateTake(db, take.id, { ...labelColumns(label), number });
+}
 
 export async function countListen(db: Sql, id: string): Promise<void> {
   await db

@@ -1,5 +1,7 @@
 import {
   MAX_FEEDBACK_LENGTH,
+  MAX_LYRICS_LENGTH,
+  MAX_MARK_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_TITLE_LENGTH,
   MIN_FEEDBACK_LENGTH,
@@ -9,9 +11,9 @@ import { lengthOf, sameTextKey, tidyLine, tidyParagraphs } from '@/utils/text';
 /** The rules for what people type, shared by forms and services. Each returns the problem, if there is one. */
 export type TextRule = (text: string) => string | undefined;
 
-function overLimit(what: string, text: string, max: number): string | undefined {
+function overLimit(what: string, text: string, max: number, typed = 'This one has'): string | undefined {
   const length = lengthOf(text);
-  return length > max ? `${what} can have up to ${max} characters. This one has ${length}.` : undefined;
+  return length > max ? `${what} can have up to ${max} characters. ${typed} ${length}.` : undefined;
 }
 
 export const isBlank = (title: string): boolean => sameTextKey(title) === '';
@@ -23,6 +25,11 @@ export const titleProblem: TextRule = (title) =>
   optionalTitleProblem(title) ?? (isBlank(title) ? 'Enter a title.' : undefined);
 
 export const noteProblem: TextRule = (note) => overLimit('A note', tidyParagraphs(note), MAX_NOTE_LENGTH);
+
+export const markProblem: TextRule = (text) => overLimit('A mark', tidyLine(text), MAX_MARK_LENGTH);
+
+export const lyricsProblem: TextRule = (lyrics) =>
+  overLimit('Lyrics', tidyParagraphs(lyrics), MAX_LYRICS_LENGTH, 'These have');
 
 export const feedbackProblem: TextRule = (message) => {
   const text = tidyParagraphs(message);

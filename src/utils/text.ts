@@ -17,6 +17,8 @@ export const tidyParagraphs = (text: string): string => text.normalize('NFC').re
 /** Counts code points, so that an emoji is one character rather than two. */
 export const lengthOf = (text: string): number => [...text].length;
 
+export const clip = (text: string, maxLength: number): string => [...text].slice(0, maxLength).join('');
+
 /** Equal for texts that differ only in case, spacing, Unicode form or the style of their quotes. */
 export const sameTextKey = (text: string): string =>
   tidyLine(text.normalize('NFKC').replace(INVISIBLES, ''))

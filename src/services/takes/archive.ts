@@ -3,7 +3,7 @@ import type { Sql } from '@/db/database';
 import * as songs from '@/db/songs';
 import * as takes from '@/db/takes';
 import { deleteTakes } from '@/db/deletions';
-import { refuse, titleProblem } from '@/rules/validation';
+import { lyricsProblem, refuse, titleProblem } from '@/rules/validation';
 import type { ServiceDeps } from '@/services/deps';
 import type { Habit } from '@/services/habit';
 import { warnAndCarryOn } from '@/utils/errors';
@@ -17,12 +17,16 @@ const SUGGESTIONS = 8;
 export interface Archive {
   take(id: string): Promise<takes.Take | null>;
   takes(filter: takes.TakeFilter, limit: number, after?: takes.Take): Promise<takes.Take[]>;
+  neighbours(take: takes.Take): Promise<takes.Neighbours>;
   song(id: string): Promise<songs.Song | null>;
+  songByTitle(title: string): Promise<songs.Song | null>;
   /** A to Z in the user's locale, then the unlabeled takes. */
   songs(query: string): Promise<songs.SongCount[]>;
-  suggestSongs(typed: string): Promise<songs.Song[]>;
+  suggestSongs(typed: string): Promise<songs.SongSuggestion[]>;
   relabel(takeId: string, label: TakeLabel): Promise<void>;
-  renameSong(song: songs.Song): Promise<void>;
+  starTake(takeId: string, starred: boolean): Promise<void>;
+  renameSong(song: songs.SongTitle): Promise<void>;
+  setLyrics(songId: string, lyrics: string): Promise<void>;
   markOpened(takeId: string): Promise<void>;
   countListen(takeId: string): Promise<void>;
   /** Measures and stores the take's waveform, unless it has one. */
@@ -46,7 +50,9 @@ export function createArchive(deps: ServiceDeps, habit: Habit): Archive {
   return {
     take,
     takes: (filter, limit, after) => db.read((sql) => takes.pageOfTakes(sql, filter, limit, after)),
+    neighbours: (of) => db.read((sql) => takes.findNeighbours(sql, of)),
     song: async (id) => (await db.read((sql) => songs.findSong(sql, id))) ?? null,
+    songByTitle: async (title) => (await db.read((sql) => songs.findSongByTitle(sql, title))) ?? null,
     async songs(query) {
       const found = await db.read((sql) => songs.countTakesBySong(sql, query));
       const { compare } = new Intl.Collator(undefined, { numeric: true });
@@ -55,9 +61,15 @@ export function createArchive(deps: ServiceDeps, habit: Habit): Archive {
     suggestSongs: (typed) => db.read((sql) => songs.suggestSongs(sql, typed, SUGGESTIONS)),
 
     relabel: (takeId, label) =>
-      db.write(async (sql) =>
-        takes.relabelTake(sql, takeId, await storedLabel(sql, label, device.system.newId)),
-      ),
+      db.write(async (sql) => {
+        const found = await takes.findTake(sql, takeId);
+        if (found) await takes.relabelTake(sql, found, await storedLabel(sql, label, device.system.newId));
+      }),
+    starTake: (id, starred) => db.write((sql) => takes.updateTake(sql, id, { starred })),
+    async setLyrics(id, lyrics) {
+      refuse(lyricsProblem(lyrics));
+      await db.write((sql) => songs.setLyrics(sql, id, lyrics));
+    },
     renameSong: (song) =>
       db.write(async (sql) => {
         refuse(titleProblem(song.title));

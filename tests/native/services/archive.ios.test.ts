@@ -80,7 +80,7 @@ test('a rename follows into search, and a refused one changes nothing', async ()
   const { songId: id } = await save('Winter');
   await expect(archive.renameSong({ id, title: ' ÉTÉ' })).rejects.toThrow('already have a song called “Été”');
   await expect(archive.renameSong({ id, title: ' ' })).rejects.toThrow('Enter a title.');
-  expect(await archive.song(id)).toEqual({ id, title: 'Winter' });
+  expect(await archive.song(id)).toEqual({ id, title: 'Winter', lastKind: 'freeform', lyrics: '' });
 
   await archive.renameSong({ id, title: 'WINTER' });
   await archive.renameSong({ id, title: 'Spring' });

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import type { TakeKind } from '@/constants/vocabulary';
 import type { Recorder } from '@/services/recording/recorder';
 import type { RecorderState } from '@/services/recording/recorderState';
 import type { TakeLabel } from '@/services/takes/label';
 import { warnAndCarryOn } from '@/utils/errors';
 import { useJournal } from './journal';
+import { useStack } from './routes';
 
 export const useRecorder = (): Recorder => useJournal().recorder;
 
@@ -25,6 +27,16 @@ export function useRecorderVisit(label: TakeLabel): void {
       void recorder.leave(label);
     };
   }, [recorder, device, label]);
+}
+
+/** The tap starts the take, and nothing in the route does, so a reload or Forward leaves the microphone off. */
+export function useRecordAgain(): (songId: string | null, kind?: TakeKind) => Promise<void> {
+  const { recorder } = useJournal();
+  const stack = useStack();
+  return (songId, kind) => {
+    stack.navigate('Recorder', { songId: songId ?? undefined, kind });
+    return recorder.record({ withTones: false });
+  };
 }
 
 /** Null where the app can't open them, as in a browser. */

@@ -1,6 +1,9 @@
 import { Mutex } from 'async-mutex';
+import { parse } from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/device/types';
+import { logFailure } from '@/utils/errors';
+import { FRESH, SHAPES, type Stored, type StoredKey } from './storedSchema';
 
 export interface StoredValue<T> {
   state: StoreApi<T>;
@@ -9,14 +12,28 @@ export interface StoredValue<T> {
   reset(): Promise<void>;
 }
 
+function decode<Key extends StoredKey>(key: Key, json: string | null): Stored<Key> {
+  try {
+    return json === null ? FRESH[key] : parse(SHAPES[key], JSON.parse(json));
+  } catch (error) {
+    logFailure(`reading the stored value “${key}”`, error);
+    return FRESH[key];
+  }
+}
+
+export const loadStored = <Key extends StoredKey>(
+  keyValue: KeyValueStore,
+  key: Key,
+): Promise<StoredValue<Stored<Key>>> => loadStoredValue<Stored<Key>>(keyValue, key, FRESH[key]);
+
 /** A small JSON value under one key. */
 export async function loadStoredValue<T>(
   keyValue: KeyValueStore,
-  key: string,
+  key: StoredKey,
   initial: T,
 ): Promise<StoredValue<T>> {
   const stored = await keyValue.getItem(key);
-  const state = createStore<T>(() => (stored === null ? initial : JSON.parse(stored)));
+  const state = createStore<T>(() => (stored === null ? initial : (decode(key, stored) as T)));
   const turns = new Mutex();
 
   const update: StoredValue<T>['update'] = (change) =>

@@ -14,7 +14,7 @@ import { createNotices } from './notices';
 import { createRecorder, type Recorder } from './recording/recorder';
 import { recoverDrafts, recoverStrayAudio } from './recording/recovery';
 import { loadReminders, type Reminders } from './reminders';
-import { loadStoredValue, type StoredValue } from './storedValue';
+import { loadStored, type StoredValue } from './storedValue';
 import { createStudio, type Studio } from './studio/studio';
 import { type Archive, createArchive } from './takes/archive';
 import { createWipe, type Wipe } from './wipe';
@@ -48,7 +48,7 @@ async function loadServices(deps: ServiceDeps, { feedbackUrl, billing }: Journal
   const [habit, reminders, onboarded, subscription] = await Promise.all([
     loadHabit(deps),
     loadReminders(device),
-    loadStoredValue(device.keyValue, 'onboarded', false),
+    loadStored(device.keyValue, 'onboarded'),
     loadSubscription(device, billing ?? (await loadLocalBilling(device.keyValue))),
   ]);
   const archive = createArchive(deps, habit);

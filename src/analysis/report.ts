@@ -21,7 +21,7 @@ export type Report =
 
 export function reportOf(analysis: VoiceAnalysis | null): Report {
   if (!analysis) return { status: 'failed', message: NO_CLEAR_SINGING };
-  const { traces, summary, phrases, notes = [] } = analysis;
+  const { traces, summary, phrases, notes } = analysis;
   const pitchTrace = [];
   const dynamics = [];
   for (let frame = 0; frame < traces.midi.length; frame++) {

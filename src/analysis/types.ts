@@ -51,5 +51,5 @@ export interface VoiceAnalysis {
   summary: Summary;
   phrases: Phrase[];
   /** In order, and never overlapping. */
-  notes?: SungNote[];
+  notes: SungNote[];
 }

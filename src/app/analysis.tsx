@@ -8,13 +8,10 @@ import type { ScreenProps } from '@/context/routes';
 import type { Take } from '@/db/takes';
 
 function Analysis({ take }: { take: Take }): ReactNode {
-  const progress = useAnalysisProgress(take.id);
+  const progress = useAnalysisProgress(take);
   const status = take.analysisStatus;
   if (status === 'done') return <AnalysisResult take={take} />;
-  // The stored status lags a moment behind the end of a run.
-  if (progress !== undefined || status === 'running') {
-    return <AnalysisRunning takeId={take.id} share={progress ?? 1} />;
-  }
+  if (progress !== undefined) return <AnalysisRunning takeId={take.id} share={progress} />;
   return status === 'failed' ? <AnalysisFailed /> : <AnalysisOffer take={take} />;
 }
 

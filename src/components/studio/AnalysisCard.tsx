@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { NO_CLEAR_SINGING } from '@/analysis';
-import { noteName } from '@/audio/noteNames';
+import { spellSpan } from '@/audio/noteNames';
 import { RowCard } from '@/components/ui/card';
 import { Tile } from '@/components/ui/icon';
 import { Banner } from '@/components/ui/states';
 import { useAnalysisSummary } from '@/context/analysis';
 import { useStack } from '@/context/routes';
-import type { StoredAnalysis } from '@/db/analyses';
+import type { AnalysisSummary } from '@/db/analyses';
 import type { Take } from '@/db/takes';
 import { Chart } from '@/lib/icons';
 import { countOf, formatSeconds } from '@/utils/format';
 
-function inBrief({ summary: { lowMidi, highMidi, longestSustain: held }, phrases }: StoredAnalysis): string {
+function inBrief({ summary, phrases, spelling }: AnalysisSummary): string {
+  const held = summary.longestSustain;
   const sustain = held ? [`${formatSeconds(held.endMs - held.startMs)} sustain`] : [];
-  return [`${noteName(lowMidi)}–${noteName(highMidi)}`, ...sustain, countOf(phrases.length, 'phrase')].join(
-    ' · ',
-  );
+  return [spellSpan(summary, spelling), ...sustain, countOf(phrases.length, 'phrase')].join(' · ');
 }
 
 /** Where the take's analysis stands, and the way to it. */

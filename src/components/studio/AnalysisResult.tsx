@@ -63,11 +63,11 @@ function Findings(props: Props): ReactNode {
 
 export function AnalysisResult({ take }: { take: Take }): ReactNode {
   const playback = useTakePlayback(take);
-  const query = useSavedAnalysis(take.id);
+  const { analysis, query } = useSavedAnalysis(take);
   return (
     <AnalysisFrame list={query.isSuccess} footer={<Transport playback={playback} />}>
-      {query.isSuccess ? (
-        <Findings playback={playback} analysis={query.data} takeMs={take.durationMs} />
+      {analysis ? (
+        <Findings playback={playback} analysis={analysis} takeMs={take.durationMs} />
       ) : (
         <Pending query={query} />
       )}

@@ -8,6 +8,7 @@ import { Announcer } from '@/components/Announcer';
 import { Screen } from '@/components/ui/screen';
 import { Button } from '@/components/ui/button';
 import { Failure, Panel, Spinner } from '@/components/ui/states';
+import { TapGuard } from '@/components/ui/tapGuard';
 import { JournalProvider, useLaunch } from '@/context/journal';
 import { Warning } from '@/lib/icons';
 import { messageOf } from '@/utils/errors';
@@ -47,7 +48,9 @@ export function App(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <Launched />
+        <TapGuard>
+          <Launched />
+        </TapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,6 +1,9 @@
 /** Puts the doubles in place of the native modules, and gives each test a fresh phone. */
+import { AccessibilityInfo } from 'react-native';
+
 import { phone } from './phone';
 import { loadEngine } from './sqlite';
+import { screenReader } from './system';
 
 jest.mock('expo-audio', () => require('./audio'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
@@ -36,6 +39,10 @@ jest.mock('expo-splash-screen', () => ({
   hide: jest.fn(),
   setOptions: jest.fn(),
 }));
+
+jest
+  .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+  .mockImplementation((text) => void screenReader.said.push(text));
 
 /** A Wednesday morning, local time. */
 const START = new Date(2027, 2, 10, 9, 0);

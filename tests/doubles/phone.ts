@@ -16,8 +16,9 @@ import { connectivity, setOnline } from './netInfo';
 import { deliverDue, nextDue, system, tap } from './notifications';
 import { permissions, type Status, type Subject } from './permissions';
 import { app, die, isIos, resetLastingState } from './process';
+import { idle, screenLock } from './screenLock';
 import { dump, load, rows, stored } from './sqlite';
-import { counts, running } from './system';
+import { counts, running, screenReader } from './system';
 
 const STEP_MS = 100;
 const PATIENCE_MS = 60_000;
@@ -44,7 +45,7 @@ async function bury() {
   jest.clearAllTimers();
   jest.setSystemTime(now);
   die();
-  hardware.inBackground = false;
+  hardware.inBackground = screenLock.locked = false;
   app.dying = false;
 }
 
@@ -66,6 +67,7 @@ async function sing(ms: number, signal: Signal = tone(220)) {
     else jest.advanceTimersByTime(toMs - fromMs);
     await deliverDue(before, Date.now());
     await flush();
+    if (idle(toMs - fromMs)) await lock();
   }
 }
 
@@ -79,6 +81,8 @@ async function jumpTo(when: Date | string | number) {
 }
 
 async function moveApp(toBackground: boolean) {
+  screenLock.locked &&= toBackground;
+  screenLock.idleMs = 0;
   if (hardware.inBackground === toBackground) return flush();
   hardware.inBackground = toBackground;
   if (isIos && toBackground) running.events.emit('change', 'inactive');
@@ -88,6 +92,11 @@ async function moveApp(toBackground: boolean) {
   }
   running.events.emit('change', toBackground ? 'background' : 'active');
   await flush();
+}
+
+function lock() {
+  screenLock.locked = true;
+  return moveApp(true);
 }
 
 function folder(path: string) {
@@ -152,7 +161,14 @@ export const phone = {
   storageSteps: () => [...app.steps],
 
   background: () => moveApp(true),
+  /** Also unlocks the screen. */
   foreground: () => moveApp(false),
+
+  /** Off at first. A lock sends the app to the background. */
+  setAutoLock: (afterMs: number) => void Object.assign(screenLock, { afterMs, idleMs: 0 }),
+  touch: () => void (screenLock.idleMs = 0),
+  lock,
+  isLocked: () => screenLock.locked,
 
   /** A call that leaves the app in front. An Android stream then gets exact zeros, or nothing. */
   async startCall(androidGets: 'zeros' | 'nothing' = 'zeros') {
@@ -230,6 +246,8 @@ export const phone = {
 
   isAwake: () => running.wakeLocks.size > 0,
   haptics: () => counts.haptics,
+  /** All that a screen reader was told to say. */
+  announcements: () => [...screenReader.said],
 
   notifications: {
     /** Soonest first. */

@@ -1,4 +1,4 @@
-/** AppState, expo-haptics, expo-keep-awake and expo-crypto. */
+/** AppState, the screen reader, expo-haptics, expo-keep-awake and expo-crypto. */
 import { hardware } from './audio/hardware';
 import { Emitter, lasting, native, volatile } from './process';
 
@@ -12,6 +12,8 @@ export const AppState = {
   addEventListener: (event: string, listener: (state: string) => void) =>
     running.events.addListener(event, listener),
 };
+
+export const screenReader = lasting(() => ({ said: [] as string[] }));
 
 export const impactAsync = () => native(() => void counts.haptics++);
 

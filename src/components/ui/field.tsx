@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { usePalette } from '@/lib/theme';
 import type { TextRule } from '@/rules/validation';
+import { useAnnouncement } from './announcement';
 import { MAX_FONT_SCALE, Text } from './text';
 
 export function Input({ className, multiline, ...props }: TextInputProps): ReactNode {
@@ -24,8 +25,9 @@ export function Input({ className, multiline, ...props }: TextInputProps): React
 }
 
 export function ProblemText({ text }: { text?: string | null }): ReactNode {
+  useAnnouncement(text);
   return text ? (
-    <Text kind="caption" role="alert" aria-live="polite" className="text-red-text">
+    <Text kind="caption" role="alert" className="text-red-text">
       {text}
     </Text>
   ) : null;

@@ -1,13 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '@/lib/classes';
 import { Close } from '@/lib/icons';
 import { IconButton } from './button';
+import { TapGuard } from './tapGuard';
 import { Heading } from './text';
+import { Touchable } from './touchable';
 
-/** An overlay takes no touches while it arrives, so the second half of a double tap can't answer it. */
-const ARRIVAL_MS = 300;
+const SLIDE_MS = 300;
 const SLIDE_PX = 120;
 
 export interface OverlayProps {
@@ -21,20 +22,19 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-function useArrival(): { slide: Animated.Value; arrived: boolean } {
+function useSlideIn(): Animated.Value {
   const [slide] = useState(() => new Animated.Value(SLIDE_PX));
-  const [arrived, setArrived] = useState(false);
   useEffect(() => {
-    const motion = Animated.timing(slide, { toValue: 0, duration: ARRIVAL_MS, useNativeDriver: false });
-    motion.start(({ finished }) => setArrived(finished));
+    const motion = Animated.timing(slide, { toValue: 0, duration: SLIDE_MS, useNativeDriver: false });
+    motion.start();
     return motion.stop;
   }, [slide]);
-  return { slide, arrived };
+  return slide;
 }
 
 function Pane({ shape, title, onDismiss, footer, children }: OverlayProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { slide, arrived } = useArrival();
+  const slide = useSlideIn();
   const sheet = shape === 'sheet';
   return (
     <View
@@ -42,7 +42,7 @@ function Pane({ shape, title, onDismiss, footer, children }: OverlayProps): Reac
       style={{ paddingTop: insets.top + 16, paddingBottom: sheet ? 0 : insets.bottom + 16 }}
       onAccessibilityEscape={onDismiss}
     >
-      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
+      <Touchable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onDismiss} />
       <Animated.View style={{ flexShrink: 1, transform: sheet ? [{ translateY: slide }] : [] }}>
         <View
           className={classes(
@@ -65,7 +65,6 @@ function Pane({ shape, title, onDismiss, footer, children }: OverlayProps): Reac
           {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
         </View>
       </Animated.View>
-      {!arrived && <View className="absolute inset-0" />}
     </View>
   );
 }
@@ -80,9 +79,11 @@ export function Overlay(props: OverlayProps): ReactNode {
       aria-label={props.title}
       onRequestClose={props.onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <Pane key={props.shape} {...props} />
-      </KeyboardAvoidingView>
+      <TapGuard>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <Pane key={props.shape} {...props} />
+        </KeyboardAvoidingView>
+      </TapGuard>
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { type Glyph, Warning } from '@/lib/icons';
 import { usePalette } from '@/lib/theme';
 import { messageOf } from '@/utils/errors';
+import { useAnnouncement } from './announcement';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -22,6 +23,7 @@ interface PanelProps {
 
 /** An empty or error state. */
 export function Panel({ icon, text, detail, alert, children }: PanelProps): ReactNode {
+  useAnnouncement(alert ? [text, detail].join('\n').trim() : null);
   return (
     <View role={alert ? 'alert' : undefined} className="items-center gap-3 rounded-lg bg-secondary p-6">
       <Icon of={icon} color="muted" size={28} />
@@ -48,10 +50,10 @@ export function Banner({
   text: string;
   alert?: boolean;
 }): ReactNode {
+  useAnnouncement(alert ? text : null);
   return (
     <View
       role={alert ? 'alert' : undefined}
-      aria-live={alert ? 'assertive' : undefined}
       className="flex-row items-center gap-3 rounded-lg bg-secondary p-3"
     >
       <Icon of={icon} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Minus, Plus } from '@/lib/icons';
+import { LiveText } from './announcement';
 import { IconButton } from './button';
 import { Text } from './text';
 
@@ -19,9 +20,7 @@ export function Stepper({ label, value, text, range: { min, max, step }, onChang
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
         <Text kind="caption">{label}</Text>
-        <Text kind="row" aria-live="polite">
-          {text}
-        </Text>
+        <LiveText kind="row">{text}</LiveText>
       </View>
       <IconButton
         repeats

@@ -27,6 +27,7 @@ export async function saveTwoTakes() {
 
 /** Presses the topmost match. */
 export async function press(name: string | RegExp, role = 'button') {
+  phone.touch();
   await fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
   await wait();
 }

@@ -1,16 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/types';
 import { warnAndCarryOn } from '@/utils/errors';
-import { loadStoredValue } from './storedValue';
+import { FRESH, type Stored } from './storedSchema';
+import { loadStored } from './storedValue';
 
-export interface Reminder {
-  enabled: boolean;
-  /** Local HH:mm. */
-  time: string;
-  /** 1 is Monday and 7 is Sunday. */
-  weekdays: number[];
-  scheduledIds: string[];
-}
+export type Reminder = Stored<'reminder'>;
 
 export interface Reminders {
   state: StoreApi<Reminder>;
@@ -21,10 +15,8 @@ export interface Reminders {
   reset(): Promise<void>;
 }
 
-const OFF: Reminder = { enabled: false, time: '18:00', weekdays: [1, 2, 3, 4, 5, 6, 7], scheduledIds: [] };
-
 export async function loadReminders({ keyValue, scheduler }: Device): Promise<Reminders> {
-  const { state, update } = await loadStoredValue(keyValue, 'reminder', OFF);
+  const { state, update } = await loadStored(keyValue, 'reminder');
 
   /** Resolves to whether it turned the reminder on. */
   async function apply(edit: (reminder: Reminder) => Partial<Reminder>): Promise<boolean> {
@@ -69,7 +61,7 @@ export async function loadReminders({ keyValue, scheduler }: Device): Promise<Re
     reset: () =>
       update(async ({ scheduledIds }) => {
         await scheduler.cancel(scheduledIds);
-        return OFF;
+        return FRESH.reminder;
       }),
   };
 }

@@ -16,6 +16,8 @@ function BackButton(): ReactNode {
 
 export interface ScreenFrameProps {
   title?: string;
+  /** Under the title. */
+  subtitle?: ReactNode;
   /** A tab has no back arrow, and the tab bar takes the bottom inset. */
   tab?: boolean;
   actions?: ReactNode;
@@ -29,6 +31,7 @@ export interface ScreenFrameProps {
 
 export function Screen({
   title,
+  subtitle,
   tab,
   actions,
   footer,
@@ -48,9 +51,12 @@ export function Screen({
             className={classes(COLUMN, 'min-h-14 flex-row items-center gap-1', tab ? 'px-4 pt-3' : 'px-1')}
           >
             {!tab && <BackButton />}
-            <Heading aria-level={1} kind={tab ? 'title' : 'section'} numberOfLines={2} className="flex-1">
-              {title}
-            </Heading>
+            <View className="flex-1">
+              <Heading aria-level={1} kind={tab ? 'title' : 'section'} numberOfLines={2}>
+                {title}
+              </Heading>
+              {subtitle}
+            </View>
             {actions}
           </View>
         )}

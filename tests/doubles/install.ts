@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { phone } from './phone';
 import { loadEngine } from './sqlite';
 import { screenReader } from './system';
+import { installTimeZone } from './timeZone';
 
 jest.mock('expo-audio', () => require('./audio'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
@@ -16,6 +17,7 @@ jest.mock('expo-crypto', () => require('./system'));
 jest.mock('@react-native-async-storage/async-storage', () => require('./keyValue'));
 jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
 jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: require('./system').AppState }));
+jest.mock('react-native/Libraries/Vibration/Vibration', () => ({ default: require('./system').Vibration }));
 
 // What screens need in order to render.
 jest.mock(
@@ -55,6 +57,7 @@ beforeEach(async () => {
     now: START,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
   });
+  installTimeZone();
   await phone.reset();
   jest.setSystemTime(START);
 });

@@ -6,7 +6,15 @@ import { setImmediate as settle } from 'node:timers/promises';
 
 import { enterPlaybackMode } from '@/device/audioSession';
 
-import { currentInput, hardware, type Route, session, type Signal } from './audio/hardware';
+import {
+  currentInput,
+  hardware,
+  isSuspended,
+  moveAudio,
+  type Route,
+  session,
+  type Signal,
+} from './audio/hardware';
 import { AudioPlayer } from './audio/player';
 import { decode } from './audio/wavFile';
 import { createFile, deleteFile, disk, namesIn } from './disk';
@@ -19,6 +27,7 @@ import { app, die, isIos, resetLastingState } from './process';
 import { idle, screenLock } from './screenLock';
 import { dump, load, rows, stored } from './sqlite';
 import { counts, running, screenReader } from './system';
+import { place } from './timeZone';
 
 const STEP_MS = 100;
 const PATIENCE_MS = 60_000;
@@ -62,8 +71,7 @@ async function sing(ms: number, signal: Signal = tone(220)) {
     const before = Date.now();
     for (const component of components()) component.advance(signal, fromMs, toMs);
     await flush();
-    // An app in the background gets no timers.
-    if (hardware.inBackground) jest.setSystemTime(before + toMs - fromMs);
+    if (isSuspended()) jest.setSystemTime(before + toMs - fromMs);
     else jest.advanceTimersByTime(toMs - fromMs);
     await deliverDue(before, Date.now());
     await flush();
@@ -86,10 +94,7 @@ async function moveApp(toBackground: boolean) {
   if (hardware.inBackground === toBackground) return flush();
   hardware.inBackground = toBackground;
   if (isIos && toBackground) running.events.emit('change', 'inactive');
-  for (const component of components()) {
-    if (toBackground) component.pauseForSystem?.();
-    else component.resumeAfterSystemPause?.();
-  }
+  moveAudio(toBackground);
   running.events.emit('change', toBackground ? 'background' : 'active');
   await flush();
 }
@@ -127,6 +132,11 @@ export const phone = {
   flush,
   /** Sets the clock, running no timers. Reminders on the way are delivered. */
   jumpTo,
+  /** Lands in an IANA time zone at `when`, with the app's process still alive. */
+  flyTo(zone: string, when: string) {
+    place.zone = zone;
+    return jumpTo(when);
+  },
 
   /** Lets time pass until `work` settles. Resolves to undefined if the app is killed first. */
   async until<T>(work: Promise<T>): Promise<T | undefined> {
@@ -246,6 +256,7 @@ export const phone = {
 
   isAwake: () => running.wakeLocks.size > 0,
   haptics: () => counts.haptics,
+  vibrations: () => counts.vibrations,
   /** All that a screen reader was told to say. */
   announcements: () => [...screenReader.said],
 
@@ -260,6 +271,8 @@ export const phone = {
         }))
         .sort((a, b) => a.due.getTime() - b.due.getTime()),
     shown: () => [...system.shown],
+    /** The ids of those that are still up. */
+    tray: () => [...system.tray],
     /** Sets the clock to the next reminder. */
     fireNext: () => jumpTo(phone.notifications.scheduled()[0].due),
     /** For a cold start: kill, tap, then launch. */

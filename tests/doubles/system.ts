@@ -1,8 +1,8 @@
-/** AppState, the screen reader, expo-haptics, expo-keep-awake and expo-crypto. */
+/** AppState, Vibration, the screen reader, expo-haptics, expo-keep-awake and expo-crypto. */
 import { hardware } from './audio/hardware';
 import { Emitter, lasting, native, volatile } from './process';
 
-export const counts = lasting(() => ({ haptics: 0, ids: 0 }));
+export const counts = lasting(() => ({ haptics: 0, vibrations: 0, ids: 0 }));
 export const running = volatile(() => ({ events: new Emitter(), wakeLocks: new Set<string>() }));
 
 export const AppState = {
@@ -12,6 +12,8 @@ export const AppState = {
   addEventListener: (event: string, listener: (state: string) => void) =>
     running.events.addListener(event, listener),
 };
+
+export const Vibration = { vibrate: () => void counts.vibrations++ };
 
 export const screenReader = lasting(() => ({ said: [] as string[] }));
 

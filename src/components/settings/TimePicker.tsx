@@ -6,12 +6,13 @@ import { Button } from '@/components/ui/button';
 import { formatTime } from '@/utils/format';
 import type { TimePickerProps } from './timePickerProps';
 
-/** iOS has an inline picker; Android has a dialog. */
+/** iOS has an inline picker; Android has a dialog. Both work in UTC, where no flight or summer time shifts the hour. */
 export function TimePicker({ label, time, onChange }: TimePickerProps): ReactNode {
   const picker = {
     mode: 'time' as const,
-    value: DateTime.fromISO(time).toJSDate(),
-    onValueChange: (_: unknown, date: Date) => onChange(DateTime.fromJSDate(date).toISOTime()!.slice(0, 5)),
+    timeZoneName: 'UTC',
+    value: DateTime.fromISO(time, { zone: 'utc' }).toJSDate(),
+    onValueChange: (_: unknown, date: Date) => onChange(date.toISOString().slice(11, 16)),
   };
   return Platform.OS === 'ios' ? (
     <DateTimePicker accessibilityLabel={label} {...picker} />

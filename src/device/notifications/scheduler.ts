@@ -3,8 +3,11 @@ import {
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
   clearLastNotificationResponse,
+  dismissNotificationAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  type Notification,
+  type NotificationResponse,
   requestExactAlarmPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -14,18 +17,17 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { clockTime, REMINDER, reminderId } from './reminder';
+import { clockTime, MESSAGE_ID, REMINDER, reminderId } from './reminder';
 import type { Scheduler } from './types';
 
-const CHANNEL_ID = 'reminders';
+const CHANNELS = { reminders: 'Practice reminders', recording: 'Recording' };
 
-async function createChannel(): Promise<void> {
+async function createChannel(id: keyof typeof CHANNELS): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Practice reminders',
-    importance: AndroidImportance.HIGH,
-  });
+  await setNotificationChannelAsync(id, { name: CHANNELS[id], importance: AndroidImportance.HIGH });
 }
+
+const isReminder = ({ request }: Notification): boolean => request.identifier !== MESSAGE_ID;
 
 function scheduleWeekly(time: string, weekday: number): Promise<string> {
   return scheduleNotificationAsync({
@@ -33,7 +35,7 @@ function scheduleWeekly(time: string, weekday: number): Promise<string> {
     content: { ...REMINDER, sound: true },
     trigger: {
       type: SchedulableTriggerInputTypes.WEEKLY,
-      channelId: CHANNEL_ID,
+      channelId: 'reminders',
       // The system counts from Sunday.
       weekday: (weekday % 7) + 1,
       ...clockTime(time),
@@ -46,7 +48,7 @@ export const scheduler: Scheduler = {
 
   async permission() {
     // Android 13 shows its prompt only once the app has a channel.
-    await createChannel();
+    await createChannel('reminders');
     // Android says "denied" before it has ever asked, so `canAskAgain` decides.
     const current = await getPermissionsAsync();
     const shouldAsk = !current.granted && current.canAskAgain;
@@ -56,31 +58,48 @@ export const scheduler: Scheduler = {
   askForExactTime: Platform.OS === 'android' ? requestExactAlarmPermissionsAsync : undefined,
 
   async schedule(time, weekdays) {
-    await createChannel();
+    await createChannel('reminders');
     await cancelAllScheduledNotificationsAsync();
     return Promise.all(weekdays.map((weekday) => scheduleWeekly(time, weekday)));
   },
 
   cancel: () => cancelAllScheduledNotificationsAsync(),
 
+  async notify(message) {
+    if (!(await getPermissionsAsync()).granted) return;
+    await createChannel('recording');
+    // A trigger with only a channel fires at once.
+    await scheduleNotificationAsync({
+      identifier: MESSAGE_ID,
+      content: message,
+      trigger: { channelId: 'recording' },
+    });
+  },
+
+  withdraw: () => dismissNotificationAsync(MESSAGE_ID),
+
   onTap(listener) {
-    const tapped = (): void => {
+    const tapped = ({ notification }: NotificationResponse): void => {
       clearLastNotificationResponse();
-      listener();
+      if (isReminder(notification)) listener();
     };
     const taps = addNotificationResponseReceivedListener(tapped);
-    if (getLastNotificationResponse()) tapped();
+    const launchTap = getLastNotificationResponse();
+    if (launchTap) tapped(launchTap);
     return () => taps.remove();
   },
 
   setQuiet(quiet) {
     setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: !quiet,
-        shouldShowList: !quiet,
-        shouldPlaySound: !quiet,
-        shouldSetBadge: false,
-      }),
+      handleNotification: async (notification) => {
+        const shown = !(quiet && isReminder(notification));
+        return {
+          shouldShowBanner: shown,
+          shouldShowList: shown,
+          shouldPlaySound: shown,
+          shouldSetBadge: false,
+        };
+      },
     });
   },
 };

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { clockTime, REMINDER, reminderId } from './reminder';
+import { clockTime, MESSAGE_ID, REMINDER, reminderId } from './reminder';
 import type { Scheduler } from './types';
 
 /** One long timer would run late after the computer sleeps or its clock changes, so the clock is polled. */
@@ -9,6 +9,7 @@ const POLL_MS = 1_000;
 const tapListeners = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;
 let quiet = false;
+let message: Notification | undefined;
 
 function show(weekday: number): void {
   const notification = new Notification(REMINDER.title, { body: REMINDER.body, tag: reminderId(weekday) });
@@ -43,6 +44,14 @@ export const scheduler: Scheduler = {
   },
 
   cancel: async () => clearInterval(timer),
+
+  async notify({ title, body }) {
+    if (window.Notification?.permission !== 'granted') return;
+    message = new Notification(title, { body, tag: MESSAGE_ID });
+    message.onclick = () => window.focus();
+  },
+
+  withdraw: async () => message?.close(),
 
   onTap(listener) {
     tapListeners.add(listener);

@@ -12,7 +12,11 @@ export interface Scheduler {
   schedule(time: string, weekdays: number[]): Promise<string[]>;
   /** Also cancels reminders missing from `ids`, as after a kill before their ids were stored. */
   cancel(ids: string[]): Promise<void>;
-  /** Also called for a tap that launched the app. */
+  /** Shows a message now, in place of the last one, if notifications are allowed. It never asks. */
+  notify(message: { title: string; body: string }): Promise<void>;
+  /** Takes that message down. */
+  withdraw(): Promise<void>;
+  /** For taps on reminders. Also called for a tap that launched the app. */
   onTap(listener: () => void): Unsubscribe;
   /** While quiet, a reminder that falls due makes no sound and shows no banner. */
   setQuiet(quiet: boolean): void;

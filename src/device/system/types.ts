@@ -12,5 +12,7 @@ export interface System {
   /** Keeps the screen from locking until every caller has let go. Neither this nor `haptic` ever throws. */
   stayAwake(): () => void;
   haptic(): void;
+  /** Strong enough to be felt by someone who is not looking. */
+  vibrate(): void;
   newId(): string;
 }

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
+import { DateTime } from 'luxon';
 import { Platform } from 'react-native';
 
 import { phone } from '../../doubles/phone';
@@ -78,7 +79,8 @@ test('the system’s time picker and the weekday toggles set the reminder', asyn
     Platform.OS === 'android'
       ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
       : screen.getByLabelText('Time').props;
-  await act(async () => picker.onValueChange({}, new Date(2027, 2, 10, 19, 5)));
+  const picked = DateTime.fromISO('19:05', { zone: picker.timeZoneName }).toJSDate();
+  await act(async () => picker.onValueChange({}, picked));
   await wait();
   await act(phone.notifications.fireNext);
   expect(new Date()).toEqual(new Date(2027, 2, 11, 19, 5));

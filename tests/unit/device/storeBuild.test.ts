@@ -37,10 +37,11 @@ beforeAll(() => {
 
 afterAll(() => rmSync(project, { recursive: true }));
 
-test('iOS asks for the microphone only, with no background modes and no push', () => {
+test('iOS asks for the microphone only, goes on in the background only for audio, and has no push', () => {
   const plist = generated(`${IOS}/Info.plist`);
   expect(plist.match(/\w+UsageDescription/g)).toEqual(['NSMicrophoneUsageDescription']);
-  expect(plist).not.toMatch(/UIBackgroundModes|UIFileSharingEnabled/);
+  expect(plist).toMatch(/UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>\s*<\/array>/);
+  expect(plist).not.toContain('UIFileSharingEnabled');
   expect(generated(`${IOS}/SingingPracticeJournal.entitlements`)).not.toContain('<key>');
 });
 

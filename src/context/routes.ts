@@ -18,7 +18,8 @@ export type Routes = {
     | undefined;
   Take: { takeId: string };
   Analysis: { takeId: string };
-  Song: { songId: string };
+  /** The Archive's search and star filter follow into the song. */
+  Song: { songId: string; query?: string; only?: 'starred' };
   Compare: { a: string; b: string };
   WarmUp: { exerciseId: string };
   Milestones: undefined;

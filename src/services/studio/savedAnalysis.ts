@@ -14,7 +14,7 @@ export interface SavedAnalysis extends VoiceAnalysis {
 export type AnalysisColumns = Omit<StoredAnalysis, 'id' | 'takeId' | 'createdAt' | 'freeGrant'>;
 
 /** The part of a row that the engine decides. */
-export const analysisColumns = ({ summary, phrases, notes = [] }: VoiceAnalysis): AnalysisColumns => ({
+export const analysisColumns = ({ summary, phrases, notes }: VoiceAnalysis): AnalysisColumns => ({
   engineVersion: ENGINE_VERSION,
   summary,
   phrases,

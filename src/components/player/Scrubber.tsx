@@ -1,7 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { Playhead } from '@/components/timeline/Playhead';
+import { useTimeline } from '@/components/timeline/useTimeline';
+import { timeAt, wholeTake } from '@/components/timeline/viewport';
 import { adjustable } from '@/components/ui/adjustable';
 import { Text } from '@/components/ui/text';
 import { LETS_PAGE_SCROLL, useDragOrTap } from '@/components/ui/touch';
@@ -22,19 +25,19 @@ interface Props {
 
 export function Scrubber({ take: { peaks, durationMs }, playback, label, height }: Props): ReactNode {
   const [width, onLayout] = useWidth();
-  const playedMs = useStore(playback.state, (state) => state.positionMs);
-  /** The playhead follows the finger, and the audio follows when it lifts. */
-  const [draggedMs, setDraggedMs] = useState<number | null>(null);
-  const positionMs = Math.min(durationMs, draggedMs ?? playedMs);
-  const msAt = (share: number): number => clamp(share, 0, 1) * durationMs;
+  const view = wholeTake(durationMs);
+  const timeline = useTimeline(playback, view);
+  const positionMs = useStore(timeline.playhead, (tMs) => Math.min(durationMs, tMs - (tMs % 100)));
+  const msAt = (share: number): number => timeAt(view, clamp(share, 0, 1));
 
+  // The playhead follows the finger, and the audio follows when it lifts.
   const gesture = useDragOrTap(width, {
-    onDrag: (at) => setDraggedMs(msAt(at)),
+    onDrag: (at) => timeline.scrub(msAt(at)),
     onLetGo(at, canceled) {
-      if (!canceled) void playback.seek(msAt(at));
-      setDraggedMs(null);
+      if (!canceled) timeline.seek(msAt(at));
+      timeline.scrub(null);
     },
-    onTap: (at) => void playback.seek(msAt(at)),
+    onTap: (at) => timeline.seek(msAt(at)),
   });
 
   const slider = adjustable({
@@ -50,10 +53,7 @@ export function Scrubber({ take: { peaks, durationMs }, playback, label, height 
         <View {...slider} onLayout={onLayout} className={LETS_PAGE_SCROLL} style={{ height }}>
           <View style={{ pointerEvents: 'none' }}>
             <Waveform peaks={peaks} width={width} height={height} played={positionMs / durationMs} />
-            <View
-              className="absolute bottom-0 top-0 w-0.5 rounded-full bg-red"
-              style={{ left: (positionMs / durationMs) * Math.max(0, width - 2) }}
-            />
+            <Playhead timeline={timeline} view={view} width={width} />
           </View>
         </View>
       </GestureDetector>

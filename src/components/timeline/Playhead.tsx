@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Canvas } from '@/components/charts/geometry/paths';
 import { clamp } from '@/utils/numbers';
 import type { Timeline } from './timeline';
-import { shareOf } from './viewport';
+import { type Canvas, shareOf } from './viewport';
 
 /** Rounding spares a render on the frames when the line would not visibly move. */
 const STEPS_PER_POINT = 3;
 
-/** The only part of a chart that is drawn again on each frame of playback. */
+/** The only part of a chart or a waveform that is drawn again on each frame of playback. */
 export function Playhead({ timeline, view, width }: Canvas & { timeline: Timeline }): ReactNode {
   const x = useStore(
     timeline.playhead,

@@ -6,7 +6,7 @@ import { following, revealing, shareOf, shows, type Viewport, zoomed } from './v
 /** How long a view that was moved by hand stays put before it follows playback again. */
 const LINGER_MS = 2_500;
 
-/** The one view and playhead that all of a screen's charts share. */
+/** The view and playhead under a waveform, or under all of a screen's charts. */
 export interface Timeline {
   playback: Playback;
   view: StoreApi<Viewport>;
@@ -21,6 +21,8 @@ export interface Timeline {
   letGo(): void;
   /** Zooms around the playhead if it is in view, else around the middle. */
   zoom(factor: number): void;
+  /** Holds the playhead under a finger, without moving the audio. Null hands it back. */
+  scrub(tMs: number | null): void;
   seek(tMs: number): void;
   /** Seeks to a span's start and shows it. */
   visit(span: Span): void;
@@ -35,12 +37,14 @@ export function createTimeline(playback: Playback, opening: Viewport): Timeline 
   let fingersDown = 0;
   let lingerUntil = 0;
   let frame = 0;
+  let scrubbedMs: number | null = null;
+  const movePlayhead = (tMs: number): void => playhead.setState(scrubbedMs ?? tMs);
 
   function advance(): void {
     const stopMs = playback.state.getState().passage?.endMs ?? Infinity;
     // The player runs a little past a passage's end before it is stopped.
     const tMs = Math.min(stopMs, playback.exactPositionMs());
-    playhead.setState(tMs);
+    movePlayhead(tMs);
     if (fingersDown === 0 && Date.now() >= lingerUntil) change((now) => following(now, tMs, stopMs));
     frame = requestAnimationFrame(advance);
   }
@@ -52,7 +56,7 @@ export function createTimeline(playback: Playback, opening: Viewport): Timeline 
       if (playing) advance();
     }
     if (playing) return;
-    playhead.setState(positionMs);
+    movePlayhead(positionMs);
     const skipped = !before.playing && positionMs !== before.positionMs;
     if (skipped) show({ startMs: positionMs, endMs: positionMs });
   }
@@ -92,6 +96,10 @@ export function createTimeline(playback: Playback, opening: Viewport): Timeline 
     zoom(factor) {
       const tMs = playhead.getState();
       change((now) => zoomed(now, factor, shows(now, tMs) ? shareOf(now, tMs) : 0.5));
+    },
+    scrub(tMs) {
+      scrubbedMs = tMs;
+      movePlayhead(playback.state.getState().positionMs);
     },
     seek(tMs) {
       show({ startMs: tMs, endMs: tMs });

@@ -3,8 +3,12 @@ import { type Gesture, useDragOrTap } from '@/components/ui/touch';
 import type { Timeline } from './timeline';
 import { panned, timeAt, zoomed } from './viewport';
 
-/** Pinch zooms, drag pans and a tap seeks. */
-export function useSteering(timeline: Timeline, width: number): Gesture {
+/** Pinch zooms, drag pans and a tap seeks, unless `onTap` is given. */
+export function useSteering(
+  timeline: Timeline,
+  width: number,
+  onTap: (tMs: number) => void = timeline.seek,
+): Gesture {
   const pinch = usePinchGesture({
     disableReanimated: true,
     onActivate: timeline.grab,
@@ -16,7 +20,7 @@ export function useSteering(timeline: Timeline, width: number): Gesture {
     onGrab: timeline.grab,
     onLetGo: timeline.letGo,
     onDrag: (_at, by) => timeline.steer((view) => panned(view, -by)),
-    onTap: (at) => timeline.seek(timeAt(timeline.view.getState(), at)),
+    onTap: (at) => onTap(timeAt(timeline.view.getState(), at)),
   });
   return useSimultaneousGestures(pinch, dragOrTap);
 }

@@ -1,11 +1,17 @@
 import type { Span } from '@/analysis';
 import { clamp } from '@/utils/numbers';
 
-/** The stretch of a take that the charts show. A share is a place across it: 0 at the left, 1 at the right. */
+/** The stretch of a take that is in view. A share is a place across it: 0 at the left, 1 at the right. */
 export interface Viewport {
   startMs: number;
   spanMs: number;
   takeMs: number;
+}
+
+/** A view, drawn `width` points wide. */
+export interface Canvas {
+  view: Viewport;
+  width: number;
 }
 
 /** About three cycles of vibrato. */

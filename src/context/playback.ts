@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
 import type { WarmUpPlan } from '@/rules/warmUp';
 import type { Playback } from '@/services/playback/playback';
-import { createTakePlayback, type PlayableTake } from '@/services/playback/takePlayback';
+import { createDraftPlayback, createTakePlayback, type PlayableTake } from '@/services/playback/takePlayback';
 import { createWarmUpPlayback } from '@/services/playback/warmUpPlayback';
 import { useJournal } from './journal';
 
@@ -18,6 +18,11 @@ export function useTakePlayback({ id, filePath }: PlayableTake): Playback {
   return useOpened(
     useMemo(() => createTakePlayback(journal, journal.archive, { id, filePath }), [journal, id, filePath]),
   );
+}
+
+export function useDraftPlayback(filePath: string): Playback {
+  const journal = useJournal();
+  return useOpened(useMemo(() => createDraftPlayback(journal, filePath), [journal, filePath]));
 }
 
 /** `plan` and `onEnded` must be stable: a new one renders the tones again. */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Span } from '@/analysis';
-import type { Playback, PlaybackState } from '@/services/playback/playback';
+import type { Playback } from '@/services/playback/playback';
+import type { PlaybackState } from '@/services/playback/playbackState';
 import { following, revealing, shareOf, shows, type Viewport, zoomed } from './viewport';
 
 /** How long a view that was moved by hand stays put before it follows playback again. */
@@ -26,13 +27,15 @@ export interface Timeline {
   seek(tMs: number): void;
   /** Seeks to a span's start and shows it. */
   visit(span: Span): void;
-  /** Plays a span on its own and shows it. */
-  hear(span: Span, loop: boolean): void;
+  /** Plays a span once and shows it. */
+  hear(span: Span, loop?: boolean): void;
+  /** Plays a span over and over, and shows it. */
+  loop(span: Span): void;
 }
 
 export function createTimeline(playback: Playback, opening: Viewport): Timeline {
   const view = createStore(() => opening);
-  const playhead = createStore(() => playback.exactPositionMs());
+  const playhead = createStore(() => playback.estimatedPositionMs());
   const change = (move: (view: Viewport) => Viewport): void => view.setState(move, true);
   let fingersDown = 0;
   let lingerUntil = 0;
@@ -41,9 +44,9 @@ export function createTimeline(playback: Playback, opening: Viewport): Timeline 
   const movePlayhead = (tMs: number): void => playhead.setState(scrubbedMs ?? tMs);
 
   function advance(): void {
-    const stopMs = playback.state.getState().passage?.endMs ?? Infinity;
-    // The player runs a little past a passage's end before it is stopped.
-    const tMs = Math.min(stopMs, playback.exactPositionMs());
+    const { loop, passage } = playback.state.getState();
+    const stopMs = (loop ?? passage)?.endMs ?? opening.takeMs;
+    const tMs = Math.min(stopMs, playback.estimatedPositionMs());
     movePlayhead(tMs);
     if (fingersDown === 0 && Date.now() >= lingerUntil) change((now) => following(now, tMs, stopMs));
     frame = requestAnimationFrame(advance);
@@ -110,8 +113,15 @@ export function createTimeline(playback: Playback, opening: Viewport): Timeline 
       void playback.seek(span.startMs);
     },
     hear(span, loop) {
+      if (loop) return this.loop(span);
       show(span);
-      void playback.playPassage(span, loop);
+      void playback.playPassage(span);
+    },
+    loop(span) {
+      show(span);
+      void playback.seek(span.startMs);
+      playback.setLoop(span);
+      playback.play();
     },
   };
 }

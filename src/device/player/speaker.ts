@@ -2,6 +2,7 @@ import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audi
 import { Platform } from 'react-native';
 
 import { allowPlayback } from '@/device/audioSession';
+import { createPositionClock } from './positionClock';
 import type { Player, PlayerStatus, Speaker } from './types';
 
 const UPDATE_MS = 100;
@@ -26,6 +27,7 @@ function whenLoaded(player: AudioPlayer): Promise<void> {
 }
 
 function control(player: AudioPlayer, onStatus: (status: PlayerStatus) => void): Player {
+  const clock = createPositionClock();
   let meantToPlay = false;
   let atEnd = false;
   /** Set on release, after which the native object throws at any use. */
@@ -42,8 +44,7 @@ function control(player: AudioPlayer, onStatus: (status: PlayerStatus) => void):
   }
 
   /** During a call a player neither starts nor says so, and Android would start it when the call ends. */
-  function expectToMove(): void {
-    const fromMs = positionMs();
+  function expectToMoveFrom(fromMs: number): void {
     clearTimeout(startDeadline);
     startDeadline = setTimeout(() => {
       if (positionMs() !== fromMs) return;
@@ -52,7 +53,8 @@ function control(player: AudioPlayer, onStatus: (status: PlayerStatus) => void):
     }, START_TIMEOUT_MS);
   }
 
-  function report({ playing, currentTime, didJustFinish, error }: AudioStatus): void {
+  function report({ playing, currentTime, playbackRate, didJustFinish, error }: AudioStatus): void {
+    clock.report(currentTime * 1000, playing ? playbackRate : 0);
     // A browser repeats `didJustFinish` for as long as the position stays at the end.
     const ended = didJustFinish && !atEnd;
     atEnd = didJustFinish;
@@ -76,11 +78,14 @@ function control(player: AudioPlayer, onStatus: (status: PlayerStatus) => void):
 
   return {
     positionMs,
+    estimatedPositionMs: clock.positionMs,
     play() {
       if (released()) return;
       meantToPlay = true;
       player.play();
-      expectToMove();
+      const fromMs = positionMs();
+      clock.jumpTo(fromMs);
+      expectToMoveFrom(fromMs);
     },
     pause() {
       if (!released()) pause();
@@ -89,6 +94,11 @@ function control(player: AudioPlayer, onStatus: (status: PlayerStatus) => void):
       clearTimeout(startDeadline);
       // Without tolerances iOS lands wherever is quickest.
       if (!released()) await player.seekTo(toMs / 1000, 0, 0);
+      clock.jumpTo(toMs);
+    },
+    setSpeed(speed) {
+      // With any lower quality a browser shifts the pitch.
+      if (!released()) player.setPlaybackRate(speed, 'high');
     },
     release() {
       if (released()) return;
@@ -104,8 +114,7 @@ function control(player: AudioPlayer, onStatus: (status: PlayerStatus) => void):
 export const speaker: Speaker = {
   async load(uri, onStatus) {
     await allowPlayback();
-    // By default a pause ends the audio session, which a recorder may be about to use.
-    const player = createAudioPlayer({ uri }, { updateInterval: UPDATE_MS, keepAudioSessionActive: true });
+    const player = createAudioPlayer({ uri }, { updateInterval: UPDATE_MS });
     try {
       await whenLoaded(player);
     } catch (error) {

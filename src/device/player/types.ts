@@ -13,8 +13,12 @@ export interface Player {
   pause(): void;
   /** Sample-accurate. */
   seek(positionMs: number): Promise<void>;
-  /** Read from the player itself, so it is fresh on every animation frame. */
+  /** Keeps the pitch. */
+  setSpeed(speed: number): void;
+  /** Read from the player itself. On Android that blocks until the UI thread answers. */
   positionMs(): number;
+  /** Carried on from the last report, so it can be read on every animation frame. */
+  estimatedPositionMs(): number;
   /** Stops the sound and frees the player. */
   release(): void;
 }

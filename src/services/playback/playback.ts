@@ -1,166 +1,134 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Span } from '@/analysis';
-import type { Player, PlayerStatus } from '@/device/player/types';
+import type { System } from '@/device/system/types';
+import { isWithin } from '@/rules/listening';
 import type { ServiceDeps } from '@/services/deps';
-import { explain } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
+import { type PlaybackState, UNLOADED } from './playbackState';
+import { createTransport, type Sound, type Transport } from './transport';
 
-export interface Sound {
-  uri: string;
-  durationMs: number;
-  release(): void;
-}
-
-export interface PlaybackState {
-  status: 'loading' | 'ready' | 'failed';
-  error: string | null;
-  playing: boolean;
-  positionMs: number;
-  durationMs: number;
-  /** The stretch being played on its own, if any. */
-  passage: (Span & { loop: boolean }) | null;
-}
-
-/** Commands given while the sound is loading apply once it has loaded. */
-export interface Playback {
+/** A transport that can also repeat a stretch, or play one once. A seek outside the loop ends the loop. */
+export interface Playback extends Transport {
   state: StoreApi<PlaybackState>;
-  /** Loads the sound, and returns the function that stops and frees it. */
-  open(): () => void;
-  play(): void;
-  pause(): void;
-  seek(positionMs: number): Promise<void>;
-  playPassage(span: Span, loop: boolean): Promise<void>;
-  /** Fresher than `state`, for drawing on every frame. */
-  exactPositionMs(): number;
+  /** Doesn't start playing. */
+  setLoop(span: Span | null): void;
+  /**
+   * Resolves to true when the span has played to its end, and to false if it was cut short.
+   * Inside the loop it only plays on from the span's start, and resolves to false.
+   */
+  playPassage(span: Span): Promise<boolean>;
 }
 
-/** Told of audio that really played, which a seek is not. */
-export type HeardListener = (heardMs: number, ended: boolean, durationMs: number) => void;
+/** A timer and a seek both come a little late, so a stretch is ended this much before its time. */
+const EARLY_MS = 12;
 
-/** A bigger step between two updates is a jump, not playing. */
-const MAX_STEP_MS = 1_500;
+/** A player reports every 100 ms, too seldom to end a stretch by. A timer closes in on its end, by halves. */
+function watchStretchEnd(state: StoreApi<PlaybackState>, transport: Transport, onReached: () => void): void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  state.subscribe(({ playing, positionMs, speed, loop, passage }) => {
+    clearTimeout(timer);
+    const stretch = loop ?? passage;
+    if (!playing || !stretch) return;
 
+    const leftMs = (fromMs: number): number => Math.max(0, (stretch.endMs - fromMs) / speed);
+    const check = (): void => {
+      const waitMs = leftMs(transport.exactPositionMs());
+      if (waitMs <= EARLY_MS) onReached();
+      else timer = setTimeout(check, waitMs / 2);
+    };
+    timer = setTimeout(check, leftMs(positionMs) / 2);
+  });
+}
+
+/** A phone that locks itself pauses its players. */
+function stayAwakeWhilePlaying(state: StoreApi<PlaybackState>, system: System): void {
+  let letSleep: (() => void) | undefined;
+  state.subscribe(({ playing }) => {
+    if (playing) letSleep ??= system.stayAwake();
+    else {
+      letSleep?.();
+      letSleep = undefined;
+    }
+  });
+}
+
+/** `onEnded` is told each time that the sound plays out to its very end. */
 export function createPlayback(
-  { device, notices }: ServiceDeps,
+  deps: ServiceDeps,
   locate: () => Promise<Sound>,
-  onHeard?: HeardListener,
+  onEnded?: () => void,
 ): Playback {
-  const state = createStore<PlaybackState>(() => ({
-    status: 'loading',
-    error: null,
-    playing: false,
-    positionMs: 0,
-    durationMs: 0,
-    passage: null,
-  }));
-  let player: Player | undefined;
-  let seeksUnderWay = 0;
-  /** Until the player confirms a Play, its reports of being stopped are stale. */
-  let confirmed = false;
+  const state = createStore(() => UNLOADED);
+  const transport = createTransport(deps, state, locate, onSoundEnd);
+  let settlePassage: ((completed: boolean) => void) | undefined;
 
-  const fail = (error: unknown): void =>
-    state.setState({ status: 'failed', error: explain(error), playing: false });
-
-  function isAtEnd(positionMs = state.getState().positionMs): boolean {
+  function isAtEnd(positionMs: number): boolean {
     const { status, durationMs } = state.getState();
     return status === 'ready' && positionMs >= durationMs;
   }
 
-  function play(): void {
-    if (state.getState().status === 'failed') return;
-    if (isAtEnd()) void moveTo(0);
-    confirmed = false;
-    state.setState({ playing: true });
-    startWhenInPlace();
+  function playFrom(positionMs: number): void {
+    void transport.seek(positionMs);
+    transport.play();
   }
 
-  /** Started before a seek has landed, a player would sound the old place, or nothing at its end. */
-  function startWhenInPlace(): void {
-    if (seeksUnderWay === 0 && !confirmed && state.getState().playing) player?.play();
+  function dropPassage(): void {
+    if (!state.getState().passage) return;
+    settlePassage?.(false);
+    state.setState({ passage: null });
   }
 
-  function pause(): void {
-    player?.pause();
-    state.setState({ playing: false, positionMs: exactPositionMs() });
+  function onStretchEnd(): void {
+    const { loop, passage } = state.getState();
+    if (loop && !isAtEnd(loop.startMs)) return playFrom(loop.startMs);
+    settlePassage?.(true);
+    transport.pause();
+    // The playhead rests on what was played, not on what follows it.
+    if (passage) state.setState({ positionMs: Math.min(state.getState().positionMs, passage.endMs - 1) });
   }
 
-  async function moveTo(positionMs: number): Promise<void> {
-    state.setState({ positionMs });
-    seeksUnderWay++;
-    await player?.seek(positionMs).catch(fail);
-    seeksUnderWay--;
-    startWhenInPlace();
+  function onSoundEnd(): void {
+    onEnded?.();
+    onStretchEnd();
+    if (!state.getState().playing) void transport.seek(0);
   }
 
-  function playPassage(span: Span, loop: boolean): Promise<void> {
-    state.setState({ passage: { startMs: span.startMs, endMs: span.endMs, loop } });
-    const moved = moveTo(span.startMs);
-    play();
-    return moved;
-  }
-
-  function exactPositionMs(): number {
-    const { playing, positionMs } = state.getState();
-    return player && playing && seeksUnderWay === 0 ? player.positionMs() : positionMs;
-  }
-
-  function onStatus({ playing, positionMs, ended, refused, error }: PlayerStatus): void {
-    if (error) return fail(error);
-    const before = state.getState();
-    if (seeksUnderWay > 0 || !before.playing) return;
-
-    const stepMs = positionMs - before.positionMs;
-    onHeard?.(stepMs > 0 && stepMs <= MAX_STEP_MS ? stepMs : 0, ended, before.durationMs);
-
-    const { passage } = before;
-    if (ended || (passage && positionMs >= passage.endMs)) {
-      if (passage?.loop) return void playPassage(passage, true);
-      pause();
-      state.setState({ passage: null });
-      if (ended) void moveTo(0);
-      return;
-    }
-    confirmed ||= playing;
-    if (playing) state.setState({ positionMs });
-    // The system has stopped it, for a call or the like, and would start it again unless it is paused too.
-    else if (confirmed || refused) pause();
-    if (refused) notices.say('The sound didn’t start. A call or another app may be using it.', 'problem');
-  }
-
-  function open(): () => void {
-    let closed = false;
-    let sound: Sound | undefined;
-    const loading = (async () => {
-      sound = await locate();
-      const loaded = await device.speaker.load(sound.uri, (status) => closed || onStatus(status));
-      if (closed) return loaded.release();
-      player = loaded;
-      state.setState({ status: 'ready', durationMs: sound.durationMs });
-      if (state.getState().positionMs > 0) await moveTo(state.getState().positionMs);
-      if (state.getState().playing) play();
-    })().catch((error) => closed || fail(error));
-
-    return () => {
-      closed = true;
-      player?.release();
-      player = undefined;
-      state.setState({ status: 'loading', error: null, playing: false, passage: null });
-      void loading.then(() => sound?.release());
-    };
-  }
+  watchStretchEnd(state, transport, onStretchEnd);
+  stayAwakeWhilePlaying(state, deps.device.system);
+  state.subscribe(({ playing }) => playing || dropPassage());
 
   return {
+    ...transport,
     state,
-    open,
-    play,
-    pause,
-    seek(positionMs) {
-      // A player that is moved to its end may not report that it has finished.
-      if (isAtEnd(positionMs)) pause();
-      state.setState({ passage: null });
-      return moveTo(clamp(positionMs, 0, state.getState().durationMs || Infinity));
+    play() {
+      const { loop, positionMs } = state.getState();
+      if (loop && !isWithin(loop, positionMs)) playFrom(loop.startMs);
+      else if (isAtEnd(positionMs)) playFrom(0);
+      else transport.play();
     },
-    playPassage,
-    exactPositionMs,
+    seek(toMs) {
+      const { loop, durationMs } = state.getState();
+      const positionMs = clamp(toMs, 0, durationMs || Infinity);
+      // A player that is moved to its end may not report that it has finished.
+      if (isAtEnd(positionMs)) transport.pause();
+      if (loop && !isWithin(loop, positionMs)) state.setState({ loop: null });
+      dropPassage();
+      return transport.seek(positionMs);
+    },
+    setLoop(span) {
+      dropPassage();
+      const loop = span && { startMs: span.startMs, endMs: span.endMs };
+      state.setState({ loop });
+      if (loop && state.getState().playing && !isWithin(loop, transport.exactPositionMs()))
+        playFrom(loop.startMs);
+    },
+    async playPassage({ startMs, endMs }) {
+      dropPassage();
+      playFrom(startMs);
+      const { loop, playing } = state.getState();
+      if (!playing || (loop && isWithin(loop, startMs))) return false;
+      state.setState({ loop: null, passage: { startMs, endMs } });
+      return new Promise((resolve) => (settlePassage = resolve));
+    },
   };
 }

@@ -4,7 +4,8 @@ import type { Device } from '@/device/types';
 import type { WarmUpPlan } from '@/rules/warmUp';
 import type { ServiceDeps } from '@/services/deps';
 import { warnAndCarryOn } from '@/utils/errors';
-import { createPlayback, type Playback, type Sound } from './playback';
+import { createPlayback, type Playback } from './playback';
+import type { Sound } from './transport';
 
 async function writeTones({ files, system }: Device, plan: WarmUpPlan): Promise<Sound> {
   const name = `${system.newId()}.wav`;
@@ -22,9 +23,5 @@ async function writeTones({ files, system }: Device, plan: WarmUpPlan): Promise<
 
 /** The whole warm-up is one file, so its timing is the audio's own. `onEnded` follows its last breath. */
 export function createWarmUpPlayback(deps: ServiceDeps, plan: WarmUpPlan, onEnded?: () => void): Playback {
-  return createPlayback(
-    deps,
-    () => writeTones(deps.device, plan),
-    (_heardMs, ended) => ended && onEnded?.(),
-  );
+  return createPlayback(deps, () => writeTones(deps.device, plan), onEnded);
 }

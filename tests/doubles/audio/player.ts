@@ -1,13 +1,23 @@
-/** expo-audio's AudioPlayer, after AudioPlayer.swift and BaseAudioPlayer.kt. */
+/** expo-audio's AudioPlayer, after AudioPlayer.swift, BaseAudioPlayer.kt and the two AudioModules. */
 import { disk, pathOf } from '../disk';
-import { app, isIos, native, SharedObject } from '../process';
+import { app, isIos, native, SharedObject, volatile } from '../process';
 import { type Component, hardware, session, type Signal } from './hardware';
 import { decode } from './wavFile';
+
+const focus = volatile(() => ({ holders: new Set<AudioPlayer>() }));
+
+/** Whether a player has Android's audio focus or iOS's session, which keeps other apps' music stopped. */
+export const holdsAudioFocus = () => focus.holders.size > 0;
+
+/** On Android, reading a player's property blocks JavaScript until the UI thread has answered. */
+export const blockingReads = volatile(() => ({ count: 0 }));
 
 export class AudioPlayer extends SharedObject implements Component {
   audio: ReturnType<typeof decode> = null;
   positionMs = 0;
   playing = false;
+  speed = 1;
+  keepsPitch = true;
   /** Android keeps this at the end, so a seek starts it again. */
   private playWhenReady = false;
   private pausedBySystem = false;
@@ -16,6 +26,7 @@ export class AudioPlayer extends SharedObject implements Component {
   constructor(
     readonly uri: string,
     private updateInterval: number,
+    private keepAudioSessionActive = false,
   ) {
     super();
     if (!app.dying) session.components.add(this);
@@ -32,11 +43,13 @@ export class AudioPlayer extends SharedObject implements Component {
 
   get paused() {
     this.use();
+    blockingReads.count++;
     return !this.playing;
   }
 
   get currentTime() {
     this.use();
+    blockingReads.count++;
     return this.positionMs / 1000;
   }
 
@@ -56,6 +69,7 @@ export class AudioPlayer extends SharedObject implements Component {
       playing,
       isLoaded,
       currentTime: this.positionMs / 1000,
+      playbackRate: this.speed,
       didJustFinish: false,
       error: null,
     };
@@ -70,10 +84,15 @@ export class AudioPlayer extends SharedObject implements Component {
     this.update();
   }
 
+  private yieldFocus() {
+    if (!this.keepAudioSessionActive) focus.holders.delete(this);
+  }
+
   /** During a call it does nothing and reports nothing. Android starts it when the call ends. */
   play() {
     this.use();
     if (!isIos && hardware.call) this.pausedBySystem = true;
+    focus.holders.add(this);
     this.setPlaying(true);
   }
 
@@ -82,6 +101,14 @@ export class AudioPlayer extends SharedObject implements Component {
     this.use();
     if (!isIos) this.pausedBySystem = false;
     this.setPlaying(false);
+    this.yieldFocus();
+  }
+
+  /** It doesn't start a paused player. iOS's lowest quality is a tape's, where the pitch falls with the speed. */
+  setPlaybackRate(rate: number, quality?: 'low' | 'medium' | 'high') {
+    this.use();
+    this.speed = Math.min(2, Math.max(isIos ? 0 : 0.1, rate));
+    this.keepsPitch = !isIos || quality !== 'low';
   }
 
   /** Without tolerances iOS may land anywhere near; here, on the second before. Android keeps whole ms. */
@@ -98,15 +125,19 @@ export class AudioPlayer extends SharedObject implements Component {
 
   release() {
     session.components.delete(this);
+    focus.holders.delete(this);
     super.release();
   }
 
   advance(_signal: Signal, fromMs: number, toMs: number) {
     if (!this.playing) return;
-    this.positionMs = Math.min(this.durationMs, this.positionMs + toMs - fromMs);
-    this.sinceUpdateMs += toMs - fromMs;
+    const playedMs = this.speed * (toMs - fromMs);
+    this.positionMs = Math.min(this.durationMs, this.positionMs + playedMs);
+    // iOS's interval is in the audio's time, and Android's in the clock's.
+    this.sinceUpdateMs += isIos ? playedMs : toMs - fromMs;
     if (this.positionMs === this.durationMs) {
       this.playing = false;
+      this.yieldFocus();
       this.update({ didJustFinish: true });
     } else if (this.sinceUpdateMs >= this.updateInterval) this.update();
   }

@@ -14,6 +14,8 @@ function clockPlayer() {
   const restart = (atMs, playing) => ([fromMs, since] = [atMs, playing ? Date.now() : null]);
   return {
     positionMs,
+    estimatedPositionMs: positionMs,
+    setSpeed() {},
     play: () => restart(positionMs(), true),
     pause: () => restart(positionMs(), false),
     seek: async (toMs) => restart(toMs, since !== null),
@@ -29,7 +31,8 @@ beforeEach(async () => {
   global.requestAnimationFrame = (draw) => setTimeout(draw, 16);
   global.cancelAnimationFrame = clearTimeout;
   const sound = { uri: 'take.wav', durationMs: takeMs, release() {} };
-  playback = createPlayback({ device: { speaker: { load: async () => clockPlayer() } } }, async () => sound);
+  const device = { speaker: { load: async () => clockPlayer() }, system: { stayAwake: () => () => {} } };
+  playback = createPlayback({ device }, async () => sound);
   playback.open();
   timeline = createTimeline(playback, { startMs: 0, spanMs: 8_000, takeMs });
   close = timeline.open();

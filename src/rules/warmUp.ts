@@ -2,52 +2,67 @@ import { pitchAlong, type Tone } from '@/audio/tones';
 import { type Exercise, EXERCISES, START_NOTES, TEMPOS } from '@/constants/exercises';
 import { clamp } from '@/utils/numbers';
 
-const MAX_RISE_SEMITONES = 12;
+const DEFAULT_RISE_SEMITONES = 12;
 /** C6. */
-const TOP_MIDI = 84;
+const HIGHEST_MIDI = 84;
 const BREATH_BEATS = 2;
 const MIN_BREATH_MS = 1_200;
 
 export interface WarmUpChoice {
   exercise: Exercise;
   startMidi: number;
+  /** The highest note of the last round. */
+  topMidi: number;
   bpm: number;
 }
 
 export interface WarmUpPlan {
   tones: (Tone & { round: number })[];
   rounds: number;
+  roundMs: number;
   durationMs: number;
 }
 
-/** Null for an unknown exercise. What is missing takes its default, and the rest is kept within limits. */
+/** The top note can be as low as the first round's, which makes that the only round. */
+export const topNotesFor = ({ intervals }: Exercise, startMidi: number): typeof START_NOTES => ({
+  min: startMidi + Math.max(...intervals),
+  max: HIGHEST_MIDI,
+  step: 1,
+});
+
+/** What is missing takes its default, and the rest is kept within limits. */
+export function fitWarmUp({
+  exercise,
+  ...asked
+}: Partial<WarmUpChoice> & { exercise: Exercise }): WarmUpChoice {
+  const startMidi = clamp(asked.startMidi ?? exercise.defaultStartMidi, START_NOTES.min, START_NOTES.max);
+  const topNotes = topNotesFor(exercise, startMidi);
+  return {
+    exercise,
+    startMidi,
+    topMidi: clamp(asked.topMidi ?? topNotes.min + DEFAULT_RISE_SEMITONES, topNotes.min, topNotes.max),
+    bpm: clamp(asked.bpm ?? exercise.bpm, TEMPOS.min, TEMPOS.max),
+  };
+}
+
 export function chooseWarmUp(asked: {
   exerciseId?: string;
   startMidi?: number;
   bpm?: number;
 }): WarmUpChoice | null {
   const exercise = EXERCISES.find(({ id }) => id === asked.exerciseId);
-  if (!exercise) return null;
-  return {
-    exercise,
-    startMidi: clamp(
-      Math.round(asked.startMidi || exercise.defaultStartMidi),
-      START_NOTES.min,
-      START_NOTES.max,
-    ),
-    bpm: clamp(asked.bpm || exercise.bpm, TEMPOS.min, TEMPOS.max),
-  };
+  return exercise ? fitWarmUp({ exercise, ...asked }) : null;
 }
 
-/** Each round is a semitone higher, for an octave or until a note would pass C6. */
-export function planWarmUp({ exercise, startMidi, bpm }: WarmUpChoice): WarmUpPlan {
+/** Each round is a semitone higher, until one reaches the top note. */
+export function planWarmUp({ exercise, startMidi, topMidi, bpm }: WarmUpChoice): WarmUpPlan {
   const { intervals, glides, beatsPerStep } = exercise;
   const beatMs = 60_000 / bpm;
   const breathMs = Math.max(MIN_BREATH_MS, Math.round(BREATH_BEATS * beatMs));
   const paths = glides ? [intervals] : intervals.map((interval) => [interval]);
   const lengthMs = Math.round(beatsPerStep * beatMs * (glides ? intervals.length - 1 : 1));
   const roundMs = paths.length * lengthMs + breathMs;
-  const rounds = 1 + Math.min(MAX_RISE_SEMITONES, TOP_MIDI - startMidi - Math.max(...intervals));
+  const rounds = 1 + topMidi - topNotesFor(exercise, startMidi).min;
 
   const tones = Array.from({ length: rounds }, (_, round) =>
     paths.map((path, step) => ({
@@ -57,7 +72,7 @@ export function planWarmUp({ exercise, startMidi, bpm }: WarmUpChoice): WarmUpPl
       path: path.map((interval) => startMidi + round + interval),
     })),
   ).flat();
-  return { tones, rounds, durationMs: rounds * roundMs };
+  return { tones, rounds, roundMs, durationMs: rounds * roundMs };
 }
 
 /** What is sounding at a moment of the plan. `midi` is null during a breath. */

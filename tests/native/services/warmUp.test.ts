@@ -6,7 +6,7 @@ import { phone } from '../../doubles/phone';
 import { finishTake, hzBySecond, launch, relaunch } from '../../support/journal';
 
 /** One round, since it starts an octave under the top note. */
-const plan = planWarmUp({ exercise: EXERCISES[0], startMidi: 72, bpm: 120 });
+const plan = planWarmUp({ exercise: EXERCISES[0], startMidi: 72, topMidi: 84, bpm: 120 });
 
 test('tones play to their end, say so once, and leave no file', async () => {
   const onEnded = jest.fn();

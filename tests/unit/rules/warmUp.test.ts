@@ -2,11 +2,12 @@ import { analyze } from '@/analysis';
 import { midiOfHz } from '@/audio/noteNames';
 import { renderTones, TONE_RATE_HZ } from '@/audio/tones';
 import { EXERCISES, START_NOTES, TEMPOS } from '@/constants/exercises';
-import { cueAt, planWarmUp } from '@/rules/warmUp';
+import { cueAt, fitWarmUp, planWarmUp } from '@/rules/warmUp';
 
 const [ARPEGGIO, SCALE, SIRENS, TRILL] = EXERCISES;
 const SAMPLES_PER_MS = TONE_RATE_HZ / 1000;
 
+const planOf = (asked) => planWarmUp(fitWarmUp(asked));
 const notesOf = (plan, round: number) =>
   plan.tones.filter((tone) => tone.round === round).flatMap(({ path }) => path);
 
@@ -16,32 +17,46 @@ test.each([
   [SIRENS, [48, 60, 48]],
   [TRILL, [48]],
 ])('$name rises a semitone each round, for an octave or up to C6', (exercise, notes) => {
-  const plan = planWarmUp({ exercise, startMidi: 48, bpm: 100 });
+  const plan = planOf({ exercise, startMidi: 48, bpm: 100 });
   expect([plan.rounds, notesOf(plan, 0), notesOf(plan, 1)]).toEqual([
     13,
     notes,
     notes.map((note) => note + 1),
   ]);
-  const highest = planWarmUp({ exercise, startMidi: START_NOTES.max, bpm: 100 });
+  const highest = planOf({ exercise, startMidi: START_NOTES.max, bpm: 100 });
   expect(Math.max(...notesOf(highest, highest.rounds - 1))).toBe(84);
 });
 
+test.each(EXERCISES)('$name ends on the top note that was set', (exercise) => {
+  const plan = planOf({ exercise, startMidi: 60, topMidi: 77 });
+  expect(Math.max(...plan.tones.flatMap(({ path }) => path))).toBe(77);
+});
+
+test('a top note under the first round’s gives way, and stored nonsense is brought within limits', () => {
+  expect(planOf({ exercise: ARPEGGIO, startMidi: 62, topMidi: 72 }).rounds).toBe(1);
+  expect(fitWarmUp({ exercise: SCALE, startMidi: 0, topMidi: 200, bpm: -5 })).toMatchObject({
+    startMidi: START_NOTES.min,
+    topMidi: 84,
+    bpm: TEMPOS.min,
+  });
+});
+
 test('the cue follows the notes, the glide and the breath between rounds', () => {
-  const arpeggio = planWarmUp({ exercise: ARPEGGIO, startMidi: 48, bpm: 60 });
+  const arpeggio = planOf({ exercise: ARPEGGIO, startMidi: 48, bpm: 60 });
   expect([0, 3_500, 7_000, 9_000].map((ms) => cueAt(arpeggio, ms))).toEqual([
     { round: 0, midi: 48 },
     { round: 0, midi: 60 },
     { round: 0, midi: null },
     { round: 1, midi: 49 },
   ]);
-  const sirens = planWarmUp({ exercise: SIRENS, startMidi: 48, bpm: 60 });
+  const sirens = planOf({ exercise: SIRENS, startMidi: 48, bpm: 60 });
   expect([1_500, 3_000, 4_500].map((ms) => cueAt(sirens, ms).midi)).toEqual([54, 60, 54]);
 });
 
 describe.each(
   EXERCISES.flatMap((exercise) => [START_NOTES.min, 70].map((startMidi) => ({ exercise, startMidi }))),
 )('$exercise.name from MIDI $startMidi', (choice) => {
-  const plan = planWarmUp({ ...choice, bpm: TEMPOS.max });
+  const plan = planOf({ ...choice, bpm: TEMPOS.max });
   const tones = plan.tones.filter(({ round }) => round < 3);
   let samples: Int16Array;
   beforeAll(async () => {

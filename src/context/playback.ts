@@ -20,9 +20,10 @@ export function useTakePlayback({ id, filePath }: PlayableTake): Playback {
   );
 }
 
-export function useDraftPlayback(filePath: string): Playback {
+/** `findFile` must be stable. It resolves to the name of the unsaved take's file, once that is whole. */
+export function useDraftPlayback(findFile: () => Promise<string>): Playback {
   const journal = useJournal();
-  return useOpened(useMemo(() => createDraftPlayback(journal, filePath), [journal, filePath]));
+  return useOpened(useMemo(() => createDraftPlayback(journal, findFile), [journal, findFile]));
 }
 
 /** `plan` and `onEnded` must be stable: a new one renders the tones again. */

@@ -20,8 +20,8 @@ async function locateAudio(folder: Folder, filePath: string): Promise<Sound> {
 }
 
 /** Plays a take that isn't saved yet, which is no listen. */
-export const createDraftPlayback = (deps: ServiceDeps, filePath: string): Playback =>
-  createPlayback(deps, () => locateAudio(deps.device.files.audio, filePath));
+export const createDraftPlayback = (deps: ServiceDeps, findFile: () => Promise<string>): Playback =>
+  createPlayback(deps, async () => locateAudio(deps.device.files.audio, await findFile()));
 
 /** A visit to a take's player. It is one listen, after 5 s of real playing or at the end of a shorter take. */
 export function createTakePlayback(deps: ServiceDeps, archive: Archive, take: PlayableTake): Playback {

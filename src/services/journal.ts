@@ -17,15 +17,19 @@ import { loadReminders, type Reminders } from './reminders';
 import { loadStored, type StoredValue } from './storedValue';
 import { createStudio, type Studio } from './studio/studio';
 import { type Archive, createArchive } from './takes/archive';
+import { createMarks, type Marks } from './takes/marks';
+import { loadWarmUps, type WarmUps } from './warmUps';
 import { createWipe, type Wipe } from './wipe';
 
 interface Services {
   archive: Archive;
+  marks: Marks;
   recorder: Recorder;
   studio: Studio;
   habit: Habit;
   subscription: Subscription;
   reminders: Reminders;
+  warmUps: WarmUps;
   outbox: Outbox;
   onboarded: StoredValue<boolean>;
   wipe: Wipe;
@@ -45,9 +49,10 @@ export interface JournalOptions {
 
 async function loadServices(deps: ServiceDeps, { feedbackUrl, billing }: JournalOptions): Promise<Services> {
   const { device } = deps;
-  const [habit, reminders, onboarded, subscription] = await Promise.all([
+  const [habit, reminders, warmUps, onboarded, subscription] = await Promise.all([
     loadHabit(deps),
     loadReminders(device),
+    loadWarmUps(device.keyValue),
     loadStored(device.keyValue, 'onboarded'),
     loadSubscription(device, billing ?? (await loadLocalBilling(device.keyValue))),
   ]);
@@ -63,13 +68,15 @@ async function loadServices(deps: ServiceDeps, { feedbackUrl, billing }: Journal
     archive,
     habit,
     reminders,
+    warmUps,
     onboarded,
     subscription,
     afterSave,
+    marks: createMarks(deps),
     recorder: createRecorder(deps, afterSave),
     studio: createStudio(deps, subscription),
     outbox: createOutbox(deps, feedbackEndpoint(feedbackUrl)),
-    wipe: createWipe(deps, [reminders, habit, onboarded]),
+    wipe: createWipe(deps, [reminders, habit, warmUps, onboarded]),
   };
 }
 

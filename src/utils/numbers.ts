@@ -6,3 +6,15 @@ export const greatest = <Item>(items: Item[], measure: (item: Item) => number): 
     (best, item) => (best !== null && measure(best) >= measure(item) ? best : item),
     null,
   );
+
+/** By bisection, the first of `count` indexes from which `holds` stays true; `count` if there is none. */
+export function firstWhere(count: number, holds: (index: number) => boolean): number {
+  let low = 0;
+  let high = count;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (holds(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}

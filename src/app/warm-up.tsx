@@ -1,6 +1,5 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { noteName } from '@/audio/noteNames';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
@@ -9,17 +8,15 @@ import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { Cue } from '@/components/warmups/Cue';
 import { START_NOTES, TEMPOS } from '@/constants/exercises';
-import { useWarmUpPlayback } from '@/context/playback';
 import { type ScreenProps, useStack } from '@/context/routes';
+import { useAdjustableWarmUp, useWarmUpChoice } from '@/context/warmUps';
 import { Headphones, Mic, Music, Play, Stop } from '@/lib/icons';
-import { chooseWarmUp, planWarmUp, type WarmUpChoice } from '@/rules/warmUp';
+import { nameInKey, topNotesFor, type WarmUpChoice } from '@/rules/warmUp';
 
 function WarmUp({ initial }: { initial: WarmUpChoice }): ReactNode {
   const stack = useStack();
-  const [choice, setChoice] = useState(initial);
-  const { exercise, startMidi, bpm } = choice;
-  const plan = useMemo(() => planWarmUp(choice), [choice]);
-  const playback = useWarmUpPlayback(plan);
+  const { choice, plan, playback, adjust } = useAdjustableWarmUp(initial);
+  const { exercise, startMidi, topMidi, bpm } = choice;
   const playing = useStore(playback.state, (state) => state.playing);
 
   function stop(): void {
@@ -40,7 +37,7 @@ function WarmUp({ initial }: { initial: WarmUpChoice }): ReactNode {
         variant="outline"
         icon={Mic}
         label="Record while doing"
-        onPress={() => stack.navigate('Recorder', { exerciseId: exercise.id, startMidi, bpm })}
+        onPress={() => stack.navigate('Recorder', { exerciseId: exercise.id })}
       />
     </>
   );
@@ -52,16 +49,23 @@ function WarmUp({ initial }: { initial: WarmUpChoice }): ReactNode {
         <Stepper
           label="Start note"
           value={startMidi}
-          text={noteName(startMidi)}
+          text={nameInKey(startMidi, startMidi)}
           range={START_NOTES}
-          onChange={(midi) => setChoice({ ...choice, startMidi: midi })}
+          onChange={(midi) => adjust({ startMidi: midi })}
+        />
+        <Stepper
+          label="Top note"
+          value={topMidi}
+          text={nameInKey(topMidi, startMidi + plan.rounds - 1)}
+          range={topNotesFor(exercise, startMidi)}
+          onChange={(midi) => adjust({ topMidi: midi })}
         />
         <Stepper
           label="Tempo"
           value={bpm}
           text={`${bpm} bpm`}
           range={TEMPOS}
-          onChange={(tempo) => setChoice({ ...choice, bpm: tempo })}
+          onChange={(tempo) => adjust({ bpm: tempo })}
         />
       </Card>
       <Banner
@@ -73,7 +77,7 @@ function WarmUp({ initial }: { initial: WarmUpChoice }): ReactNode {
 }
 
 export function WarmUpScreen({ route }: ScreenProps<'WarmUp'>): ReactNode {
-  const initial = chooseWarmUp(route.params);
+  const initial = useWarmUpChoice(route.params.exerciseId);
   if (initial) return <WarmUp key={initial.exercise.id} initial={initial} />;
   return (
     <Screen title="Warm-up">

@@ -56,11 +56,15 @@ function sound(out: Int16Array, path: number[], cycle: Int16Array): void {
 }
 
 /** Renders each distinct tone once, and copies it wherever it comes again. */
-export async function renderTones(tones: Tone[], durationMs: number): Promise<Int16Array> {
+export async function renderTones(
+  tones: Tone[],
+  durationMs: number,
+  signal?: AbortSignal,
+): Promise<Int16Array> {
   const samples = new Int16Array(durationMs * SAMPLES_PER_MS);
   const cycle = oneCycle();
   const rendered = new Map<string, Int16Array>();
-  const pace = createPacer();
+  const pace = createPacer(signal);
   for (const { startMs, lengthMs, path } of tones) {
     const place = samples.subarray(startMs * SAMPLES_PER_MS, (startMs + lengthMs) * SAMPLES_PER_MS);
     const key = `${lengthMs} ${path}`;

@@ -1,3 +1,4 @@
+import { spellNote } from '@/audio/noteNames';
 import { pitchAlong, type Tone } from '@/audio/tones';
 import { type Exercise, EXERCISES, START_NOTES, TEMPOS } from '@/constants/exercises';
 import { clamp } from '@/utils/numbers';
@@ -5,6 +6,8 @@ import { clamp } from '@/utils/numbers';
 const DEFAULT_RISE_SEMITONES = 12;
 /** C6. */
 const HIGHEST_MIDI = 84;
+/** The major keys of D♭, E♭, F, A♭ and B♭, by their first note's place in the octave. */
+const FLAT_KEYS = [1, 3, 5, 8, 10];
 const BREATH_BEATS = 2;
 const MIN_BREATH_MS = 1_200;
 
@@ -18,6 +21,7 @@ export interface WarmUpChoice {
 
 export interface WarmUpPlan {
   tones: (Tone & { round: number })[];
+  startMidi: number;
   rounds: number;
   roundMs: number;
   durationMs: number;
@@ -72,7 +76,7 @@ export function planWarmUp({ exercise, startMidi, topMidi, bpm }: WarmUpChoice):
       path: path.map((interval) => startMidi + round + interval),
     })),
   ).flat();
-  return { tones, rounds, roundMs, durationMs: rounds * roundMs };
+  return { tones, startMidi, rounds, roundMs, durationMs: rounds * roundMs };
 }
 
 /** What is sounding at a moment of the plan. `midi` is null during a breath. */
@@ -81,3 +85,7 @@ export function cueAt({ tones }: WarmUpPlan, positionMs: number): { round: numbe
   const share = (positionMs - tone.startMs) / tone.lengthMs;
   return { round: tone.round, midi: share < 1 ? pitchAlong(tone.path, share) : null };
 }
+
+/** A note's name in the major key of the round that starts on `keyMidi`. */
+export const nameInKey = (midi: number, keyMidi: number): string =>
+  spellNote(midi, FLAT_KEYS.includes(keyMidi % 12) ? 'flats' : 'sharps');

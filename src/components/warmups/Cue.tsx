@@ -1,12 +1,11 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { noteName } from '@/audio/noteNames';
 import { Card } from '@/components/ui/card';
 import { ProblemText } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { useWarmUpPlayback } from '@/context/playback';
 import { useRecorder, useRecorderState } from '@/context/recorder';
-import { cueAt, type WarmUpPlan } from '@/rules/warmUp';
+import { cueAt, nameInKey, type WarmUpPlan } from '@/rules/warmUp';
 import type { Playback } from '@/services/playback/playback';
 import { warnAndCarryOn } from '@/utils/errors';
 
@@ -16,7 +15,7 @@ export function Cue({ plan, playback }: { plan: WarmUpPlan; playback: Playback }
   const { round, midi } = cueAt(plan, positionMs);
   return (
     <Card className="items-center gap-1">
-      <Text kind="hero">{midi === null ? 'Breathe' : noteName(midi)}</Text>
+      <Text kind="hero">{midi === null ? 'Breathe' : nameInKey(midi, plan.startMidi + round)}</Text>
       <Text kind="caption">{`Round ${round + 1} of ${plan.rounds}`}</Text>
       <ProblemText text={error && `The tones can’t be played. ${error}`} />
     </Card>

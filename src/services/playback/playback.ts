@@ -5,7 +5,7 @@ import { isWithin } from '@/rules/listening';
 import type { ServiceDeps } from '@/services/deps';
 import { clamp } from '@/utils/numbers';
 import { type PlaybackState, UNLOADED } from './playbackState';
-import { createTransport, type Sound, type Transport } from './transport';
+import { createTransport, type Locate, type Transport } from './transport';
 
 /** A transport that can also repeat a stretch, or play one once. A seek outside the loop ends the loop. */
 export interface Playback extends Transport {
@@ -53,11 +53,7 @@ function stayAwakeWhilePlaying(state: StoreApi<PlaybackState>, system: System): 
 }
 
 /** `onEnded` is told each time that the sound plays out to its very end. */
-export function createPlayback(
-  deps: ServiceDeps,
-  locate: () => Promise<Sound>,
-  onEnded?: () => void,
-): Playback {
+export function createPlayback(deps: ServiceDeps, locate: Locate, onEnded?: () => void): Playback {
   const state = createStore(() => UNLOADED);
   const transport = createTransport(deps, state, locate, onSoundEnd);
   let settlePassage: ((completed: boolean) => void) | undefined;

@@ -11,6 +11,9 @@ export interface Sound {
   release(): void;
 }
 
+/** Finds or makes the sound. `signal` aborts when it is no longer wanted. */
+export type Locate = (signal: AbortSignal) => Promise<Sound>;
+
 /** Commands given while the sound is loading apply once it has loaded. */
 export interface Transport {
   /** Loads the sound, and returns the function that stops and frees it. */
@@ -32,7 +35,7 @@ const MAX_STEP_MS = 1_500;
 export function createTransport(
   { device, notices }: ServiceDeps,
   state: StoreApi<PlaybackState>,
-  locate: () => Promise<Sound>,
+  locate: Locate,
   onEnded: () => void,
 ): Transport {
   let player: Player | undefined;
@@ -92,22 +95,23 @@ export function createTransport(
   }
 
   function open(): () => void {
-    let closed = false;
+    const visit = new AbortController();
+    const { signal } = visit;
     let sound: Sound | undefined;
     const loading = (async () => {
-      sound = await locate();
-      const loaded = await device.speaker.load(sound.uri, (status) => closed || onStatus(status));
-      if (closed) return loaded.release();
+      sound = await locate(signal);
+      const loaded = await device.speaker.load(sound.uri, (status) => signal.aborted || onStatus(status));
+      if (signal.aborted) return loaded.release();
       player = loaded;
       const { positionMs, speed } = state.getState();
       player.setSpeed(speed);
       state.setState({ status: 'ready', durationMs: sound.durationMs });
       if (positionMs > 0) await seek(positionMs);
       else startWhenInPlace();
-    })().catch((error) => closed || fail(error));
+    })().catch((error) => signal.aborted || fail(error));
 
     return () => {
-      closed = true;
+      visit.abort();
       player?.release();
       player = undefined;
       state.setState({ status: 'loading', error: null, playing: false });

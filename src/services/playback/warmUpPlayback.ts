@@ -7,9 +7,10 @@ import { warnAndCarryOn } from '@/utils/errors';
 import { createPlayback, type Playback } from './playback';
 import type { Sound } from './transport';
 
-async function writeTones({ files, system }: Device, plan: WarmUpPlan): Promise<Sound> {
+async function writeTones({ files, system }: Device, plan: WarmUpPlan, signal: AbortSignal): Promise<Sound> {
   const name = `${system.newId()}.wav`;
-  await files.scratch.put(name, encodeWav(await renderTones(plan.tones, plan.durationMs), TONE_RATE_HZ));
+  const samples = await renderTones(plan.tones, plan.durationMs, signal);
+  await files.scratch.put(name, encodeWav(samples, TONE_RATE_HZ));
   const { uri, release } = await files.scratch.locate(name);
   return {
     uri,
@@ -23,5 +24,5 @@ async function writeTones({ files, system }: Device, plan: WarmUpPlan): Promise<
 
 /** The whole warm-up is one file, so its timing is the audio's own. `onEnded` follows its last breath. */
 export function createWarmUpPlayback(deps: ServiceDeps, plan: WarmUpPlan, onEnded?: () => void): Playback {
-  return createPlayback(deps, () => writeTones(deps.device, plan), onEnded);
+  return createPlayback(deps, (signal) => writeTones(deps.device, plan, signal), onEnded);
 }

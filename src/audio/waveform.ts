@@ -24,10 +24,13 @@ function loudest(samples: Int16Array): number {
  * A take's outline, as stored: base64 of 240 bytes, each 255 × √(peak / full scale) for an equal slice
  * of the take. The root keeps the shape of a quiet take.
  */
-export async function measurePeaks({ sampleCount, read }: AudioReader): Promise<string> {
+export async function measurePeaks(
+  { sampleCount, read }: Pick<AudioReader, 'sampleCount' | 'read'>,
+  signal?: AbortSignal,
+): Promise<string> {
   const edge = (slice: number): number => Math.floor((slice * sampleCount) / PEAK_COUNT);
   const peaks = new Uint8Array(PEAK_COUNT);
-  const pace = createPacer();
+  const pace = createPacer(signal);
   const slicesPerRead = Math.ceil((PEAK_COUNT * READ_SAMPLES) / Math.max(1, sampleCount));
   for (let first = 0; first < PEAK_COUNT; first += slicesPerRead) {
     const end = Math.min(PEAK_COUNT, first + slicesPerRead);
@@ -40,6 +43,23 @@ export async function measurePeaks({ sampleCount, read }: AudioReader): Promise<
     await pace();
   }
   return encode(peaks.buffer);
+}
+
+export interface Stretch {
+  startMs: number;
+  spanMs: number;
+}
+
+/** The outline of part of a take, in as much detail as the whole one's. */
+export function measureStretch(
+  audio: AudioReader,
+  { startMs, spanMs }: Stretch,
+  signal?: AbortSignal,
+): Promise<string> {
+  const samplesIn = (ms: number): number => Math.round((ms * audio.rateHz) / 1000);
+  const offset = Math.min(audio.sampleCount, samplesIn(startMs));
+  const sampleCount = Math.min(audio.sampleCount - offset, samplesIn(spanMs));
+  return measurePeaks({ sampleCount, read: (first, count) => audio.read(offset + first, count) }, signal);
 }
 
 /** A take whose loudest moment is under this (−42 dBFS) is not stretched to full height. */

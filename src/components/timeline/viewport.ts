@@ -61,3 +61,16 @@ export function following(view: Viewport, playheadMs: number, stopMs: number): V
   const staysOnPage = shareOf(view, playheadMs) < 1 - MARGIN || shows(view, stopMs);
   return shows(view, playheadMs) && staysOnPage ? view : placed(view, playheadMs, MARGIN);
 }
+
+/**
+ * A view in which a span's ends can be dragged either way. The view stays as it is while the span fills a
+ * quarter of it and is clear of its edges; otherwise the span gets the middle half.
+ */
+export function framing(view: Viewport, { startMs, endMs }: Span): Viewport {
+  const lengthMs = endMs - startMs;
+  const marginMs = MARGIN * view.spanMs;
+  const clear =
+    shows(view, Math.max(0, startMs - marginMs)) && shows(view, Math.min(view.takeMs, endMs + marginMs));
+  if (clear && lengthMs >= view.spanMs / 4) return view;
+  return placed({ ...view, spanMs: Math.min(view.takeMs, 2 * lengthMs) }, startMs, 1 / 4);
+}

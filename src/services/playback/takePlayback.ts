@@ -1,3 +1,4 @@
+import { measureStretch, type Stretch } from '@/audio/waveform';
 import { LISTEN_MS } from '@/constants/limits';
 import type { Take } from '@/db/takes';
 import type { Folder } from '@/device/files/types';
@@ -18,6 +19,15 @@ async function locateAudio(folder: Folder, filePath: string): Promise<Sound> {
   if (sampleCount === 0) throw new Error('The audio file is damaged. It holds no audio.');
   return { ...(await folder.locate(filePath)), durationMs };
 }
+
+/** For a waveform that is zoomed in, where the stored outline would be too coarse. */
+export const readStretchPeaks = (
+  { device }: ServiceDeps,
+  filePath: string,
+  stretch: Stretch,
+  signal: AbortSignal,
+): Promise<string> =>
+  withTakeAudio(device.files.audio, filePath, (audio) => measureStretch(audio, stretch, signal));
 
 /** Plays a take that isn't saved yet, which is no listen. */
 export const createDraftPlayback = (deps: ServiceDeps, findFile: () => Promise<string>): Playback =>

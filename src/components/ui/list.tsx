@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps, View } from 'react-native';
 import { COLUMN } from './screen';
 
@@ -6,7 +6,7 @@ import { COLUMN } from './screen';
 const Gap = (): ReactNode => <View className="h-3" />;
 
 /** A virtualised list as a screen's body. */
-export function List<Item>(props: FlatListProps<Item>): ReactNode {
+export function List<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
   return (
     <FlatList
       contentContainerClassName={`${COLUMN} px-4 pb-6 pt-2`}

@@ -2,17 +2,19 @@ import { LEVEL_BINS, percentilesOf, PITCH_BINS } from '@/analysis/percentiles';
 import { voicedRuns } from '@/analysis/runs';
 import type { Steps } from '@/analysis/steps';
 import type { HeldNote, Traces, VoiceAnalysis } from '@/analysis/types';
+import { greatest } from '@/utils/numbers';
 import { centreLineOf } from './centreLine';
 import { findPhrases } from './phrases';
 import { findHeldNotes } from './sustain';
 
 const MIN_VOICED_SHARE = 0.1;
 
-const greatest = (notes: HeldNote[], measure: (note: HeldNote) => number): HeldNote | null =>
-  notes.reduce<HeldNote | null>((best, note) => (best && measure(best) >= measure(note) ? best : note), null);
-
 /** What the traces say about the singing, or null when there is too little of it. */
-export function* summarize(traces: Traces, sungDbfs: number): Steps<VoiceAnalysis | null> {
+export function* summarize(
+  traces: Traces,
+  sungDbfs: number,
+  trebleDbfs?: Float32Array,
+): Steps<VoiceAnalysis | null> {
   const { midi, dbfs } = traces;
   const runs = yield* voicedRuns(midi);
   const voicedCount = runs.reduce((count, { from, to }) => count + to - from, 0);

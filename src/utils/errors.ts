@@ -3,7 +3,7 @@ const withCauses = (error: unknown): unknown[] =>
   error instanceof Error && error.cause ? [error, ...withCauses(error.cause)] : [error];
 
 /** As Android, iOS, SQLite and the browsers put it. Their libraries pass on only the message. */
-const DISK_FULL = /ENOSPC|no space left|out of space|enough space|Code=640|disk is full|quota/i;
+const DISK_FULL = /ENOSPC|no space|out of space|enough space|Code=640|disk is full|quota/i;
 /** A message may quote a title, and a song may be called “Out of Space”. */
 const QUOTED = /“.*”/;
 

@@ -11,8 +11,8 @@ function Analysis({ take }: { take: Take }): ReactNode {
   const progress = useAnalysisProgress(take);
   const status = take.analysisStatus;
   if (status === 'done') return <AnalysisResult take={take} />;
-  if (progress !== undefined) return <AnalysisRunning takeId={take.id} share={progress} />;
-  return status === 'failed' ? <AnalysisFailed /> : <AnalysisOffer take={take} />;
+  if (progress !== undefined) return <AnalysisRunning take={take} share={progress} />;
+  return status === 'failed' ? <AnalysisFailed take={take} /> : <AnalysisOffer take={take} />;
 }
 
 export function AnalysisScreen({ route }: ScreenProps<'Analysis'>): ReactNode {

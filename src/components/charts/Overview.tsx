@@ -23,8 +23,8 @@ import { clamp } from '@/utils/numbers';
 import { pitchAxis } from './geometry/axes';
 import { ribbonPath } from './geometry/paths';
 import type { Extremes, Pyramid } from './geometry/pyramid';
-import { GUTTER } from './Plot';
 import { TracePath } from './TracePath';
+import { GUTTER } from './ValueLabels';
 
 const HEIGHT = 44;
 const MIN_FRAME_WIDTH = 12;

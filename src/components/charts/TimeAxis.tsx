@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { shareOf } from '@/components/timeline/viewport';
+import { type Canvas, shareOf } from '@/components/timeline/viewport';
 import { usePalette } from '@/lib/theme';
 import { timeTicks } from './geometry/axes';
-import type { Canvas } from './geometry/paths';
 import { Label } from './Label';
 
 export const TIME_AXIS_HEIGHT = 20;

@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 import { UNITS_PER_POINT } from './geometry/paths';
 
 interface Props {
-  /** In the units of `chartPaths`. */
+  /** In units; see `UNITS_PER_POINT`. */
   path: string;
   ink: string;
   /** In points. */

@@ -12,17 +12,17 @@ import { Mic, MicOff, Chart } from '@/lib/icons';
 import { AnalysisFrame } from './AnalysisFrame';
 import { AnalyzeButton } from './AnalyzeButton';
 
-export function AnalysisRunning({ takeId, share }: { takeId: string; share: number }): ReactNode {
+export function AnalysisRunning({ take, share }: { take: Take; share: number }): ReactNode {
   const studio = useStudio();
   const stack = useStack();
 
   function cancel(): void {
-    studio.cancel(takeId);
+    studio.cancel(take.id);
     stack.goBack();
   }
 
   return (
-    <AnalysisFrame>
+    <AnalysisFrame take={take}>
       <View className="w-full max-w-xs grow items-center justify-center gap-3 self-center">
         <Spinner label="Analyzing" />
         <Text kind="row">Analyzing your take</Text>
@@ -38,11 +38,12 @@ export function AnalysisRunning({ takeId, share }: { takeId: string; share: numb
   );
 }
 
-export function AnalysisFailed(): ReactNode {
+export function AnalysisFailed({ take }: { take: Take }): ReactNode {
   const stack = useStack();
   const stillFree = useFreeAnalysisUsed() === false;
   return (
     <AnalysisFrame
+      take={take}
       footer={
         <Button
           size="large"
@@ -66,7 +67,7 @@ export function AnalysisFailed(): ReactNode {
 
 export function AnalysisOffer({ take }: { take: Take }): ReactNode {
   return (
-    <AnalysisFrame footer={<AnalyzeButton take={take} />}>
+    <AnalysisFrame take={take} footer={<AnalyzeButton take={take} />}>
       <Panel
         icon={Chart}
         text="This take has not been analyzed."

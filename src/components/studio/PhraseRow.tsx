@@ -1,72 +1,96 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Phrase } from '@/analysis';
-import type { Timeline } from '@/components/timeline/timeline';
+import type { Phrase, PhraseTag } from '@/analysis';
+import { spellSpan } from '@/audio/noteNames';
+import { Contour } from '@/components/charts/Contour';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { classes } from '@/lib/classes';
 import { Repeat } from '@/lib/icons';
-import { formatLength, formatNoteSpan, formatTimes } from './wording';
+import { type Study, zoomAndHear, zoomTo } from './study';
+import { formatLength, formatTimes } from './wording';
+
+const TAGS: Record<PhraseTag, string> = { longest: 'Longest', highest: 'Highest', loudest: 'Loudest' };
 
 interface Props {
-  timeline: Timeline;
+  study: Study;
   phrase: Phrase;
   /** From 1. */
   number: number;
 }
 
-export const PhraseRow = memo(function PhraseRow({ timeline, phrase, number }: Props): ReactNode {
+export const PhraseRow = memo(function PhraseRow({ study, phrase, number }: Props): ReactNode {
+  const { timeline, highlights } = study;
   const { playback } = timeline;
   const { startMs, endMs } = phrase;
-  const looping = useStore(playback.state, ({ passage }) =>
-    Boolean(passage?.loop && passage.startMs === startMs),
-  );
+  const looping = useStore(playback.state, ({ loop }) => loop?.startMs === startMs && loop.endMs === endMs);
   const current =
-    useStore(playback.state, ({ positionMs }) => positionMs >= startMs && positionMs < endMs) || looping;
+    useStore(playback.state, ({ positionMs }) => positionMs >= startMs && positionMs <= endMs) || looping;
+  const tags = highlights.phraseTags.get(phrase)?.map((tag) => TAGS[tag]) ?? [];
   const times = formatTimes(phrase);
-  const detail = `${formatLength(phrase)} · ${formatNoteSpan(phrase)}`;
+  const detail = `${formatLength(phrase)} · ${spellSpan(phrase, study.spelling)}`;
 
-  function stopLooping(): void {
-    playback.pause();
-    timeline.visit(phrase);
+  function toggleLoop(): void {
+    if (looping) {
+      playback.pause();
+      playback.setLoop(null);
+    } else {
+      zoomTo(timeline, phrase);
+      timeline.loop(phrase);
+    }
   }
 
   return (
     <View
       className={classes(
-        'flex-row items-center rounded-lg border pr-2',
+        'flex-row items-center rounded-lg border pr-1',
         current ? 'border-foreground' : 'border-border',
       )}
     >
-      <Pressable
+      <Touchable
         role="button"
-        aria-label={`Phrase ${number}, ${times}, ${detail}`}
+        aria-label={[`Phrase ${number}`, times, detail, ...tags].join(', ')}
         aria-current={current}
         accessibilityState={{ selected: current }}
-        className="flex-1 flex-row items-center gap-3 p-3 active:opacity-70"
-        onPress={() => timeline.visit(phrase)}
+        className="flex-1 flex-row items-center gap-3 py-2 pl-2 active:opacity-70"
+        onPress={() => zoomAndHear(timeline, phrase)}
       >
-        <View
-          className={classes(
-            'min-h-9 min-w-9 items-center justify-center rounded-md px-1.5',
-            current ? 'bg-primary' : 'bg-secondary',
-          )}
-        >
-          <Text kind="digits" className={current ? 'text-on-primary' : 'text-foreground'}>
-            {number}
-          </Text>
-        </View>
+        <Contour
+          pitches={study.pitches}
+          span={phrase}
+          low={phrase.lowMidi}
+          high={phrase.highMidi}
+          lit={current}
+        />
         <View className="flex-1">
-          <Text kind="label">{times}</Text>
-          <Text kind="caption">{detail}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <Text kind="label">{`Phrase ${number}`}</Text>
+            {tags.map((tag) => (
+              <View key={tag} className="my-0.5 rounded-full bg-secondary px-2 py-0.5">
+                <Text kind="label" className="text-xs">
+                  {tag}
+                </Text>
+              </View>
+            ))}
+          </View>
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text kind="caption" className="text-xs">
+              {times}
+            </Text>
+            <Text kind="caption" className="text-xs">
+              {detail}
+            </Text>
+          </View>
         </View>
-      </Pressable>
+      </Touchable>
       <IconButton
         label={`${looping ? 'Stop looping' : 'Loop'} phrase ${number}`}
         icon={Repeat}
         variant={looping ? 'filled' : 'ghost'}
-        onPress={looping ? stopLooping : () => timeline.hear(phrase, true)}
+        className="h-11 w-11"
+        onPress={toggleLoop}
       />
     </View>
   );

@@ -1,27 +1,49 @@
-import type { HeldNote, Span } from '@/analysis';
-import { noteName } from '@/audio/noteNames';
-import { formatFineClock, formatSeconds } from '@/utils/format';
+import type { Drift, HeldNote, Span, SungNote, Vibrato } from '@/analysis';
+import { type Spelling, spellNote } from '@/audio/noteNames';
+import { countOf, formatFineClock, formatSeconds } from '@/utils/format';
 
 /** Rounded, with a true minus sign. */
 export const formatWhole = (value: number): string => String(Math.round(value)).replace('-', '−');
 
 export const formatLevel = (dbfs: number): string => `${formatWhole(dbfs)} dBFS`;
 
-/** The distance from the nearest note, such as "+12 cents". */
-export function formatCents(midi: number): string {
-  const cents = Math.round(100 * (midi - Math.round(midi)));
-  return `${cents > 0 ? '+' : ''}${formatWhole(cents)} ${Math.abs(cents) === 1 ? 'cent' : 'cents'}`;
-}
-
-/** "A2–E4", or one name when both ends are the same note. */
-export function formatNoteSpan({ lowMidi, highMidi }: { lowMidi: number; highMidi: number }): string {
-  const [low, high] = [noteName(lowMidi), noteName(highMidi)];
-  return low === high ? low : `${low}–${high}`;
-}
-
 export const formatTimes = ({ startMs, endMs }: Span): string =>
   `${formatFineClock(startMs)}–${formatFineClock(endMs)}`;
 
 export const formatLength = ({ startMs, endMs }: Span): string => formatSeconds(endMs - startMs);
 
-export const formatHeld = (note: HeldNote): string => `${formatLength(note)} on ${noteName(note.midi)}`;
+export const formatHeld = (note: HeldNote, spelling: Spelling): string =>
+  `${formatLength(note)} on ${spellNote(note.midi, spelling)}`;
+
+/** The distance from the nearest note, such as "20 cents above". */
+export function formatTuning(midi: number): string {
+  const cents = Math.round(100 * (midi - Math.round(midi)));
+  const distance = countOf(Math.abs(cents), 'cent');
+  return cents === 0 ? distance : `${distance} ${cents > 0 ? 'above' : 'below'}`;
+}
+
+export const formatVibrato = ({ rateHz, extentCents }: Vibrato): string =>
+  `vibrato ${rateHz.toFixed(1)} a second, ±${Math.round(extentCents)} cents`;
+
+/** "C5 · 20 cents above · 1.2 s · vibrato 5.8 a second, ±95 cents" */
+export function describeNote(note: SungNote, spelling: Spelling): string {
+  const vibrato = note.vibrato ? [formatVibrato(note.vibrato)] : [];
+  return [spellNote(note.midi, spelling), formatTuning(note.midi), formatLength(note), ...vibrato].join(
+    ' · ',
+  );
+}
+
+/** A drift is measured no finer than this. */
+const DRIFT_STEP_CENTS = 5;
+
+/** "ends 25 cents lower, 6 dB softer" */
+export function formatDrift(drift: Drift): string {
+  const cents = DRIFT_STEP_CENTS * Math.round(drift.cents / DRIFT_STEP_CENTS);
+  const decibels = Math.round(drift.decibels);
+  if (cents === 0 && decibels === 0) return 'ends at the same pitch and level';
+  const pitch = cents ? `${Math.abs(cents)} cents ${cents > 0 ? 'higher' : 'lower'}` : 'at the same pitch';
+  const level = decibels
+    ? `${Math.abs(decibels)} dB ${decibels > 0 ? 'louder' : 'softer'}`
+    : 'at the same level';
+  return `ends ${pitch}, ${level}`;
+}

@@ -1,11 +1,13 @@
-import { ENGINE_VERSION, spellingOf, type VoiceAnalysis } from '@/analysis';
+import { ENGINE_VERSION, findHighlights, type Highlights, spellingOf, type VoiceAnalysis } from '@/analysis';
 import type { Spelling } from '@/audio/noteNames';
 import { findAnalysis, findTraceBlocks, type StoredAnalysis } from '@/db/analyses';
 import type { Database } from '@/db/database';
 import { greatest } from '@/utils/numbers';
+import { runPaced } from '@/utils/pacer';
 import { unpackTraces } from './traceCodec';
 
 export interface SavedAnalysis extends VoiceAnalysis {
+  highlights: Highlights;
   spelling: Spelling;
   /** Made by an older engine. One in the first format has no notes. */
   outdated: boolean;
@@ -31,6 +33,7 @@ export async function loadAnalysis(db: Database, takeId: string): Promise<SavedA
   });
   if (!stored) return null;
   const { summary, phrases, notes, spelling, engineVersion, blocks } = stored;
-  const traces = await unpackTraces(blocks);
-  return { traces, summary, phrases, notes, spelling, outdated: engineVersion !== ENGINE_VERSION };
+  const analysis = { traces: await unpackTraces(blocks), summary, phrases, notes };
+  const highlights = await runPaced(findHighlights(analysis));
+  return { ...analysis, highlights, spelling, outdated: engineVersion !== ENGINE_VERSION };
 }

@@ -1,7 +1,7 @@
-import type { VoiceAnalysis } from '@/analysis';
+import { frameAt, type Span, type VoiceAnalysis } from '@/analysis';
 import { endOf, type Viewport } from '@/components/timeline/viewport';
 import { formatClock, formatFineClock } from '@/utils/format';
-import type { Extremes } from './pyramid';
+import { type Extremes, extremesOf, extremesWithin, type Pyramid } from './pyramid';
 
 /** A chart's vertical axis: the values at its bottom and top edges, and its height in points. */
 export interface ValueAxis {
@@ -34,27 +34,50 @@ export function sungPitches(all: Extremes, { summary, phrases }: Omit<VoiceAnaly
   return lowest - all.low > STRAY_DEPTH ? { ...all, low: lowest - 2 } : all;
 }
 
-const MIN_SEMITONES = 8;
+const joined = (all: Extremes[]): Extremes => ({
+  low: Math.min(...all.map(({ low }) => low)),
+  high: Math.max(...all.map(({ high }) => high)),
+});
 
-/** Fits the pitches with a semitone to spare. The edges fall between notes, so no name is cut in half. */
-export function pitchAxis(sung: Extremes, height: number): ValueAxis {
-  const [low, high] = [Math.round(sung.low), Math.round(sung.high)];
-  const spare = Math.max(1, Math.ceil((MIN_SEMITONES - (high - low)) / 2)) + 0.5;
-  return { low: low - spare, high: high + spare, height };
+/**
+ * The pitches of a span, or of the whole traces where it is silent. Those under `floorMidi` count only when
+ * the span holds nothing else.
+ */
+export function pitchesWithin(traces: Pyramid[], { startMs, endMs }: Span, floorMidi = 0): Extremes {
+  const { low, high } = joined(
+    traces.map((trace) => extremesWithin(trace, frameAt(startMs), frameAt(endMs))),
+  );
+  if (low > high) return joined(traces.map(extremesOf));
+  return { low: high < floorMidi ? low : Math.max(low, floorMidi), high };
+}
+
+const MIN_SEMITONES = 3;
+/** Kept free over and under the pitches, as a share of their span. */
+const SPARE_SHARE = 0.05;
+
+/** Fits the pitches. The edges fall between notes, so no name is cut in half and a small pan changes nothing. */
+export function pitchAxis(pitches: Extremes, height: number): ValueAxis {
+  const span = pitches.high - pitches.low;
+  const spare = Math.max(SPARE_SHARE * span, (MIN_SEMITONES - 1 - span) / 2);
+  return { low: Math.round(pitches.low - spare) - 0.5, high: Math.round(pitches.high + spare) + 0.5, height };
 }
 
 const C_MAJOR = [0, 2, 4, 5, 7, 9, 11];
-const C_PENTATONIC = [0, 2, 4, 7, 9];
-const C_TRIAD = [0, 4, 7];
-const NAME_HEIGHT = 10;
 
 export const isNatural = (note: number): boolean => C_MAJOR.includes(note % 12);
 export const isC = (note: number): boolean => note % 12 === 0;
 
-/** As many notes of C major as have room for their names. */
+/** Which notes of each octave are named, by the points that a semitone needs for their names to have room. */
+const NAMINGS = [
+  { semitoneHeight: 18, degrees: multiplesOf(1, 0, 11) },
+  { semitoneHeight: 10, degrees: C_MAJOR },
+  { semitoneHeight: 6, degrees: [0, 2, 4, 7, 9] },
+  { semitoneHeight: 4, degrees: [0, 4, 7] },
+  { semitoneHeight: 0, degrees: [0] },
+];
+
 export function namedNotes({ low, high, height }: ValueAxis): number[] {
-  const semitonesPerName = (NAME_HEIGHT * (high - low)) / height;
-  const degrees = [C_MAJOR, C_PENTATONIC][Math.ceil(semitonesPerName) - 1] ?? C_TRIAD;
+  const { degrees } = NAMINGS.find(({ semitoneHeight }) => height / (high - low) >= semitoneHeight)!;
   return multiplesOf(1, low, high).filter((note) => degrees.includes(note % 12));
 }
 

@@ -1,16 +1,10 @@
-import { frameAt, frameTimeMs, HOP_MS, type Span } from '@/analysis';
-import { endOf, shareOf, type Viewport } from '@/components/timeline/viewport';
+import { frameAt, frameTimeMs, type HeldNote, HOP_MS, lastStarted, type Span } from '@/analysis';
+import { type Canvas, endOf, shareOf } from '@/components/timeline/viewport';
 import { type ValueAxis, yOf } from './axes';
 import { type Pyramid, tierFor } from './pyramid';
 
 /** Traces are written in whole tenths of a point, because phones print integers far faster than fractions. */
 export const UNITS_PER_POINT = 10;
-
-/** A view, `width` points wide. */
-export interface Canvas {
-  view: Viewport;
-  width: number;
-}
 
 /** The "x y" corners along the top and the bottom of an unbroken piece of a trace, from left to right. */
 interface Piece {
@@ -54,6 +48,21 @@ export function hillPath(pyramid: Pyramid, canvas: Canvas, axis: ValueAxis): str
   const ground = UNITS_PER_POINT * (axis.height + 2);
   return piecesOf(pyramid, canvas, axis)
     .map(({ top }) => `M${parseInt(top[0], 10)} ${ground} ${top.join(' ')}V${ground}Z`)
+    .join('');
+}
+
+/** A bar's round ends reach this far, in points. A note that is narrower than both gets no bar. */
+export const BAR_RADIUS = 2.5;
+
+/** A level line through each note in view, in units, to be stroked with round ends. */
+export function barsPath(notes: HeldNote[], { view, width }: Canvas, axis: ValueAxis): string {
+  const units = (points: number): number => Math.round(UNITS_PER_POINT * points);
+  const capMs = (BAR_RADIUS * view.spanMs) / width;
+  const x = (tMs: number): number => units(width * shareOf(view, tMs));
+  return notes
+    .slice(Math.max(0, lastStarted(notes, view.startMs)), lastStarted(notes, endOf(view)) + 1)
+    .filter(({ startMs, endMs }) => endMs - startMs >= 2 * capMs)
+    .map(({ startMs, endMs, midi }) => `M${x(startMs + capMs)} ${units(yOf(axis, midi))}H${x(endMs - capMs)}`)
     .join('');
 }
 

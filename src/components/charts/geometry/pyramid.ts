@@ -44,3 +44,21 @@ export function extremesOf(pyramid: Pyramid): Extremes {
   const { low, high } = pyramid[pyramid.length - 1];
   return { low: low[0], high: high[0] };
 }
+
+/** A search reads about this many buckets, so it may look that small a share beyond its frames. */
+const SEARCHED_BUCKETS = 128;
+
+/** The extremes of the frames `first..last`. Where all are gaps, `low` is greater than `high`. */
+export function extremesWithin(pyramid: Pyramid, first: number, last: number): Extremes {
+  const tier = tierFor(pyramid, (last - first) / SEARCHED_BUCKETS);
+  let [low, high] = [Infinity, -Infinity];
+  for (
+    let bucket = Math.floor(first / tier.framesPerBucket);
+    bucket <= last / tier.framesPerBucket;
+    bucket++
+  ) {
+    if (tier.low[bucket] < low) low = tier.low[bucket];
+    if (tier.high[bucket] > high) high = tier.high[bucket];
+  }
+  return { low, high };
+}

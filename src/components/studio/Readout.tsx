@@ -5,29 +5,22 @@ import type { SungNote } from '@/analysis';
 import { spellNote } from '@/audio/noteNames';
 import { LiveText } from '@/components/ui/announcement';
 import { IconButton } from '@/components/ui/button';
-import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { Chevron, ChevronLeft, type Glyph } from '@/lib/icons';
 import { formatFineClock } from '@/utils/format';
+import { NoteWords } from './NoteWords';
 import { neighbourNotes, noteInReadout, pitchInReadout } from './reading';
 import type { Study } from './study';
-import { describeNote, formatLength, formatTuning, formatVibrato } from './wording';
+import { describeNote, formatTuning, noteWords } from './wording';
 
-/** The box keeps its height, so that the trace under it holds still from note to note. */
-const ONE_LINE = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: FIXED_BOX_FONT_SCALE,
-};
+const NO_PITCH = 'No pitch';
 
-/** The note's name, the rest of its line, and the line under them. */
-function wordsAt(study: Study, positionMs: number): [name: string, facts?: string, vibrato?: string] {
+/** Where no note is held, as in a glide, the pitch of the moment. Null in silence. */
+function wordsAt(study: Study, positionMs: number): string[] | null {
   const note = noteInReadout(study, positionMs);
-  const midi = note?.midi ?? pitchInReadout(study, positionMs);
-  if (midi === undefined) return ['No pitch'];
-  const name = spellNote(midi, study.spelling);
-  if (!note) return [name, formatTuning(midi)];
-  const facts = `${formatTuning(midi)} · ${formatLength(note)}`;
-  return note.vibrato ? [name, facts, formatVibrato(note.vibrato)] : [name, facts];
+  if (note) return noteWords(note, study.spelling);
+  const midi = pitchInReadout(study, positionMs);
+  return midi ? [spellNote(midi, study.spelling), formatTuning(midi)] : null;
 }
 
 /** The note under the playhead, between arrows that play the notes before and after it. */
@@ -37,7 +30,6 @@ export function Readout({ study }: { study: Study }): ReactNode {
   const [spoken, setSpoken] = useState('');
   const { previous, next } = neighbourNotes(study, positionMs);
   const words = wordsAt(study, positionMs);
-  const [name, facts, vibrato] = words;
 
   function stepTo(note: SungNote): void {
     study.timeline.hear(note);
@@ -60,21 +52,11 @@ export function Readout({ study }: { study: Study }): ReactNode {
       <View
         accessible
         role="group"
-        aria-label={`At ${formatFineClock(positionMs)}: ${words.join(' · ')}`}
-        className="-mx-2 flex-1 items-center"
+        aria-label={`At ${formatFineClock(positionMs)}: ${words?.join(' · ') ?? NO_PITCH}`}
+        className="-mx-2 flex-1"
         style={{ pointerEvents: 'none' }}
       >
-        <Text {...ONE_LINE} kind={facts ? 'section' : 'body'} className={facts ? 'font-heavy' : 'text-muted'}>
-          {name}
-          {facts && (
-            <Text {...ONE_LINE} kind="label" className="text-sm min-[360px]:text-base">{` · ${facts}`}</Text>
-          )}
-        </Text>
-        {vibrato && (
-          <Text {...ONE_LINE} kind="caption" className="text-xs min-[360px]:text-sm">
-            {vibrato}
-          </Text>
-        )}
+        {words ? <NoteWords words={words} /> : <Text className="text-center text-muted">{NO_PITCH}</Text>}
       </View>
       {arrow('Next note', Chevron, next)}
       <LiveText className="sr-only">{spoken}</LiveText>

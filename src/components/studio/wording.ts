@@ -1,4 +1,4 @@
-import type { Drift, HeldNote, Span, SungNote, Vibrato } from '@/analysis';
+import type { Drift, HeldNote, Span, SungNote } from '@/analysis';
 import { type Spelling, spellNote } from '@/audio/noteNames';
 import { countOf, formatFineClock, formatSeconds } from '@/utils/format';
 
@@ -22,16 +22,16 @@ export function formatTuning(midi: number): string {
   return cents === 0 ? distance : `${distance} ${cents > 0 ? 'above' : 'below'}`;
 }
 
-export const formatVibrato = ({ rateHz, extentCents }: Vibrato): string =>
-  `vibrato ${rateHz.toFixed(1)} a second, ±${Math.round(extentCents)} cents`;
+/** A note's name; its tuning and length; and its vibrato, if it has one. */
+export function noteWords(note: SungNote, spelling: Spelling): string[] {
+  const { midi, vibrato } = note;
+  const words = [spellNote(midi, spelling), `${formatTuning(midi)} · ${formatLength(note)}`];
+  if (!vibrato) return words;
+  return [...words, `vibrato ${vibrato.rateHz.toFixed(1)} a second, ±${Math.round(vibrato.extentCents)} cents`];
+}
 
 /** "C5 · 20 cents above · 1.2 s · vibrato 5.8 a second, ±95 cents" */
-export function describeNote(note: SungNote, spelling: Spelling): string {
-  const vibrato = note.vibrato ? [formatVibrato(note.vibrato)] : [];
-  return [spellNote(note.midi, spelling), formatTuning(note.midi), formatLength(note), ...vibrato].join(
-    ' · ',
-  );
-}
+export const describeNote = (note: SungNote, spelling: Spelling): string => noteWords(note, spelling).join(' · ');
 
 /** A drift is measured no finer than this. */
 const DRIFT_STEP_CENTS = 5;

@@ -1,0 +1,100 @@
+import { spellNote } from '@/audio/noteNames';
+import { multiplesOf, namedNotes, pitchAxis, type ValueAxis, yOf } from '@/components/charts/geometry/axes';
+import type { Tick } from '@/components/charts/ValueLabels';
+import { clamp, greatest } from '@/utils/numbers';
+import { type Measure, pointsOf, type TrendColumn, type TrendPoint } from './series';
+
+/** Takes of one sitting are moved this far apart, so that a finger can tell them apart. */
+const GAP = 16;
+/** Gaps take no more than this share of the width, which leaves the rest to show the passing of time. */
+const GAPS_SHARE = 0.5;
+
+/** Places from 0 to `width` for two or more times in order: by date, plus an even gap between neighbours. */
+export function placeByDate(timesMs: number[], width: number): number[] {
+  const last = timesMs.length - 1;
+  const gap = Math.min(GAP, (GAPS_SHARE * width) / last);
+  // A clock that was set back, or a flight west, counts as no time passing.
+  let elapsedMs = 0;
+  const elapsed = timesMs.map((tMs, index) => (elapsedMs += index && Math.max(1, tMs - timesMs[index - 1])));
+  return elapsed.map((ms, index) => index * gap + ((width - last * gap) * ms) / elapsedMs);
+}
+
+const SECOND_STEPS = [0.5, 1, 2, 5, 10, 20, 60, 120];
+const LONGEST_SECOND_STEP = 300;
+const MAX_STEPS = 4;
+
+function scaleOf(series: TrendColumn[], measure: Measure, height: number): { axis: ValueAxis; ticks: Tick[] } {
+  const low = Math.min(...series.map((column) => column.low.value));
+  const high = Math.max(...series.map((column) => column.high.value));
+  if (measure === 'range') {
+    const axis = pitchAxis({ low: low - 1, high: high + 1 }, height);
+    const { spelling } = series[series.length - 1].high.take;
+    return { axis, ticks: namedNotes(axis).map((value) => ({ value, name: spellNote(value, spelling) })) };
+  }
+  // From zero, so that a small change looks small.
+  const top = 1.15 * high;
+  const step = SECOND_STEPS.find((seconds) => top / seconds < MAX_STEPS + 1) ?? LONGEST_SECOND_STEP;
+  const ticks = multiplesOf(step, 0, top).map((value) => ({ value, name: `${value} s` }));
+  return { axis: { low: 0, high: top, height }, ticks };
+}
+
+/** Up to this many values are joined as they are. */
+const VALUES_PER_NEIGHBOUR = 25;
+
+/** Each value's median with its neighbours, of which a longer series has more, so that its drift shows. */
+export function runningMedian(values: number[]): number[] {
+  const reach = Math.floor((values.length - 1) / VALUES_PER_NEIGHBOUR);
+  return values.map((_, index) => {
+    const near = values.slice(Math.max(0, index - reach), index + reach + 1).sort((a, b) => a - b);
+    return near[near.length >> 1];
+  });
+}
+
+export interface Dot {
+  point: TrendPoint;
+  x: number;
+  y: number;
+}
+
+export interface TrendLayout {
+  axis: ValueAxis;
+  ticks: Tick[];
+  /** By date, and a take's low point before its high one. */
+  dots: Dot[];
+  dotSize: number;
+  /** The lines are running medians, and the dots only their backdrop. */
+  crowded: boolean;
+  /** To be stroked with round ends. Each is one path, however many takes there are. */
+  paths: Record<'columns' | 'dots' | 'lines', string>;
+}
+
+/** Keeps the first and last dots inside the chart. */
+const INSET = 12;
+
+export function layOut(series: TrendColumn[], measure: Measure, width: number, height: number): TrendLayout {
+  const { axis, ticks } = scaleOf(series, measure, height);
+  const timesMs = series.map(({ high }) => high.take.recordedAtMs);
+  const xs = placeByDate(timesMs, width - 2 * INSET).map((x) => INSET + x);
+  const at = (index: number, value: number): string => `${xs[index].toFixed(1)} ${yOf(axis, value).toFixed(1)}`;
+  const lineAlong = (end: keyof TrendColumn): string =>
+    `M${runningMedian(series.map((column) => column[end].value)).map((value, index) => at(index, value)).join(' ')}`;
+  const dots = series.flatMap((column, index) =>
+    pointsOf(column).map((point) => ({ point, x: xs[index], y: yOf(axis, point.value) })),
+  );
+  return {
+    axis,
+    ticks,
+    dots,
+    dotSize: clamp((0.5 * width) / series.length, 2.5, 9),
+    crowded: series.length > VALUES_PER_NEIGHBOUR,
+    paths: {
+      columns: series.map(({ low, high }, index) => `M${at(index, low.value)} ${at(index, high.value)}`).join(''),
+      dots: dots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`).join(''),
+      lines: lineAlong('high') + (measure === 'range' ? lineAlong('low') : ''),
+    },
+  };
+}
+
+/** The date counts for more than the height, so that a tap anywhere on a take's column finds that take. */
+export const nearestDot = (dots: Dot[], x: number, y: number): Dot =>
+  greatest(dots, (dot) => -Math.hypot(4 * (dot.x - x), dot.y - y))!;

@@ -1,0 +1,29 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import type { SongAnalyses, SongRun } from '@/services/studio/songStudio';
+import { warnAndCarryOn } from '@/utils/errors';
+import { useStudio } from './analysis';
+import { useLive } from './liveQuery';
+
+/** While the screen is in view, an older engine's results are brought up to date and join the rest. */
+export function useSongAnalyses(songId: string): UseQueryResult<SongAnalyses> {
+  const { songs } = useStudio();
+  useFocusEffect(
+    useCallback(() => {
+      const controller = new AbortController();
+      songs.update(songId, controller.signal).catch(warnAndCarryOn('updating a song’s analyses'));
+      return () => controller.abort();
+    }, [songs, songId]),
+  );
+  return useLive(['songAnalyses', songId], () => songs.analyses(songId));
+}
+
+/** While the song's remaining takes are being analyzed. `share` is of them all, from 0 to 1. */
+export function useSongRun(songId: string): (SongRun & { share: number }) | undefined {
+  const { songs, progress } = useStudio();
+  const run = useStore(songs.runs, (runs) => runs[songId]);
+  const ofTake = useStore(progress, (shares) => run && shares[run.takeId]) ?? 0;
+  return run && { ...run, share: (run.index + ofTake) / run.count };
+}

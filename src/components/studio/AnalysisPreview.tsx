@@ -15,7 +15,12 @@ import { describeNote, noteWords } from './wording';
 
 const HEIGHT = 96;
 const EXAMPLE_MS = 3_400;
-const TOP_NOTE: SungNote = { startMs: 1_200, endMs: 2_400, midi: 72.2, vibrato: { rateHz: 5.8, extentCents: 60 } };
+const TOP_NOTE: SungNote = {
+  startMs: 1_200,
+  endMs: 2_400,
+  midi: 72.2,
+  vibrato: { rateHz: 5.8, extentCents: 60 },
+};
 const NOTES: SungNote[] = [
   { startMs: 150, endMs: 700, midi: 67, vibrato: null },
   { startMs: 700, endMs: 1_200, midi: 68.9, vibrato: null },
@@ -38,7 +43,10 @@ function examplePitchAt(tMs: number): number {
 export function AnalysisPreview(): ReactNode {
   const [width, onLayout] = useWidth();
   const pitches = useMemo(
-    () => buildPyramid(new Float32Array(frameAt(EXAMPLE_MS)).map((_, frame) => examplePitchAt(frameTimeMs(frame)))),
+    () =>
+      buildPyramid(
+        new Float32Array(frameAt(EXAMPLE_MS)).map((_, frame) => examplePitchAt(frameTimeMs(frame))),
+      ),
     [],
   );
   const axis = pitchAxis(extremesOf(pitches), HEIGHT);
@@ -54,7 +62,9 @@ export function AnalysisPreview(): ReactNode {
       <View onLayout={onLayout} style={{ height: HEIGHT, marginLeft: GUTTER }}>
         <NoteGrid {...axis} width={width} spelling="sharps" />
         <Svg width={width} height={HEIGHT}>
-          {width > 0 && <SungLine canvas={canvas} axis={axis} pitches={pitches} notes={NOTES} current={TOP_NOTE} />}
+          {width > 0 && (
+            <SungLine canvas={canvas} axis={axis} pitches={pitches} notes={NOTES} current={TOP_NOTE} />
+          )}
         </Svg>
       </View>
     </Card>

@@ -3,7 +3,11 @@ import { View } from 'react-native';
 import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
 
 /** The lines never wrap, so that what is under them holds still from note to note. */
-const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: FIXED_BOX_FONT_SCALE };
+const ONE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: FIXED_BOX_FONT_SCALE,
+};
 
 /** A note's name in large, followed by its tuning and length, over its vibrato. See `noteWords`. */
 export function NoteWords({ words: [name, facts, vibrato] }: { words: string[] }): ReactNode {
@@ -11,7 +15,11 @@ export function NoteWords({ words: [name, facts, vibrato] }: { words: string[] }
     <View className="items-center">
       <Text {...ONE_LINE} kind="section" className="font-heavy">
         {name}
-        <Text {...ONE_LINE} kind="label" className="text-sm tracking-normal min-[360px]:text-base">{` · ${facts}`}</Text>
+        <Text
+          {...ONE_LINE}
+          kind="label"
+          className="text-sm tracking-normal min-[360px]:text-base"
+        >{` · ${facts}`}</Text>
       </Text>
       {vibrato && (
         <Text {...ONE_LINE} kind="caption" className="text-xs min-[360px]:text-sm">

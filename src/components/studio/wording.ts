@@ -27,11 +27,15 @@ export function noteWords(note: SungNote, spelling: Spelling): string[] {
   const { midi, vibrato } = note;
   const words = [spellNote(midi, spelling), `${formatTuning(midi)} · ${formatLength(note)}`];
   if (!vibrato) return words;
-  return [...words, `vibrato ${vibrato.rateHz.toFixed(1)} a second, ±${Math.round(vibrato.extentCents)} cents`];
+  return [
+    ...words,
+    `vibrato ${vibrato.rateHz.toFixed(1)} a second, ±${Math.round(vibrato.extentCents)} cents`,
+  ];
 }
 
 /** "C5 · 20 cents above · 1.2 s · vibrato 5.8 a second, ±95 cents" */
-export const describeNote = (note: SungNote, spelling: Spelling): string => noteWords(note, spelling).join(' · ');
+export const describeNote = (note: SungNote, spelling: Spelling): string =>
+  noteWords(note, spelling).join(' · ');
 
 /** A drift is measured no finer than this. */
 const DRIFT_STEP_CENTS = 5;

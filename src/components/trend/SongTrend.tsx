@@ -37,7 +37,8 @@ function RemainingTakes({ songId, count }: { songId: string; count: number }): R
 export function SongTrend({ songId }: { songId: string }): ReactNode {
   const { data, error, refetch } = useSongAnalyses(songId);
   const subscribed = useActiveEntitlement() !== null;
-  if (error) return <Failure text="The song’s analyses could not be loaded." error={error} onRetry={refetch} />;
+  if (error)
+    return <Failure text="The song’s analyses could not be loaded." error={error} onRetry={refetch} />;
   if (!data) return null;
 
   const { measured, outdatedCount, unanalyzedCount } = data;

@@ -7,7 +7,15 @@ import { Banner } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
 import { useTakePlayback } from '@/context/playback';
 import type { MeasuredTake } from '@/db/analyses';
-import { describePoint, describeSeries, type Measure, MEASURE_TITLES, MEASURES, seriesOf, type TrendPoint } from './series';
+import {
+  describePoint,
+  describeSeries,
+  type Measure,
+  MEASURE_TITLES,
+  MEASURES,
+  seriesOf,
+  type TrendPoint,
+} from './series';
 import { TrendChart } from './TrendChart';
 
 /** Plays a point's moment each time that it is given a new object, and says so if it can't. */
@@ -20,13 +28,20 @@ function MomentPlayer({ point }: { point: TrendPoint }): ReactNode {
 
 /** One measure of a song's takes by date, with a switch between the measures. */
 export function TrendCard({ takes }: { takes: MeasuredTake[] }): ReactNode {
-  const [{ measure, point }, choose] = useState<{ measure: Measure; point?: TrendPoint }>({ measure: 'range' });
+  const [{ measure, point }, choose] = useState<{ measure: Measure; point?: TrendPoint }>({
+    measure: 'range',
+  });
   const series = useMemo(() => seriesOf(takes, measure), [takes, measure]);
   // Its take may since have been deleted, or moved to another song.
   const chosen = takes.some(({ id }) => id === point?.take.id) ? point : undefined;
   return (
     <Card className="p-3">
-      <Segments label="Measure" options={MEASURES} value={measure} onChange={(next) => choose({ measure: next })} />
+      <Segments
+        label="Measure"
+        options={MEASURES}
+        value={measure}
+        onChange={(next) => choose({ measure: next })}
+      />
       {series.length < 2 ? (
         <Text kind="caption">Fewer than two of these takes have a held note.</Text>
       ) : (

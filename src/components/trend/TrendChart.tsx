@@ -10,7 +10,14 @@ import { LETS_PAGE_SCROLL } from '@/components/ui/touch';
 import { useWidth } from '@/components/ui/useWidth';
 import { usePalette } from '@/lib/theme';
 import { type Dot, layOut, nearestDot, type TrendLayout } from './layout';
-import { describePoint, endLabelsOf, type Measure, MEASURE_TITLES, type TrendColumn, type TrendPoint } from './series';
+import {
+  describePoint,
+  endLabelsOf,
+  type Measure,
+  MEASURE_TITLES,
+  type TrendColumn,
+  type TrendPoint,
+} from './series';
 
 const HEIGHT = 112;
 const DATES_HEIGHT = 20;
@@ -36,7 +43,9 @@ function Drawing({ layout, width, endLabels, chosen }: DrawingProps): ReactNode 
         <Path d={paths.columns} stroke={faint} strokeOpacity={0.35} strokeWidth={dotSize} />
         <Path d={paths.dots} stroke={crowded ? faint : foreground} strokeWidth={dotSize} />
         <Path d={paths.lines} stroke={foreground} strokeWidth={crowded ? 2 : 1.25} fill="none" />
-        {chosen && <Circle cx={chosen.x} cy={chosen.y} r={6} fill={red} stroke={background} strokeWidth={2} />}
+        {chosen && (
+          <Circle cx={chosen.x} cy={chosen.y} r={6} fill={red} stroke={background} strokeWidth={2} />
+        )}
         <Label x={0} y={HEIGHT + 12}>
           {endLabels[0]}
         </Label>
@@ -88,7 +97,9 @@ export function TrendChart({ series, measure, chosen, onChoose }: Props): ReactN
           onLayout={onLayout}
           style={{ height: HEIGHT + DATES_HEIGHT }}
         >
-          {width > 0 && <Drawing layout={layout} width={width} endLabels={endLabelsOf(series)} chosen={dots[index]} />}
+          {width > 0 && (
+            <Drawing layout={layout} width={width} endLabels={endLabelsOf(series)} chosen={dots[index]} />
+          )}
         </View>
       </GestureDetector>
     </View>

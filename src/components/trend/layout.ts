@@ -23,7 +23,11 @@ const SECOND_STEPS = [0.5, 1, 2, 5, 10, 20, 60, 120];
 const LONGEST_SECOND_STEP = 300;
 const MAX_STEPS = 4;
 
-function scaleOf(series: TrendColumn[], measure: Measure, height: number): { axis: ValueAxis; ticks: Tick[] } {
+function scaleOf(
+  series: TrendColumn[],
+  measure: Measure,
+  height: number,
+): { axis: ValueAxis; ticks: Tick[] } {
   const low = Math.min(...series.map((column) => column.low.value));
   const high = Math.max(...series.map((column) => column.high.value));
   if (measure === 'range') {
@@ -75,9 +79,12 @@ export function layOut(series: TrendColumn[], measure: Measure, width: number, h
   const { axis, ticks } = scaleOf(series, measure, height);
   const timesMs = series.map(({ high }) => high.take.recordedAtMs);
   const xs = placeByDate(timesMs, width - 2 * INSET).map((x) => INSET + x);
-  const at = (index: number, value: number): string => `${xs[index].toFixed(1)} ${yOf(axis, value).toFixed(1)}`;
+  const at = (index: number, value: number): string =>
+    `${xs[index].toFixed(1)} ${yOf(axis, value).toFixed(1)}`;
   const lineAlong = (end: keyof TrendColumn): string =>
-    `M${runningMedian(series.map((column) => column[end].value)).map((value, index) => at(index, value)).join(' ')}`;
+    `M${runningMedian(series.map((column) => column[end].value))
+      .map((value, index) => at(index, value))
+      .join(' ')}`;
   const dots = series.flatMap((column, index) =>
     pointsOf(column).map((point) => ({ point, x: xs[index], y: yOf(axis, point.value) })),
   );
@@ -88,7 +95,9 @@ export function layOut(series: TrendColumn[], measure: Measure, width: number, h
     dotSize: clamp((0.5 * width) / series.length, 2.5, 9),
     crowded: series.length > VALUES_PER_NEIGHBOUR,
     paths: {
-      columns: series.map(({ low, high }, index) => `M${at(index, low.value)} ${at(index, high.value)}`).join(''),
+      columns: series
+        .map(({ low, high }, index) => `M${at(index, low.value)} ${at(index, high.value)}`)
+        .join(''),
       dots: dots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`).join(''),
       lines: lineAlong('high') + (measure === 'range' ? lineAlong('low') : ''),
     },

@@ -10,8 +10,10 @@ export const AudioModule = { AudioRecorder, AudioStream };
 export const AudioQuality = { MAX: 127 };
 export const IOSOutputFormat = { LINEARPCM: 'lpcm' };
 
-export const createAudioPlayer = ({ uri }: { uri: string }, { updateInterval = 500 } = {}) =>
-  new AudioPlayer(uri, updateInterval);
+export const createAudioPlayer = (
+  { uri }: { uri: string },
+  { updateInterval = 500, keepAudioSessionActive = false } = {},
+) => new AudioPlayer(uri, updateInterval, keepAudioSessionActive);
 
 /** Fields that are left out go back to their defaults. Android has no recording mode. */
 export const setAudioModeAsync = (fields: Partial<typeof DEFAULT_MODE>) =>

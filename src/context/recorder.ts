@@ -1,11 +1,14 @@
-import { useEffect } from 'react';
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { TakeKind } from '@/constants/vocabulary';
-import type { Recorder } from '@/services/recording/recorder';
+import type { Song } from '@/db/songs';
+import { labelForSong } from '@/services/recording/labels';
 import type { RecorderState } from '@/services/recording/recorderState';
-import type { TakeLabel } from '@/services/takes/label';
+import type { Recorder } from '@/services/recording/types';
 import { warnAndCarryOn } from '@/utils/errors';
 import { useJournal } from './journal';
+import { useLive } from './liveQuery';
 import { useStack } from './routes';
 
 export const useRecorder = (): Recorder => useJournal().recorder;
@@ -14,8 +17,8 @@ export const useRecorder = (): Recorder => useJournal().recorder;
 export const useRecorderState = <Field extends keyof RecorderState>(field: Field): RecorderState[Field] =>
   useStore(useRecorder().state, (state) => state[field]);
 
-/** Keeps checking what would block a take while the screen exists, and then saves an unfinished one under `label`. */
-export function useRecorderVisit(label: TakeLabel): void {
+/** Keeps checking what would block a take while the screen exists, and then saves an unfinished one. */
+export function useRecorderVisit(): void {
   const { recorder, device } = useJournal();
   useEffect(() => {
     const check = (): void =>
@@ -24,19 +27,47 @@ export function useRecorderVisit(label: TakeLabel): void {
     const unwatch = device.system.onForeground(check);
     return () => {
       unwatch();
-      void recorder.leave(label);
+      void recorder.leave();
     };
-  }, [recorder, device, label]);
+  }, [recorder, device]);
 }
+
+/** The song that the Recorder was opened for: by its id, or by the name of a warm-up. */
+export const useSongToSing = (id?: string, title?: string): Song | null | undefined =>
+  useLive(['song to sing', id, title], async ({ archive }) => {
+    if (id) return archive.song(id);
+    return title ? archive.songByTitle(title) : null;
+  }).data;
 
 /** The tap starts the take, and nothing in the route does, so a reload or Forward leaves the microphone off. */
 export function useRecordAgain(): (songId: string | null, kind?: TakeKind) => Promise<void> {
-  const { recorder } = useJournal();
+  const { archive, recorder } = useJournal();
   const stack = useStack();
-  return (songId, kind) => {
-    stack.navigate('Recorder', { songId: songId ?? undefined, kind });
-    return recorder.record({ withTones: false });
+  return async (songId, kind) => {
+    const song = songId ? await archive.song(songId) : null;
+    stack.navigate('Recorder', song ? { songId: song.id } : kind && { kind });
+    await recorder.record({ withTones: false, label: labelForSong(song, kind) });
   };
+}
+
+/** Leaves the Recorder, for the saved take if one is given. */
+export function useRecorderExit(): (takeId?: string) => void {
+  const stack = useStack();
+  const idle = useRecorderState('phase') === 'idle';
+  const [exit, setExit] = useState<{ takeId?: string }>();
+  // In an effect, so that the sheet has stopped holding the screen.
+  useEffect(() => {
+    if (!exit || !idle) return;
+    const { takeId } = exit;
+    if (!takeId) return stack.goBack();
+    const { key, routes } = stack.getState();
+    const below = routes.at(-2);
+    if (below?.name !== 'Take') return stack.replace('Take', { takeId });
+    // Each round replaces the take that it began on, so one Back leaves them all.
+    stack.dispatch({ ...StackActions.replace('Take', { takeId }), source: below.key, target: key });
+    stack.goBack();
+  }, [exit, idle, stack]);
+  return (takeId) => setExit({ takeId });
 }
 
 /** Null where the app can't open them, as in a browser. */

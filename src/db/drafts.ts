@@ -1,8 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Sql } from './database';
-import { deletions, drafts, takes } from './schema';
+import { deletions, drafts, takes, unreadableFiles } from './schema';
 
 export type Draft = typeof drafts.$inferInsert;
+
+export type Annotations = Pick<Draft, 'label' | 'marks'>;
 
 export const allDrafts = (db: Sql): Promise<Draft[]> => db.select().from(drafts);
 
@@ -11,6 +13,10 @@ export const findDraft = (db: Sql, id: string): Promise<Draft | undefined> =>
 
 export async function insertDraft(db: Sql, draft: Draft): Promise<void> {
   await db.insert(drafts).values(draft);
+}
+
+export async function annotateDraft(db: Sql, { id, label, marks }: Draft): Promise<void> {
+  await db.update(drafts).set({ label, marks }).where(eq(drafts.id, id));
 }
 
 export async function markJoining(
@@ -26,11 +32,16 @@ export async function deleteDraft(db: Sql, id: string): Promise<void> {
   await db.delete(drafts).where(eq(drafts.id, id));
 }
 
-/** Those of `names` that belong to no take and are not being deleted. */
+export async function markUnreadable(db: Sql, filePath: string): Promise<void> {
+  await db.insert(unreadableFiles).values({ filePath }).onConflictDoNothing();
+}
+
+/** Those of `names` that belong to no take, are not being deleted and are not known to be unreadable. */
 export async function unclaimedFiles(db: Sql, names: string[]): Promise<string[]> {
   const rows = await db.values<[string]>(sql`
     select value from json_each(${JSON.stringify(names)})
     except select ${takes.filePath} from ${takes}
-    except select ${deletions.filePath} from ${deletions}`);
+    except select ${deletions.filePath} from ${deletions}
+    except select ${unreadableFiles.filePath} from ${unreadableFiles}`);
   return rows.map(([name]) => name);
 }

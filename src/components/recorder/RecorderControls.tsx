@@ -2,63 +2,53 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
+import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
 import { useReport } from '@/context/action';
 import { useHaptic } from '@/context/haptics';
-import { useRecorder } from '@/context/recorder';
-import { type Glyph, Mic, Pause, Stop } from '@/lib/icons';
-import type { RecorderPhase } from '@/services/recording/recorderState';
+import { useRecorder, useRecorderState } from '@/context/recorder';
+import { Flag, type Glyph, Mic, Pause, Stop } from '@/lib/icons';
+import type { TakeOptions } from '@/services/recording/types';
 
-function Control({
-  label,
-  icon,
-  red,
-  act,
-}: {
+interface ControlProps {
   label: string;
   icon: Glyph;
-  red?: boolean;
+  /** Larger, and red. */
+  main?: boolean;
   act(): Promise<void>;
-}): ReactNode {
+}
+
+function Control({ label, icon, main, act }: ControlProps): ReactNode {
   const haptic = useHaptic();
   const report = useReport();
-  function press(): void {
+  function press(): Promise<void> {
     haptic();
-    act().catch(report);
+    return act().catch(report);
   }
   return (
-    <View className="items-center gap-2">
+    <View className="w-20 items-center gap-2">
       <IconButton
         size="large"
         label={label}
         icon={icon}
         solid={icon !== Mic}
-        variant={red ? 'red' : 'secondary'}
-        className="h-20 w-20"
+        variant={main ? 'red' : 'secondary'}
+        className={main ? 'h-20 w-20' : 'my-2'}
         onPress={press}
       />
-      <Text kind="caption" aria-hidden>
+      <Text kind="caption" aria-hidden maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}>
         {label}
       </Text>
     </View>
   );
 }
 
-/** Pause and Stop leave Record's place empty, so a double tap on Record hits neither. */
-export function RecorderControls({
-  phase,
-  withTones,
-}: {
-  phase: RecorderPhase;
-  withTones: boolean;
-}): ReactNode {
+export function RecorderControls(options: TakeOptions): ReactNode {
   const recorder = useRecorder();
+  const phase = useRecorderState('phase');
   const paused = phase === 'paused';
   return (
-    <View className="min-h-32 flex-row items-center justify-center gap-20">
-      {phase === 'idle' && (
-        <Control red label="Record" icon={Mic} act={() => recorder.record({ withTones })} />
-      )}
+    <View className="min-h-28 flex-row items-center justify-center gap-6">
+      {phase === 'idle' && <Control main label="Record" icon={Mic} act={() => recorder.record(options)} />}
       {(paused || phase === 'recording') && (
         <>
           <Control
@@ -66,7 +56,8 @@ export function RecorderControls({
             icon={paused ? Mic : Pause}
             act={paused ? recorder.resume : recorder.pause}
           />
-          <Control red label="Stop" icon={Stop} act={recorder.stop} />
+          <Control label="Mark" icon={Flag} act={recorder.mark} />
+          <Control main label="Stop" icon={Stop} act={recorder.stop} />
         </>
       )}
       {phase === 'finishing' && <Spinner label="Finishing" />}

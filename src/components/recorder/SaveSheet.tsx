@@ -1,30 +1,44 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { type ReactNode, useEffect, useState } from 'react';
+import { type Control, useController, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { LabelFields } from '@/components/takes/LabelFields';
+import { StarButton } from '@/components/takes/StarButton';
 import { Button } from '@/components/ui/button';
 import { useQuestion } from '@/components/ui/confirmation';
 import { ProblemText } from '@/components/ui/field';
 import { Overlay } from '@/components/ui/overlay';
 import { useAction } from '@/context/action';
-import { useRecorder } from '@/context/recorder';
+import { useRecorder, useRecorderState } from '@/context/recorder';
 import type { TakeLabel } from '@/services/takes/label';
+import { warnAndCarryOn } from '@/utils/errors';
 import { formatClock } from '@/utils/format';
+import { Preview } from './Preview';
 import { RecorderAlert } from './RecorderAlerts';
 
 interface Props {
-  label: TakeLabel;
-  onSaved(takeId: string): void;
-  onLeft(): void;
+  /** Off for a warm-up, whose kind is settled. */
+  kindFollowsSong: boolean;
+  /** Gets the take after Save, and nothing after any other way out. */
+  onExit(takeId?: string): void;
+}
+
+/** Stores the form with the draft as it changes, so that a kill loses nothing that was typed. */
+function AutoSave({ control }: { control: Control<TakeLabel> }): ReactNode {
+  const recorder = useRecorder();
+  const [title, kind, note, starred] = useWatch({ control, name: ['title', 'kind', 'note', 'starred'] });
+  useEffect(() => {
+    recorder.keepLabel({ title, kind, note, starred }).catch(warnAndCarryOn('keeping what was typed'));
+  }, [recorder, title, kind, note, starred]);
+  return null;
 }
 
 /** Only Discard, once confirmed, drops the take. Every other way out keeps it with what was typed. */
-export function SaveSheet({ label, onSaved, onLeft }: Props): ReactNode {
+export function SaveSheet({ kindFollowsSong, onExit }: Props): ReactNode {
   const recorder = useRecorder();
-  const { elapsedMs, cause } = useStore(recorder.state);
-  const { control, handleSubmit } = useForm({ defaultValues: label });
+  const elapsedMs = useRecorderState('elapsedMs');
+  const { control, handleSubmit } = useForm({ defaultValues: useRecorderState('label') });
+  const { field: star } = useController({ control, name: 'starred' });
   const [discarding, setDiscarding] = useState(false);
   const question = useQuestion({
     title: 'Discard this take?',
@@ -36,11 +50,11 @@ export function SaveSheet({ label, onSaved, onLeft }: Props): ReactNode {
   const save = useAction(
     handleSubmit(async (typed) => {
       const take = await recorder.save(typed);
-      if (take) onSaved(take.id);
+      if (take) onExit(take.id);
     }),
     { inline: true },
   );
-  const leave = useAction(handleSubmit((typed) => recorder.leave(typed).then(onLeft)));
+  const leave = useAction(handleSubmit((typed) => recorder.leave(typed).then(() => onExit())));
   const dismiss = (): void => void (save.busy || leave.run());
   usePreventRemove(true, dismiss);
 
@@ -68,8 +82,15 @@ export function SaveSheet({ label, onSaved, onLeft }: Props): ReactNode {
       onDismiss={dismiss}
       footer={buttons}
     >
-      <RecorderAlert cause={cause} />
-      <LabelFields control={control} />
+      <RecorderAlert />
+      <View className="flex-row gap-2">
+        <View className="flex-1">
+          <Preview />
+        </View>
+        <StarButton starred={star.value ?? false} onChange={star.onChange} />
+      </View>
+      <LabelFields control={control} kindFollowsSong={kindFollowsSong} />
+      <AutoSave control={control} />
     </Overlay>
   );
 }

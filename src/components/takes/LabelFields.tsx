@@ -1,18 +1,24 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import { Chip, ChipChoice } from '@/components/ui/choices';
 import { Field } from '@/components/ui/field';
 import { MAX_SEARCH_LENGTH } from '@/constants/limits';
-import { TAKE_KINDS } from '@/constants/vocabulary';
+import { TAKE_KINDS, type TakeKind } from '@/constants/vocabulary';
 import { useSongSuggestions } from '@/context/songs';
+import type { SongSuggestion } from '@/db/songs';
 import { noteProblem, optionalTitleProblem } from '@/rules/validation';
 import type { TakeLabel } from '@/services/takes/label';
 import { sameTextKey } from '@/utils/text';
 
-function KnownSongs({ typed, onPick }: { typed: string; onPick(title: string): void }): ReactNode {
-  const { data: songs } = useSongSuggestions(typed);
-  if (!songs?.length) return null;
+interface KnownSongsProps {
+  songs: SongSuggestion[];
+  picked?: SongSuggestion;
+  onPick(title: string): void;
+}
+
+function KnownSongs({ songs, picked, onPick }: KnownSongsProps): ReactNode {
+  if (songs.length === 0) return null;
   return (
     <ScrollView
       horizontal
@@ -24,7 +30,7 @@ function KnownSongs({ typed, onPick }: { typed: string; onPick(title: string): v
         <Chip
           key={id}
           label={title}
-          chosen={sameTextKey(title) === sameTextKey(typed)}
+          chosen={id === picked?.id}
           className="max-w-56"
           onPress={() => onPick(title)}
         />
@@ -33,10 +39,31 @@ function KnownSongs({ typed, onPick }: { typed: string; onPick(title: string): v
   );
 }
 
+interface Props {
+  control: Control<TakeLabel>;
+  /** A known song brings its last kind, until the singer chooses one. */
+  kindFollowsSong?: boolean;
+}
+
 /** Song, kind and note: one form for saving a take and for editing it. */
-export function LabelFields({ control }: { control: Control<TakeLabel> }): ReactNode {
+export function LabelFields({ control, kindFollowsSong }: Props): ReactNode {
   const { field: title } = useController({ control, name: 'title' });
-  const { field: kind } = useController({ control, name: 'kind' });
+  const { field: kind, fieldState, formState } = useController({ control, name: 'kind' });
+  const { data: songs = [] } = useSongSuggestions(title.value.slice(0, MAX_SEARCH_LENGTH));
+  const picked = songs.find((song) => sameTextKey(song.title) === sameTextKey(title.value));
+
+  const { onChange: setKind, onBlur: markKindChosen } = kind;
+  const songKind =
+    kindFollowsSong && !fieldState.isTouched && (picked?.lastKind ?? formState.defaultValues?.kind);
+  useEffect(() => {
+    if (songKind) setKind(songKind);
+  }, [songKind, setKind]);
+
+  function chooseKind(chosen: TakeKind): void {
+    markKindChosen();
+    setKind(chosen);
+  }
+
   return (
     <>
       <View className="gap-2">
@@ -48,9 +75,9 @@ export function LabelFields({ control }: { control: Control<TakeLabel> }): React
           placeholder="A title, or leave it unlabeled"
           autoCapitalize="words"
         />
-        <KnownSongs typed={title.value.slice(0, MAX_SEARCH_LENGTH)} onPick={title.onChange} />
+        <KnownSongs songs={songs} picked={picked} onPick={title.onChange} />
       </View>
-      <ChipChoice label="Kind" options={TAKE_KINDS} value={kind.value} onChange={kind.onChange} />
+      <ChipChoice label="Kind" options={TAKE_KINDS} value={kind.value} onChange={chooseKind} />
       <Field
         control={control}
         name="note"

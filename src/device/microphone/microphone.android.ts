@@ -1,5 +1,6 @@
 /* eslint-disable import/namespace -- the rule reads AudioModule from the web build, which has no native classes */
 import { AudioModule, type AudioStreamBuffer } from 'expo-audio';
+import { Paths } from 'expo-file-system';
 
 import { durationMsOf, endOfSignal, readWavLayout, writeSizes } from '@/audio/wav';
 import { RECORDING_RATE_HZ } from '@/constants/limits';
@@ -10,6 +11,8 @@ import { inputWatcher, phoneMicrophone } from './phoneMicrophone';
 import type { Capture, CaptureFault, CaptureListener } from './types';
 
 const ROUTE_POLL_MS = 500;
+/** A failed write crashes the app, and another app can fill the disk quickly, so every buffer checks for this. */
+const LAST_FREE_BYTES = 10_000_000;
 /**
  * While a call has the microphone, Android delivers exact zeros, which a live microphone never does for
  * long. The wait allows for phones whose noise gate closes between phrases.
@@ -31,6 +34,7 @@ function bufferReader(resumed: boolean, listener: CaptureListener): (buffer: Aud
     const silenced = recordedMs - lastSignalMs >= allowedMs;
     listener.onProgress({ recordedMs: silenced ? lastSignalMs : recordedMs, ...level });
     if (silenced) listener.onFault('interrupted');
+    else if (Paths.availableDiskSpace < LAST_FREE_BYTES) listener.onFault('low-space');
   };
 }
 

@@ -18,6 +18,9 @@ const POLL_MS = 100;
 /** iOS meters only average power. A voice peaks some 9 dB above its average, so here it starts to clip. */
 const TOO_LOUD_DB = -9;
 
+/** A recorder that falls this far behind the clock between two polls was stopped meanwhile. */
+const MAX_LAG_MS = 1_000;
+
 const BUILT_IN = 'MicrophoneBuiltIn';
 const BLUETOOTH = 'BluetoothHFP';
 
@@ -59,15 +62,30 @@ async function chooseInput(recorder: AudioRecorder, withTones: boolean): Promise
   return [current.uid, better.uid];
 }
 
+/**
+ * Returns a check for whether the recorder has missed time since the last check. A call can suspend an app
+ * in the background before it polls, and expo-audio restarts the recorder by itself when the call ends.
+ */
+function lagWatcher(recorder: AudioRecorder): () => boolean {
+  const lagMs = (): number => performance.now() - recorder.currentTime * 1000;
+  let lastMs = lagMs();
+  return () => {
+    const beforeMs = lastMs;
+    lastMs = lagMs();
+    return lastMs - beforeMs > MAX_LAG_MS;
+  };
+}
+
 /** The system pauses and reroutes a recorder without an event, so it is polled. Returns how to stop that. */
 function watch(recorder: AudioRecorder, inputs: string[], listener: CaptureListener): () => void {
   const inputsChanged = inputWatcher(recorder);
+  const missedTime = lagWatcher(recorder);
   let recordedMs = 0;
   let watching = true;
 
   async function findFault(): Promise<CaptureFault | null> {
     // `getStatus().isRecording` and `.durationMillis` are the library's own bookkeeping, not the recorder's.
-    if (!recorder.isRecording) return 'interrupted';
+    if (!recorder.isRecording || missedTime()) return 'interrupted';
     return inputsChanged() || !inputs.includes((await recorder.getCurrentInput()).uid) ? 'route' : null;
   }
 

@@ -2,17 +2,12 @@ import { wavHeader } from '@/audio/wav';
 
 import { files } from '@/device/files/files.web';
 import { type CaptureNode, createCaptureNode, writeSegment } from './segment.web';
+import { startFailure } from './startFailure';
 import type { Capture, CaptureListener, Microphone } from './types';
 
 /** Speech processing would fade a held note and flatten the dynamics. */
 const UNPROCESSED = {
   audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
-};
-
-const REFUSALS: Record<string, string> = {
-  NotAllowedError: 'Microphone access is off.',
-  NotFoundError: 'No microphone was found. Connect one and try again.',
-  NotReadableError: 'The microphone could not be opened. Another app may be using it.',
 };
 
 /** Making a node takes up to 100 ms, which would be cut off the take's start. It needs no microphone. */
@@ -25,8 +20,8 @@ function prepareNode(): Promise<CaptureNode> {
 }
 
 const openInput = (): Promise<MediaStream> =>
-  navigator.mediaDevices.getUserMedia(UNPROCESSED).catch((error: DOMException) => {
-    throw new Error(REFUSALS[error.name] ?? error.message);
+  navigator.mediaDevices.getUserMedia(UNPROCESSED).catch((cause) => {
+    throw startFailure(cause);
   });
 
 function endTracks(stream: MediaStream): void {
@@ -93,6 +88,7 @@ export const microphone: Microphone = {
   },
 
   openSettings: null,
+  hearsInBackground: true,
 
   async start(name, _options, listener) {
     if (await files.audio.open(name, 'read')) throw new Error(`${name} already holds a recording.`);

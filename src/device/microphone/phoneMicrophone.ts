@@ -4,14 +4,13 @@ import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { enterPlaybackMode, enterRecordingMode } from '@/device/audioSession';
 import { audioFile, files } from '@/device/files/files';
 import type { Permission } from '@/device/types';
+import { startFailure } from './startFailure';
 import type { Microphone } from './types';
-
-const MICROPHONE_BUSY = 'The microphone could not be opened. A call or another app may be using it.';
 
 /** Returns a check for whether a headset or microphone has come or gone since this call. */
 export function inputWatcher(recorder: AudioRecorder): () => boolean {
@@ -34,6 +33,8 @@ export function phoneMicrophone(capture: Microphone['start']): Microphone {
     requestPermission: async () =>
       (await permission()) === 'granted' ? 'granted' : (await requestRecordingPermissionsAsync()).status,
     openSettings: () => Linking.openSettings(),
+    // Android's stream starts no foreground service, so in the background it gets only silence.
+    hearsInBackground: Platform.OS === 'ios',
     async start(name, options, listener) {
       // iOS would overwrite the file, and Android would append to it.
       if (audioFile(name).exists) throw new Error(`${name} already holds a recording.`);
@@ -44,7 +45,7 @@ export function phoneMicrophone(capture: Microphone['start']): Microphone {
         return { stop: () => (stopped ??= stop()) };
       } catch (cause) {
         await files.audio.remove(name);
-        throw new Error(MICROPHONE_BUSY, { cause });
+        throw startFailure(cause);
       }
     },
     release: enterPlaybackMode,

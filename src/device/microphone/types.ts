@@ -8,7 +8,7 @@ export interface CaptureProgress {
   tooLoud: boolean;
 }
 
-export type CaptureFault = 'interrupted' | 'route' | 'write-failed';
+export type CaptureFault = 'interrupted' | 'route' | 'write-failed' | 'low-space';
 
 export interface CaptureListener {
   /** About ten times a second while `recordedMs` grows. It steps back once if a call's silence is taken off. */
@@ -34,6 +34,8 @@ export interface Microphone {
   requestPermission(): Promise<Permission>;
   /** Null where the app can't open them, as in a browser. */
   openSettings: (() => Promise<void>) | null;
+  /** True where a segment records on behind another app or tab. */
+  readonly hearsInBackground: boolean;
   /**
    * Puts the audio session in recording mode and writes mono 16-bit WAV to a new file `name` in
    * `Files.audio`. What has been captured survives a kill, though the header's sizes may be stale.

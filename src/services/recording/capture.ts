@@ -32,9 +32,12 @@ export async function recordSegment(
   const watchdog = setInterval(() => {
     if (--checksLeft === 0) listener.onInterrupted('stalled');
   }, STALL_CHECK_MS);
-  const unwatch = system.onBackground(() => listener.onInterrupted('background'));
+  const onBackground = (): void => {
+    if (!microphone.hearsInBackground) listener.onInterrupted('background');
+  };
+  const unwatch = system.onBackground(onBackground);
   // The app may have left the screen while the microphone was opening.
-  if (system.isInBackground()) listener.onInterrupted('background');
+  if (system.isInBackground()) onBackground();
   const letSleep = system.stayAwake();
 
   return () => {

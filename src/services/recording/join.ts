@@ -1,34 +1,21 @@
-import {
-  durationMsOf,
-  readUnfinishedLayout,
-  WavError,
-  wavHeader,
-  type WavLayout,
-  writeSizes,
-} from '@/audio/wav';
-import { MAX_TAKE_MS, RECORDING_RATE_HZ } from '@/constants/limits';
+import { durationMsOf, readUnfinishedLayout, writeSizes } from '@/audio/wav';
+import { MAX_TAKE_MS } from '@/constants/limits';
 import { findDraft, markJoining } from '@/db/drafts';
-import type { Folder, OpenFile } from '@/device/files/types';
+import type { Folder } from '@/device/files/types';
 import type { ServiceDeps } from '@/services/deps';
 import { withAudioFile } from '@/services/takes/audioFile';
 import { appendAudio } from './append';
+import { mendedLayout } from './header';
 
 export interface JoinedAudio {
   filePath: string;
   durationMs: number;
 }
 
-/** A kill can leave a segment without a header. What follows is still our own audio, so it gets a new one. */
-async function mendedLayout(file: OpenFile): Promise<WavLayout> {
-  try {
-    return await readUnfinishedLayout(file);
-  } catch (error) {
-    if (!(error instanceof WavError)) throw error;
-    const header = wavHeader(RECORDING_RATE_HZ, 0);
-    await file.write(0, header);
-    const size = Math.max(file.size, header.length);
-    return readUnfinishedLayout({ size, read: file.read });
-  }
+/** The length of a segment's audio. One that never started has no file, and gives 0. */
+export async function measureSegment(folder: Folder, name: string): Promise<number> {
+  const file = await folder.open(name, 'read');
+  return file ? durationMsOf(await readUnfinishedLayout(file).finally(file.close)) : 0;
 }
 
 async function present(folder: Folder, names: string[]): Promise<string[]> {

@@ -1,161 +1,145 @@
 import { Mutex } from 'async-mutex';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MAX_TAKE_MS } from '@/constants/limits';
-import type { Draft } from '@/db/drafts';
+import { createStore } from 'zustand/vanilla';
+import { MAX_TAKE_MS, MIN_TAKE_MS } from '@/constants/limits';
+import type { DraftMark } from '@/db/schema';
 import type { CaptureProgress } from '@/device/microphone/types';
 import { canContinueTake, canStartTake } from '@/rules/space';
 import type { ServiceDeps } from '@/services/deps';
-import type { TakeLabel } from '@/services/takes/label';
+import { NO_LABEL, type TakeLabel } from '@/services/takes/label';
+import { localDayOf } from '@/utils/days';
 import { messageOf, warnAndCarryOn } from '@/utils/errors';
-import { type Interruption, recordSegment } from './capture';
-import { beginDraft, discardDraft, finishDraft, saveDraft } from './drafts';
+import { alertWhenAway } from './awayAlert';
+import type { Interruption } from './capture';
+import { EXPLANATIONS, type RecorderCause } from './causes';
+import { beginDraft, saveDraft } from './drafts';
 import type { JoinedAudio } from './join';
-import { IDLE, QUIET, type RecorderCause, type RecorderPhase, type RecorderState } from './recorderState';
-import { segmentName } from './segments';
+import { keptLabel } from './labels';
+import { IDLE, QUIET, type RecorderPhase, type RecorderState } from './recorderState';
+import { createSession, type Session } from './session';
+import type { Recorder, SavedTake, TakeOptions } from './types';
+
+export type { Recorder };
 
 const SPACE_CHECK_MS = 2_000;
 
-export interface SavedTake {
-  id: string;
-  durationMs: number;
-}
-
-/** Commands take turns, and one that doesn't fit the phase does nothing, so a double tap acts once. */
-export interface Recorder {
-  state: StoreApi<RecorderState>;
-  /** Looks for what would block a take, without asking the singer anything. */
-  check(): Promise<void>;
-  record(options: { withTones: boolean }): Promise<void>;
-  pause(): Promise<void>;
-  resume(): Promise<void>;
-  stop(): Promise<void>;
-  save(label: TakeLabel): Promise<SavedTake | undefined>;
-  discard(): Promise<void>;
-  /** For when the screen goes away: saves whatever there is under `label`. Never rejects. */
-  leave(label: TakeLabel): Promise<void>;
-}
-
-interface Session {
-  draft: Draft;
-  withTones: boolean;
-  segmentsMs: number[];
-  stopSegment?: () => Promise<void>;
-  audio?: JoinedAudio | null;
-}
-
-const segmentsOf = ({ draft, segmentsMs }: Session): string[] =>
-  segmentsMs.map((_, index) => segmentName(draft.id, index));
-
 export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) => Promise<void>): Recorder {
-  const { device, notices } = deps;
-  const { microphone, files } = device;
+  const { microphone, files, system } = deps.device;
+  const { say, report } = deps.notices;
   const state = createStore<RecorderState>(() => IDLE);
   const turns = new Mutex();
-  /** The take in hand. Stale while the phase is idle. */
+  /** Stale while the phase is idle. */
   let session: Session;
+  alertWhenAway(deps.device, state);
 
   const isIn = (...phases: RecorderPhase[]): boolean => phases.includes(state.getState().phase);
   const during = <T>(phases: RecorderPhase[], work: () => Promise<T>): Promise<T | undefined> =>
     turns.runExclusive(() => (isIn(...phases) ? work() : undefined));
-  const { report } = notices;
 
-  function onProgress({ recordedMs, levelDb, tooLoud }: CaptureProgress): void {
-    const { segmentsMs } = session;
-    const before = state.getState().elapsedMs;
-    segmentsMs[segmentsMs.length - 1] = recordedMs;
-    const elapsedMs = Math.min(
-      MAX_TAKE_MS,
-      segmentsMs.reduce((sum, ms) => sum + ms),
-    );
+  function onProgress({ levelDb, tooLoud }: CaptureProgress): void {
+    const beforeMs = state.getState().elapsedMs;
+    const elapsedMs = session.elapsedMs();
     state.setState({ elapsedMs, levelDb, tooLoud });
     if (elapsedMs === MAX_TAKE_MS) stop('limit').catch(report);
-    else if (Math.floor(elapsedMs / SPACE_CHECK_MS) > Math.floor(before / SPACE_CHECK_MS)) {
-      files
-        .freeBytes()
-        .then((free) => (canContinueTake(free, segmentsMs) ? undefined : stop('low-space')))
-        .catch(report);
+    else if (Math.floor(elapsedMs / SPACE_CHECK_MS) > Math.floor(beforeMs / SPACE_CHECK_MS)) {
+      stopIfSpaceIsLow().catch(report);
     }
   }
 
-  function onInterrupted(cause: Interruption): void {
-    (cause === 'write-failed' ? stop(cause) : pause(cause)).catch(report);
+  async function stopIfSpaceIsLow(): Promise<void> {
+    if (!canContinueTake(await files.freeBytes(), session.segmentsMs)) await stop('low-space');
   }
 
-  /** A segment that fails to start keeps its number, so that a file it left is neither reused nor orphaned. */
+  function onInterrupted(cause: Interruption): void {
+    (cause === 'write-failed' || cause === 'low-space' ? stop(cause) : pause(cause)).catch(report);
+  }
+
   async function startSegment(): Promise<void> {
-    const index = session.segmentsMs.push(0) - 1;
-    const name = segmentName(session.draft.id, index);
-    const options = { withTones: session.withTones, resumed: index > 0 };
-    session.stopSegment = await recordSegment(device, name, options, { onProgress, onInterrupted });
+    await session.startSegment({ onProgress, onInterrupted });
     state.setState({ phase: 'recording', cause: null });
   }
 
-  /** What was captured is on disk even when closing the file fails. */
   async function endSegment(next: Pick<RecorderState, 'phase' | 'cause'>): Promise<void> {
-    const stopped = session.stopSegment?.();
-    session.stopSegment = undefined;
+    const ended = session.endSegment();
     state.setState({ ...next, ...QUIET });
-    await stopped?.catch(warnAndCarryOn('closing a segment'));
+    await ended;
+    state.setState({ elapsedMs: session.elapsedMs() });
   }
 
-  async function isBlocked(microphoneOff: boolean): Promise<boolean> {
-    const cause = canStartTake(await files.freeBytes()) ? null : 'no-space';
-    state.setState({ microphoneOff, cause });
-    return microphoneOff || cause !== null;
+  /** Says so when there is none. */
+  async function hasSpace(): Promise<boolean> {
+    const enough = canStartTake(await files.freeBytes());
+    state.setState({ cause: enough ? null : 'no-space' });
+    return enough;
   }
 
-  async function record(withTones: boolean): Promise<void> {
-    if (await isBlocked((await microphone.requestPermission()) !== 'granted')) return;
-    session = { draft: await beginDraft(deps, device.system.newId()), withTones, segmentsMs: [] };
+  async function canRecord(microphoneOff: boolean): Promise<boolean> {
+    state.setState({ microphoneOff });
+    return (await hasSpace()) && !microphoneOff;
+  }
+
+  async function record({ withTones, label = NO_LABEL }: TakeOptions): Promise<void> {
+    if (!(await canRecord((await microphone.requestPermission()) !== 'granted'))) return;
+    session = createSession(deps, await beginDraft(deps, system.newId(), label), withTones);
     try {
       await startSegment();
+      state.setState({ label });
     } catch (error) {
-      await microphone.release();
-      await discardDraft(deps, session.draft, segmentsOf(session)).catch(
-        warnAndCarryOn('discarding a take that did not start'),
-      );
+      await microphone.release().catch(warnAndCarryOn('leaving recording mode'));
+      await session.discard().catch(warnAndCarryOn('discarding a take that did not start'));
       throw error;
     }
   }
 
   /** Resolves to null, and goes idle, for a take that is too short. */
   async function joined(): Promise<JoinedAudio | null> {
-    session.audio ??= await finishDraft(deps, session.draft, segmentsOf(session));
-    if (!session.audio) state.setState({ ...IDLE, cause: 'too-short' });
-    return session.audio;
+    const audio = await session.join();
+    if (!audio) state.setState({ ...IDLE, cause: 'too-short' });
+    return audio;
   }
 
   async function finish(cause: RecorderCause | null): Promise<void> {
     await endSegment({ phase: 'finishing', cause });
-    await microphone.release().catch(report);
-    // The sheet opens even if joining fails: Save joins again, and shows the error if it persists.
-    await joined().catch(warnAndCarryOn('joining segments'));
-    if (isIn('finishing')) {
-      state.setState({ phase: 'review', elapsedMs: session.audio?.durationMs ?? state.getState().elapsedMs });
-    }
+    await Promise.all([microphone.release().catch(report), session.measureAll()]);
+    // Joining goes on behind the sheet. If it fails, Save joins again and shows the error.
+    const joining = joined().catch(warnAndCarryOn('joining segments'));
+    if (session.elapsedMs() < MIN_TAKE_MS) await joining;
+    if (isIn('finishing')) state.setState({ phase: 'review', elapsedMs: session.elapsedMs() });
   }
 
-  async function save(label: TakeLabel): Promise<SavedTake | undefined> {
+  async function joinedFile(): Promise<string> {
+    const audio = await joined();
+    if (!audio) throw new Error(EXPLANATIONS['too-short']);
+    return audio.filePath;
+  }
+
+  async function save(label = keptLabel(session.draft)): Promise<SavedTake | undefined> {
     const audio = await joined();
     if (!audio) return;
     const { draft } = session;
-    await saveDraft(deps, draft, audio, label);
+    await saveDraft(deps, draft, { ...audio, savedDay: localDayOf(new Date()) }, label);
     await afterSave(draft.id);
     state.setState(IDLE);
     return { id: draft.id, durationMs: audio.durationMs };
   }
 
-  async function leave(label: TakeLabel): Promise<void> {
+  async function leave(label?: TakeLabel): Promise<void> {
     try {
       if (isIn('recording', 'paused')) await finish(null);
-      if (isIn('review') && (await save(label)))
-        notices.say('Your take was kept. It is in the archive.', 'news');
+      if (isIn('review') && (await save(label))) say('Your take was kept. It is in the archive.', 'news');
     } catch (cause) {
       report(
         new Error(`Your take is safe, and will be saved at the next launch. ${messageOf(cause)}`, { cause }),
       );
     }
     state.setState(IDLE);
+  }
+
+  /** Waits for no turn: a mark belongs to the moment of its tap, and its text is shown as it is typed. */
+  async function changeMarks(change: (now: RecorderState) => DraftMark[]): Promise<void> {
+    if (isIn('idle')) return;
+    const marks = change(state.getState());
+    state.setState({ marks });
+    await session.annotate({ marks });
   }
 
   const pause = (cause: RecorderCause | null) =>
@@ -165,17 +149,18 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
   return {
     state,
     check: () =>
-      during(['idle'], async () => void (await isBlocked((await microphone.permission()) === 'denied'))),
-    record: ({ withTones }) => during(['idle'], () => record(withTones)),
+      during(['idle'], async () => void (await canRecord((await microphone.permission()) === 'denied'))),
+    record: (options) => during(['idle'], () => record(options)),
     pause: () => pause(null),
-    resume: () => during(['paused'], startSegment),
+    resume: () => during(['paused'], async () => ((await hasSpace()) ? startSegment() : undefined)),
+    mark: () => changeMarks(({ marks, elapsedMs }) => [...marks, { atMs: elapsedMs, text: '' }]),
+    setMarkText: (index, text) =>
+      changeMarks(({ marks }) => marks.map((mark, at) => (at === index ? { ...mark, text } : mark))),
     stop: () => stop(null),
+    joinedFile,
+    keepLabel: (label) => session.annotate({ label }),
     save: (label) => during(['review'], () => save(label)),
-    discard: () =>
-      during(['review'], async () => {
-        await discardDraft(deps, session.draft, segmentsOf(session));
-        state.setState(IDLE);
-      }),
+    discard: () => during(['review'], () => session.discard().then(() => state.setState(IDLE))),
     leave: (label) => turns.runExclusive(() => leave(label)),
   };
 }

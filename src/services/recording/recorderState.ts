@@ -1,9 +1,8 @@
-import type { Interruption } from './capture';
+import type { DraftMark } from '@/db/schema';
+import { NO_LABEL, type TakeLabel } from '@/services/takes/label';
+import type { RecorderCause } from './causes';
 
 export type RecorderPhase = 'idle' | 'recording' | 'paused' | 'finishing' | 'review';
-
-/** Why the recorder did something that the singer didn't ask for, or refused something they did. */
-export type RecorderCause = Interruption | 'no-space' | 'low-space' | 'limit' | 'too-short';
 
 export interface RecorderState {
   phase: RecorderPhase;
@@ -12,6 +11,9 @@ export interface RecorderState {
   tooLoud: boolean;
   microphoneOff: boolean;
   cause: RecorderCause | null;
+  /** What the take was known as when it began. */
+  label: TakeLabel;
+  marks: DraftMark[];
 }
 
 export const QUIET = { levelDb: -Infinity, tooLoud: false };
@@ -22,4 +24,6 @@ export const IDLE: RecorderState = {
   ...QUIET,
   microphoneOff: false,
   cause: null,
+  label: NO_LABEL,
+  marks: [],
 };

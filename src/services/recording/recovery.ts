@@ -1,18 +1,43 @@
-import { allDrafts, type Draft, unclaimedFiles } from '@/db/drafts';
+import { WavError } from '@/audio/wav';
+import { allDrafts, type Draft, markUnreadable, unclaimedFiles } from '@/db/drafts';
+import { isBlank } from '@/rules/validation';
 import type { ServiceDeps } from '@/services/deps';
-import { NO_LABEL } from '@/services/takes/label';
+import { withAudioFile } from '@/services/takes/audioFile';
 import { explain } from '@/utils/errors';
 import { formatClock, formatWhenSung } from '@/utils/format';
 import { beginDraft, finishDraft, saveDraft } from './drafts';
+import { mendedLayout } from './header';
+import { keptLabel } from './labels';
 import { segmentsByTake } from './segments';
+
+/** Leaves out each file that is in another format. It stays as it is, and is named to the singer once. */
+async function readableSegments({ db, device, notices }: ServiceDeps, names: string[]): Promise<string[]> {
+  const readable: string[] = [];
+  for (const name of names) {
+    try {
+      await withAudioFile(device.files.audio, name, 'write', mendedLayout);
+      readable.push(name);
+    } catch (error) {
+      if (!(error instanceof WavError)) throw error;
+      await db.write((sql) => markUnreadable(sql, name));
+      notices.say(
+        `The file “${name}” can’t become a take, and was left as it is. ${error.message}`,
+        'problem',
+      );
+    }
+  }
+  return readable;
+}
 
 async function recover(deps: ServiceDeps, draft: Draft, segments: string[]): Promise<string[]> {
   try {
-    const audio = await finishDraft(deps, draft, segments);
+    const audio = await finishDraft(deps, draft, await readableSegments(deps, segments));
     if (!audio) return [];
-    await saveDraft(deps, draft, audio, NO_LABEL);
+    const label = keptLabel(draft);
+    await saveDraft(deps, draft, audio, label);
     const what = `${formatClock(audio.durationMs)} from ${formatWhenSung(draft)}`;
-    deps.notices.say(`Recovered an unsaved take, ${what}. It is in your archive without a song.`, 'news');
+    const where = isBlank(label.title) ? 'without a song' : `under “${label.title}”`;
+    deps.notices.say(`Recovered an unsaved take, ${what}. It is in your archive ${where}.`, 'news');
     return [draft.id];
   } catch (error) {
     const cause = explain(error);

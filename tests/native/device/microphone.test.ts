@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { readWavLayout } from '@/audio/wav';
 import { device } from '@/device';
 
+import { hardware } from '../../doubles/audio/hardware';
 import { phone, tone } from '../../doubles/phone';
 import { startCapture } from './capture';
 
@@ -72,6 +73,21 @@ test('a start during a call names the cause and leaves nothing behind', async ()
   await phone.startCall('nothing');
   await expect(startCapture('take.wav')).rejects.toThrow('A call or another app');
   expect([phone.audio.names(), phone.isCapturing()]).toEqual([[], false]);
+});
+
+test.each([
+  ['RECORD_AUDIO permission has not been granted', 'Microphone access is off.'],
+  ['No input port found', 'No microphone was found.'],
+  ['No supported audio configuration found for this device.', 'no format that the app can record'],
+  ['Audio recording error: Failed to prepare recorder', 'Storage may be full.'],
+  ['write failed: ENOSPC (No space left on device)', 'Storage is full.'],
+  ['Something new', 'The microphone could not be opened. Something new'],
+])('a start that fails with “%s” says so, and keeps the cause', async (failure, message) => {
+  hardware.startFailure = failure;
+  await expect(startCapture('take.wav')).rejects.toMatchObject({
+    message: expect.stringContaining(message),
+    cause: { message: failure },
+  });
 });
 
 test('a call is one fault, and the audio before it is kept', async () => {

@@ -87,7 +87,6 @@ describe('interruptions', () => {
 
   test.each([
     ['route', () => phone.setRoute('wired')],
-    ['background', () => phone.background()],
     ['stalled', () => phone.stallMicrophone()],
   ])('%s pauses the take, says why and waits for Resume', async (cause, interrupt) => {
     await startTake(journal, 2_000);
@@ -101,17 +100,15 @@ describe('interruptions', () => {
     expect(hzBySecond(await finishTake(journal))).toEqual([220, 220]);
   });
 
-  test('going to the background while the microphone opens pauses the take', async () => {
-    const starting = recorder.record({ withTones: false });
-    await phone.background();
-    await phone.until(starting);
-    expect(state()).toMatchObject({ phase: 'paused', cause: 'background' });
-    expect(phone.isCapturing()).toBe(false);
-
-    await phone.foreground();
-    await phone.until(recorder.resume());
-    await phone.sing(2_000);
-    expect(hzBySecond(await finishTake(journal))).toEqual([220, 220]);
+  test('the timer loses nothing at a pause', async () => {
+    await startTake(journal, 1_070);
+    for (let pauses = 0; pauses < 10; pauses++) {
+      await phone.until(recorder.pause().then(recorder.resume));
+      await phone.sing(570);
+    }
+    await phone.until(recorder.pause());
+    const { elapsedMs } = state();
+    expect((await finishTake(journal)).durationMs).toBe(elapsedMs);
   });
 
   test.each(['saved', 'recovered'])(
@@ -180,6 +177,20 @@ describe('limits', () => {
     phone.setFreeBytes(50_000_000);
     await startTake(journal, 100);
     expect(state()).toMatchObject({ phase: 'recording', cause: null });
+  });
+
+  test('Resume waits for room too', async () => {
+    await startTake(journal, 1_000);
+    await phone.until(recorder.pause());
+    phone.setFreeBytes(1_000);
+    await phone.until(recorder.resume());
+    await phone.sing(500);
+    expect(state()).toMatchObject({ phase: 'paused', cause: 'no-space' });
+
+    phone.setFreeBytes(50_000_000);
+    await phone.until(recorder.resume());
+    await phone.sing(1_000, tone(330));
+    expect(hzBySecond(await finishTake(journal))).toEqual([220, 330]);
   });
 
   test('space running out stops the take while it can still be joined', async () => {

@@ -77,6 +77,38 @@ test.each([
   await expectToPlay(journal, take);
 });
 
+function headerWith(offset: number, value: number) {
+  const header = emptyHeader(32_000, 44);
+  header.writeUInt16LE(value, offset);
+  return header;
+}
+
+test.each([
+  ['The audio has 2 channels', headerWith(22, 2)],
+  ['The audio is not 16-bit PCM', headerWith(34, 24)],
+  ['The sample rate of 4000 Hz', headerWith(24, 4_000)],
+  ['This is not a WAV file', Buffer.from('fLaC')],
+])('a file in another format is left as it is, and named once: %s', async (cause, header) => {
+  const bytes = Buffer.concat([header, pcm(2)]);
+  phone.audio.write('found.wav', bytes);
+  expect(noticesOf(await launch())).toEqual([expect.stringMatching(`“found.wav”.*${cause}`)]);
+
+  const later = await relaunch();
+  expect([noticesOf(later), await allTakes(later)]).toEqual([[], []]);
+  expect(bytes.equals(phone.audio.read('found.wav'))).toBe(true);
+});
+
+test('a segment in another format costs only itself', async () => {
+  const stereo = Buffer.concat([headerWith(22, 2), pcm(2)]);
+  phone.audio.write('found.wav', Buffer.concat([emptyHeader(32_000, 44), pcm(2)]));
+  phone.audio.write('found.1.wav', stereo);
+  await launch();
+
+  const later = await relaunch();
+  expect([noticesOf(later), (await allTakes(later)).map(hzBySecond)]).toEqual([[], [[220, 220]]]);
+  expect(stereo.equals(phone.audio.read('found.1.wav'))).toBe(true);
+});
+
 test('the documents folder moves, and every take still plays', async () => {
   const before = await launch();
   await saveTake(before);

@@ -1,20 +1,21 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { MarkList } from '@/components/marks/MarkList';
+import { PlayerControls } from '@/components/player/PlayerControls';
 import { Scrubber } from '@/components/player/Scrubber';
-import { Transport } from '@/components/player/Transport';
+import { RecordAgainButton } from '@/components/recorder/RecordAgainButton';
 import { AnalysisCard } from '@/components/studio/AnalysisCard';
 import { AnalyzeButton } from '@/components/studio/AnalyzeButton';
 import { EditSheet } from '@/components/takes/EditSheet';
 import { LabelFields } from '@/components/takes/LabelFields';
+import { StarButton } from '@/components/takes/StarButton';
+import { TakeFacts } from '@/components/takes/TakeFacts';
+import { TakeStepper } from '@/components/takes/TakeStepper';
 import { WithTake } from '@/components/takes/WithTake';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Tag } from '@/components/ui/choices';
 import { Confirmation } from '@/components/ui/confirmation';
 import { Screen } from '@/components/ui/screen';
-import { Heading, Text } from '@/components/ui/text';
-import { TAKE_KINDS, UNLABELED } from '@/constants/vocabulary';
-import { useStudio } from '@/context/analysis';
 import { useNotices } from '@/context/notices';
 import { useTakePlayback } from '@/context/playback';
 import { type ScreenProps, useStack } from '@/context/routes';
@@ -22,11 +23,22 @@ import { useArchive } from '@/context/takes';
 import type { Take } from '@/db/takes';
 import { Pencil, Trash } from '@/lib/icons';
 import type { TakeLabel } from '@/services/takes/label';
-import { countOf, formatWhenSung } from '@/utils/format';
+
+/** Neither is filled: the screen's main action is Play. */
+function NextSteps({ take }: { take: Take }): ReactNode {
+  const analyzable = take.analysisStatus === 'none' || take.analysisStatus === 'failed';
+  return (
+    <View className="flex-row flex-wrap items-start gap-2">
+      <RecordAgainButton songId={take.songId} kind={take.kind} variant="secondary" className="grow px-2" />
+      {analyzable && (
+        <AnalyzeButton take={take} variant="outline" size="regular" icon={undefined} className="grow" />
+      )}
+    </View>
+  );
+}
 
 function TakeDetail({ take }: { take: Take }): ReactNode {
   const archive = useArchive();
-  const studio = useStudio();
   const notices = useNotices();
   const stack = useStack();
   const playback = useTakePlayback(take);
@@ -34,7 +46,6 @@ function TakeDetail({ take }: { take: Take }): ReactNode {
   const close = (): void => setOpen(null);
 
   async function remove(): Promise<void> {
-    studio.cancel(take.id);
     await archive.deleteTake(take.id);
     notices.say('Take deleted');
     stack.goBack();
@@ -42,27 +53,24 @@ function TakeDetail({ take }: { take: Take }): ReactNode {
 
   const actions = (
     <>
+      <StarButton
+        starred={take.starred}
+        onChange={(starred) => archive.starTake(take.id, starred).catch(notices.report)}
+      />
       <IconButton label="Edit" icon={Pencil} onPress={() => setOpen('edit')} />
       <IconButton label="Delete" icon={Trash} onPress={() => setOpen('delete')} />
     </>
   );
-  const analyzable = take.analysisStatus === 'none' || take.analysisStatus === 'failed';
   return (
-    <Screen title="Take" actions={actions} footer={analyzable && <AnalyzeButton take={take} />}>
+    <Screen title="Take" actions={actions} footer={<NextSteps take={take} />}>
       <Card>
-        <Scrubber take={take} playback={playback} label="Position" height={120} />
-        <Transport playback={playback} size="large" />
+        <TakeStepper take={take} onStep={(takeId) => stack.setParams({ takeId })} />
+        <Scrubber take={take} playback={playback} label="Position" height={104} />
+        <PlayerControls playback={playback} takeId={take.id} size="large" />
       </Card>
-      <View className="gap-2">
-        <Heading kind="title">{take.title ?? UNLABELED}</Heading>
-        <Text className="text-muted">{formatWhenSung(take)}</Text>
-        <View className="flex-row flex-wrap gap-2">
-          <Tag label={TAKE_KINDS[take.kind]} />
-          {take.listenCount > 0 && <Tag label={countOf(take.listenCount, 'listen')} />}
-        </View>
-      </View>
-      {take.note ? <Text selectable>{take.note}</Text> : null}
+      <TakeFacts take={take} />
       <AnalysisCard take={take} />
+      <MarkList takeId={take.id} playback={playback} />
 
       {open === 'edit' && (
         <EditSheet<TakeLabel>

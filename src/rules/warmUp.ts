@@ -49,15 +49,6 @@ export function fitWarmUp({
   };
 }
 
-export function chooseWarmUp(asked: {
-  exerciseId?: string;
-  startMidi?: number;
-  bpm?: number;
-}): WarmUpChoice | null {
-  const exercise = EXERCISES.find(({ id }) => id === asked.exerciseId);
-  return exercise ? fitWarmUp({ exercise, ...asked }) : null;
-}
-
 /** Each round is a semitone higher, until one reaches the top note. */
 export function planWarmUp({ exercise, startMidi, topMidi, bpm }: WarmUpChoice): WarmUpPlan {
   const { intervals, glides, beatsPerStep } = exercise;

@@ -1,73 +1,19 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { LoopRegion } from '@/components/timeline/LoopRegion';
 import { MarkFlags } from '@/components/timeline/MarkFlags';
-import { Playhead } from '@/components/timeline/Playhead';
-import type { Timeline } from '@/components/timeline/timeline';
 import { useTimeline } from '@/components/timeline/useTimeline';
-import { type Canvas, framing, shareOf, timeAt, wholeTake } from '@/components/timeline/viewport';
-import { adjustable } from '@/components/ui/adjustable';
+import { framing, wholeTake } from '@/components/timeline/viewport';
 import { Text } from '@/components/ui/text';
-import { LETS_PAGE_SCROLL, useDragOrTap } from '@/components/ui/touch';
 import { useWidth } from '@/components/ui/useWidth';
 import { useMarks } from '@/context/marks';
 import { usePeaks } from '@/context/playback';
 import type { Take } from '@/db/takes';
 import type { Playback } from '@/services/playback/playback';
-import { formatClock, formatFineClock } from '@/utils/format';
-import { clamp } from '@/utils/numbers';
-import { skip } from './Transport';
-import { Waveform } from './Waveform';
-
-interface TrackProps extends Canvas {
-  timeline: Timeline;
-  peaks: string | null;
-  label: string;
-  height: number;
-}
-
-/** The playhead follows the finger, and the audio follows when it lifts. */
-function Track({ timeline, peaks, label, height, view, width }: TrackProps): ReactNode {
-  const positionMs = useStore(timeline.playhead, (tMs) => Math.min(view.takeMs, tMs - (tMs % 100)));
-  const msAt = (share: number): number => timeAt(view, clamp(share, 0, 1));
-  const gesture = useDragOrTap(width, {
-    onDrag: (at) => timeline.scrub(msAt(at)),
-    onLetGo(at, canceled) {
-      if (!canceled) timeline.seek(msAt(at));
-      timeline.scrub(null);
-    },
-    onTap: (at) => timeline.seek(msAt(at)),
-  });
-  const slider = adjustable({
-    label,
-    now: positionMs / 1000,
-    max: view.takeMs / 1000,
-    text: `${formatClock(positionMs)} of ${formatClock(view.takeMs)}`,
-    onStep: (direction) => skip(timeline.playback, direction),
-  });
-  return (
-    <GestureDetector gesture={gesture}>
-      <View {...slider} className={LETS_PAGE_SCROLL} style={{ height }}>
-        <View style={{ pointerEvents: 'none' }}>
-          <Waveform
-            peaks={peaks}
-            width={width}
-            height={height}
-            played={clamp(shareOf(view, positionMs), 0, 1)}
-          />
-          <Playhead timeline={timeline} view={view} width={width} />
-        </View>
-      </View>
-    </GestureDetector>
-  );
-}
-
-/** It shows tenths while a loop is on, since the loop's ends can be set by it. */
-function Clock({ timeline, fine }: { timeline: Timeline; fine: boolean }): ReactNode {
-  return <Text kind="digits">{useStore(timeline.playhead, fine ? formatFineClock : formatClock)}</Text>;
-}
+import { formatClock } from '@/utils/format';
+import { Clock } from './Clock';
+import { Track, type TrackProps } from './Track';
 
 interface Props extends Pick<TrackProps, 'label' | 'height'> {
   take: Pick<Take, 'id' | 'filePath' | 'peaks' | 'durationMs'>;

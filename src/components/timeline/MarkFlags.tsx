@@ -4,14 +4,14 @@ import type { Mark } from '@/db/marks';
 import { type Canvas, shareOf, shows } from './viewport';
 
 /** A small flag on a pole at each mark in view. It fills its parent. */
-export function MarkFlags({ marks, view, width }: Canvas & { marks: Mark[] }): ReactNode {
+export function MarkFlags({ marks, view, width }: Canvas & { marks: Pick<Mark, 'atMs'>[] }): ReactNode {
   return (
     <View className="absolute inset-0" style={{ pointerEvents: 'none' }}>
       {marks
         .filter(({ atMs }) => shows(view, atMs))
-        .map(({ id, atMs }) => (
+        .map(({ atMs }, slot) => (
           <View
-            key={id}
+            key={slot}
             className="absolute bottom-0 left-0 top-0 w-px bg-muted"
             style={{ transform: [{ translateX: width * shareOf(view, atMs) }] }}
           >

@@ -25,10 +25,8 @@ export interface Timeline {
   /** Holds the playhead under a finger, without moving the audio. Null hands it back. */
   scrub(tMs: number | null): void;
   seek(tMs: number): void;
-  /** Seeks to a span's start and shows it. */
-  visit(span: Span): void;
   /** Plays a span once and shows it. */
-  hear(span: Span, loop?: boolean): void;
+  hear(span: Span): void;
   /** Plays a span over and over, and shows it. */
   loop(span: Span): void;
 }
@@ -108,12 +106,7 @@ export function createTimeline(playback: Playback, opening: Viewport): Timeline 
       show({ startMs: tMs, endMs: tMs });
       void playback.seek(tMs);
     },
-    visit(span) {
-      show(span);
-      void playback.seek(span.startMs);
-    },
-    hear(span, loop) {
-      if (loop) return this.loop(span);
+    hear(span) {
       show(span);
       void playback.playPassage(span);
     },

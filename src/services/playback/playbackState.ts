@@ -11,7 +11,7 @@ export interface PlaybackState {
   /** The stretch that repeats. It outlasts a pause. */
   loop: Span | null;
   /** The stretch being played once. There is never both a passage and a loop. */
-  passage: (Span & { loop?: never }) | null;
+  passage: Span | null;
   /** Time spent really playing, by the clock. A seek adds nothing. */
   heardMs: number;
 }

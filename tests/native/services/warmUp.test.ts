@@ -41,3 +41,33 @@ test('tones that a kill left behind are removed at launch', async () => {
   await relaunch();
   expect(phone.scratch.names()).toEqual([]);
 });
+
+test('auto-lock doesn’t cut the tones off', async () => {
+  phone.setAutoLock(2_000);
+  const tones = createWarmUpPlayback(await launch(), plan);
+  tones.open();
+  tones.play();
+  await phone.wait(plan.durationMs - 100);
+  expect([phone.isLocked(), phone.sounding().length]).toEqual([false, 1]);
+  await phone.wait(3_000);
+  expect(phone.isLocked()).toBe(true);
+});
+
+test('tones that are no longer wanted are never written', async () => {
+  const tones = createWarmUpPlayback(await launch(), plan);
+  const before = phone.storageSteps();
+  tones.open()();
+  await phone.wait(500);
+  expect([phone.storageSteps(), tones.state.getState().error]).toEqual([before, null]);
+});
+
+test('each exercise remembers its own notes and tempo, until Delete all', async () => {
+  const [arpeggio, scale] = EXERCISES;
+  const chosen = { exercise: arpeggio, startMidi: 60, topMidi: 79, bpm: 90 };
+  await (await launch()).warmUps.remember(chosen);
+  const { warmUps, wipe } = await relaunch();
+  expect(warmUps.choiceFor(arpeggio.id)).toEqual(chosen);
+  expect(warmUps.choiceFor(scale.id)).toMatchObject({ startMidi: 48, topMidi: 67, bpm: 120 });
+  await phone.until(wipe.deleteAll());
+  expect(warmUps.choiceFor(arpeggio.id)).toMatchObject({ startMidi: 48, topMidi: 72, bpm: 110 });
+});

@@ -12,8 +12,6 @@ export type Routes = {
         songId?: string;
         kind?: TakeKind;
         exerciseId?: string;
-        startMidi?: number;
-        bpm?: number;
       }
     | undefined;
   Take: { takeId: string };

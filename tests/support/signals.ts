@@ -4,7 +4,7 @@ import { type ByteSource, encodeWav } from '@/audio/wav';
 // Globals are slow to look up under jest.
 const { PI, abs, ceil, cos, floor, max, min, round, sin, sqrt } = Math;
 
-const DEFAULT_RATE_HZ = 16_000;
+export const DEFAULT_RATE_HZ = 16_000;
 
 /** The amplitudes of a sound's harmonics, from the fundamental up. */
 export const TIMBRES = {
@@ -35,7 +35,7 @@ export function rmsOf(samples: Float32Array): number {
   return sqrt(sum / samples.length);
 }
 
-function atLevel(samples: Float32Array, dbfs: number): Float32Array {
+export function atLevel(samples: Float32Array, dbfs: number): Float32Array {
   const gain = 10 ** (dbfs / 20) / rmsOf(samples);
   return samples.map((sample) => sample * gain);
 }

@@ -10,10 +10,15 @@ export interface Reminders {
   state: StoreApi<Reminder>;
   /** Rejects, with the reminder turned off, when notifications are not allowed. */
   change(edit: (reminder: Reminder) => Partial<Reminder>): Promise<void>;
-  /** Makes the system's schedule match the stored reminder, after a change of time zone or a kill. */
+  /**
+   * Makes the system's schedule match the stored reminder, after a change of time zone or a kill. It never
+   * asks for permission, and rejects like `change` if that was taken away.
+   */
   renew(): Promise<void>;
   reset(): Promise<void>;
 }
+
+const NOT_ALLOWED = 'Notifications are off for this app, so it can’t remind you. Allow them, then try again.';
 
 export async function loadReminders({ keyValue, scheduler }: Device): Promise<Reminders> {
   const { state, update } = await loadStored(keyValue, 'reminder');
@@ -31,22 +36,19 @@ export async function loadReminders({ keyValue, scheduler }: Device): Promise<Re
       turnedOn = !old.enabled;
       return { ...wanted, scheduledIds: await scheduler.schedule(wanted.time, wanted.weekdays) };
     });
-    if (refused) {
-      throw new Error(
-        'Notifications are off for this app, so it can’t remind you. Allow them, then try again.',
-      );
-    }
+    if (refused) throw new Error(NOT_ALLOWED);
     return turnedOn;
   }
 
-  const cancelLeftovers = (): Promise<void> =>
-    update(async (reminder) => {
-      if (!reminder.enabled) await scheduler.cancel([]);
-      return reminder;
-    });
-
   async function renew(): Promise<void> {
-    await (state.getState().enabled ? apply(() => ({})) : cancelLeftovers());
+    let revoked = false;
+    await update(async (reminder) => {
+      revoked = reminder.enabled && !(await scheduler.isAllowed());
+      if (reminder.enabled && !revoked) await scheduler.schedule(reminder.time, reminder.weekdays);
+      else await scheduler.cancel(reminder.scheduledIds);
+      return revoked ? { ...reminder, enabled: false, scheduledIds: [] } : reminder;
+    });
+    if (revoked) throw new Error(NOT_ALLOWED);
   }
 
   return {

@@ -20,6 +20,7 @@ type Handler = {
 export const system = lasting(() => ({
   scheduled: new Map<string, Request & { exact: boolean; zone?: string }>(),
   channels: new Set<string>(),
+  channelsOff: false,
   shown: [] as { title: string; body: string; at: Date; sound: boolean }[],
   /** The ids of those that have not been dismissed, oldest first. */
   tray: new Set<string>(),
@@ -32,10 +33,14 @@ const running = volatile(() => ({
   lastResponse: null as object | null,
 }));
 
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { WEEKLY: 'weekly' };
 
-export const setNotificationChannelAsync = (id: string) => native(() => void system.channels.add(id));
+export const setNotificationChannelAsync = (id: string) =>
+  native(() => {
+    system.channels.add(id);
+    return { id, importance: system.channelsOff ? AndroidImportance.NONE : AndroidImportance.HIGH };
+  });
 
 /** Android 13 says "denied" until it has been granted. */
 function response() {

@@ -273,6 +273,8 @@ export const phone = {
     shown: () => [...system.shown],
     /** The ids of those that are still up. */
     tray: () => [...system.tray],
+    /** Android only: the app keeps its permission. */
+    turnOffChannels: () => void (system.channelsOff = true),
     /** Sets the clock to the next reminder. */
     fireNext: () => jumpTo(phone.notifications.scheduled()[0].due),
     /** For a cold start: kill, tap, then launch. */

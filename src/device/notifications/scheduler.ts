@@ -22,9 +22,14 @@ import type { Scheduler } from './types';
 
 const CHANNELS = { reminders: 'Practice reminders', recording: 'Recording' };
 
-async function createChannel(id: keyof typeof CHANNELS): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await setNotificationChannelAsync(id, { name: CHANNELS[id], importance: AndroidImportance.HIGH });
+/** Resolves to whether the channel is on. Android lets the user turn off each one by itself. */
+async function openChannel(id: keyof typeof CHANNELS): Promise<boolean> {
+  if (Platform.OS !== 'android') return true;
+  const channel = await setNotificationChannelAsync(id, {
+    name: CHANNELS[id],
+    importance: AndroidImportance.HIGH,
+  });
+  return channel?.importance !== AndroidImportance.NONE;
 }
 
 const isReminder = ({ request }: Notification): boolean => request.identifier !== MESSAGE_ID;
@@ -48,17 +53,19 @@ export const scheduler: Scheduler = {
 
   async permission() {
     // Android 13 shows its prompt only once the app has a channel.
-    await createChannel('reminders');
+    if (!(await openChannel('reminders'))) return 'denied';
     // Android says "denied" before it has ever asked, so `canAskAgain` decides.
     const current = await getPermissionsAsync();
     const shouldAsk = !current.granted && current.canAskAgain;
     return (shouldAsk ? await requestPermissionsAsync() : current).status;
   },
 
+  isAllowed: async () => (await getPermissionsAsync()).granted && openChannel('reminders'),
+
   askForExactTime: Platform.OS === 'android' ? requestExactAlarmPermissionsAsync : undefined,
 
   async schedule(time, weekdays) {
-    await createChannel('reminders');
+    await openChannel('reminders');
     await cancelAllScheduledNotificationsAsync();
     return Promise.all(weekdays.map((weekday) => scheduleWeekly(time, weekday)));
   },
@@ -67,7 +74,7 @@ export const scheduler: Scheduler = {
 
   async notify(message) {
     if (!(await getPermissionsAsync()).granted) return;
-    await createChannel('recording');
+    await openChannel('recording');
     // A trigger with only a channel fires at once.
     await scheduleNotificationAsync({
       identifier: MESSAGE_ID,

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 
+import { warnAndCarryOn } from '@/utils/errors';
 import { clockTime, MESSAGE_ID, REMINDER, reminderId } from './reminder';
 import type { Scheduler } from './types';
 
@@ -10,6 +11,8 @@ const tapListeners = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;
 let quiet = false;
 let message: Notification | undefined;
+
+const isAllowed = async (): Promise<boolean> => window.Notification?.permission === 'granted';
 
 function show(weekday: number): void {
   const notification = new Notification(REMINDER.title, { body: REMINDER.body, tag: reminderId(weekday) });
@@ -30,6 +33,14 @@ export const scheduler: Scheduler = {
     return answer === 'default' ? 'undetermined' : answer;
   },
 
+  isAllowed,
+
+  onPermissionChange(listener) {
+    navigator.permissions
+      .query({ name: 'notifications' })
+      .then((status) => status.addEventListener('change', listener), warnAndCarryOn('watching a permission'));
+  },
+
   async schedule(time, weekdays) {
     clearInterval(timer);
     let checked = DateTime.now();
@@ -46,7 +57,7 @@ export const scheduler: Scheduler = {
   cancel: async () => clearInterval(timer),
 
   async notify({ title, body }) {
-    if (window.Notification?.permission !== 'granted') return;
+    if (!(await isAllowed())) return;
     message = new Notification(title, { body, tag: MESSAGE_ID });
     message.onclick = () => window.focus();
   },

@@ -3,6 +3,10 @@ import type { Permission, Unsubscribe } from '@/device/types';
 export interface Scheduler {
   /** Asks the user when they have not yet been asked. */
   permission(): Promise<Permission>;
+  /** Never asks. */
+  isAllowed(): Promise<boolean>;
+  /** Where the permission can change while the app stays in front, as in a browser. */
+  onPermissionChange?(listener: () => void): void;
   /**
    * Where reminders come late without the user's leave, opens the system's page for it and resolves on their
    * return. It applies to reminders scheduled afterwards.

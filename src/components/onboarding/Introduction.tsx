@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { LiveText } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
 import { Tile } from '@/components/ui/icon';
 import { Meter } from '@/components/ui/meter';
 import { Screen } from '@/components/ui/screen';
-import { Heading, Text } from '@/components/ui/text';
 import { useAction } from '@/context/action';
 import { useOnboarding } from '@/context/onboarding';
 import { useStack } from '@/context/routes';
@@ -26,7 +26,7 @@ const PANELS = [
   {
     icon: Phone,
     title: 'Yours alone',
-    text: 'Your takes live only on this device. There is no account and no cloud copy, so removing the app removes them too.',
+    text: 'Your takes live only on this device. There is no account and no cloud copy, so they won’t move to a new phone, and removing the app removes them too.',
     next: 'Continue',
   },
   {
@@ -68,12 +68,12 @@ export function Introduction(): ReactNode {
       <View className="pt-4">
         <Meter label="Introduction" share={(step + 1) / PANELS.length} />
       </View>
-      <View aria-live="polite" className="grow items-center justify-center gap-5">
+      <View className="grow items-center justify-center gap-5">
         <Tile size="large" of={icon} />
-        <Heading kind="hero" aria-level={1} className="text-center">
+        <LiveText role="heading" kind="hero" aria-level={1} className="text-center">
           {title}
-        </Heading>
-        <Text className="max-w-sm text-center text-lg text-muted">{text}</Text>
+        </LiveText>
+        <LiveText className="max-w-sm text-center text-lg text-muted">{text}</LiveText>
       </View>
     </Screen>
   );

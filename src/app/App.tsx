@@ -1,15 +1,15 @@
 import '@/global.css';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useState } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Announcer } from '@/components/Announcer';
 import { Screen } from '@/components/ui/screen';
 import { Button } from '@/components/ui/button';
 import { Failure, Panel, Spinner } from '@/components/ui/states';
 import { TapGuard } from '@/components/ui/tapGuard';
-import { JournalProvider, useLaunch } from '@/context/journal';
+import { JournalProvider } from '@/context/journal';
+import { type Launch, startLaunch, useOutcome } from '@/context/launch';
 import { Warning } from '@/lib/icons';
 import { messageOf } from '@/utils/errors';
 import { Navigator } from './Navigator';
@@ -24,34 +24,45 @@ function Crash({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-function Launched(): ReactNode {
-  const { journal, error, retry } = useLaunch();
-  const [crashed, setCrashed] = useState(false);
+/** After a crash, neither the address nor the open screens may lead back to the one that failed. */
+const HOME = { routes: [{ name: 'Tabs' }] };
+
+function Launched({ launch }: { launch: Launch }): ReactNode {
+  const { journal, error } = useOutcome(launch);
   if (!journal) {
     const text = 'Your journal could not be opened. Nothing was deleted.';
     return (
-      <Screen centred>{error ? <Failure text={text} error={error} onRetry={retry} /> : <Spinner />}</Screen>
+      <Screen centred>
+        {error ? <Failure text={text} error={error} onRetry={launch.retry} /> : <Spinner />}
+      </Screen>
     );
   }
   return (
     <JournalProvider journal={journal}>
-      <ErrorBoundary FallbackComponent={Crash} onReset={() => setCrashed(true)}>
-        <Navigator fromHome={crashed} />
+      <ErrorBoundary
+        FallbackComponent={Crash}
+        onError={() => void journal.recorder.leave()}
+        onReset={() => launch.screens.setState(HOME, true)}
+      >
+        <Navigator screens={launch.screens} />
       </ErrorBoundary>
-      <Announcer />
     </JournalProvider>
   );
 }
 
-export function App(): ReactNode {
-  return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider>
-        <StatusBar style="auto" />
-        <TapGuard>
-          <Launched />
-        </TapGuard>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  );
+/** Called once a process, so that the journal is opened once however often the app is mounted. */
+export function createApp(): ComponentType {
+  const launch = startLaunch();
+  return function App() {
+    return (
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <TapGuard>
+            <Launched launch={launch} />
+          </TapGuard>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
 }

@@ -9,6 +9,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useCallback, useState } from 'react';
 import { Platform } from 'react-native';
 import { TabBar } from '@/components/TabBar';
+import { ToastProvider } from '@/components/ui/toasts';
+import type { Launch } from '@/context/launch';
 import { useReminderTap } from '@/context/reminders';
 import type { Routes, TabRoutes } from '@/context/routes';
 import { usePalette } from '@/lib/theme';
@@ -36,7 +38,7 @@ const LINKING: LinkingOptions<Routes> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: { Home: '', Archive: 'archive', WarmUps: 'warm-ups', Settings: 'settings' } },
-      Recorder: { path: 'record', parse: { startMidi: Number, bpm: Number } },
+      Recorder: 'record',
       Take: 'take/:takeId',
       Analysis: 'take/:takeId/analysis',
       Song: 'song/:songId',
@@ -60,8 +62,7 @@ function Tabs(): ReactNode {
   );
 }
 
-/** `fromHome` ignores the address, which may name the screen that has just failed. */
-export function Navigator({ fromHome }: { fromHome: boolean }): ReactNode {
+export function Navigator({ screens }: Pick<Launch, 'screens'>): ReactNode {
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
   const { background } = usePalette();
@@ -75,13 +76,17 @@ export function Navigator({ fromHome }: { fromHome: boolean }): ReactNode {
     <NavigationContainer
       ref={navigation}
       linking={LINKING}
-      initialState={fromHome ? { routes: [{ name: 'Tabs' }] } : undefined}
+      initialState={screens.getState()}
+      onStateChange={(state) => screens.setState(state, true)}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ formatter: () => 'Singing Practice Journal' }}
       onReady={() => setReady(true)}
     >
       {/* A swipe back starts at the edge only, so that it doesn't take drags from the waveform and charts. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        layout={({ children }) => <ToastProvider>{children}</ToastProvider>}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Recorder" component={RecorderScreen} />
         <Stack.Screen name="Take" component={TakeScreen} />

@@ -1,5 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { SentFeedback } from '@/components/settings/SentFeedback';
 import { Button } from '@/components/ui/button';
@@ -11,12 +10,14 @@ import { Banner } from '@/components/ui/states';
 import { FEEDBACK_CATEGORIES } from '@/constants/vocabulary';
 import { useAction } from '@/context/action';
 import { useOutbox } from '@/context/feedback';
-import type { ScreenProps } from '@/context/routes';
+import { useHeldExit } from '@/context/leaving';
+import { useNotices } from '@/context/notices';
 import { feedbackProblem } from '@/rules/validation';
 import type { FeedbackMessage } from '@/services/feedback/outbox';
 
-export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactNode {
+export function FeedbackScreen(): ReactNode {
   const outbox = useOutbox();
+  const notices = useNotices();
   const { control, handleSubmit, reset, formState } = useForm<FeedbackMessage>({
     defaultValues: { message: '', category: null },
   });
@@ -25,16 +26,14 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactNo
     let stored = false;
     await handleSubmit(async (feedback) => {
       await outbox.submit(feedback);
+      notices.say('Thank you for your feedback');
       stored = true;
     })();
     // Reset once the submission is over, or the emptied field would be checked as it is typed in again.
     if (stored) reset();
   });
 
-  const [held, setHeld] = useState<{ leave(): void }>();
-  usePreventRemove(Boolean(formState.dirtyFields.message), ({ data }) =>
-    setHeld({ leave: () => navigation.dispatch(data.action) }),
-  );
+  const exit = useHeldExit(Boolean(formState.dirtyFields.message));
 
   return (
     <Screen
@@ -60,12 +59,12 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactNo
         onChange={(picked) => category.onChange(picked === category.value ? null : picked)}
       />
       <SentFeedback />
-      {held && (
+      {exit && (
         <Confirmation
           title="Discard your message?"
           text="It has not been sent."
-          choices={[{ label: 'Discard', act: async () => held.leave() }]}
-          onCancel={() => setHeld(undefined)}
+          choices={[{ label: 'Discard', act: async () => exit.leave() }]}
+          onCancel={exit.stay}
         />
       )}
     </Screen>

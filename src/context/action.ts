@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { explain } from '@/utils/errors';
 import { useNotices } from './notices';
 
@@ -16,6 +16,12 @@ export function useAction<Args extends unknown[]>(
 ): Action<Args> {
   const notices = useNotices();
   const running = useRef(false);
+  // Once the screen is gone, nothing is left to show a failure inline.
+  const shownInline = useRef(inline);
+  useEffect(() => {
+    shownInline.current = inline;
+    return () => void (shownInline.current = false);
+  }, [inline]);
   const [state, setState] = useState({ busy: false, problem: null as string | null });
 
   async function run(...args: Args): Promise<void> {
@@ -25,7 +31,7 @@ export function useAction<Args extends unknown[]>(
     const problem = await work(...args).then(() => null, explain);
     running.current = false;
     setState({ busy: false, problem });
-    if (problem && !inline) notices.say(problem, 'problem');
+    if (problem && !shownInline.current) notices.say(problem, 'problem');
   }
 
   return { ...state, run };

@@ -5,6 +5,7 @@ import { useQuestion } from '@/components/ui/confirmation';
 import { ProblemText } from '@/components/ui/field';
 import { Overlay } from '@/components/ui/overlay';
 import { useAction } from '@/context/action';
+import { useHeldExit } from '@/context/leaving';
 
 interface Props<Form extends FieldValues> {
   title: string;
@@ -26,13 +27,24 @@ export function EditSheet<Form extends FieldValues>({
   const { isDirty } = formState;
   const [asking, setAsking] = useState(false);
   const submit = useAction(() => handleSubmit((edited) => save(edited).then(onClose))(), { inline: true });
+  const exit = useHeldExit(isDirty && !submit.busy);
+
+  async function discard(): Promise<void> {
+    onClose();
+    exit?.leave();
+  }
+  function goOn(): void {
+    setAsking(false);
+    exit?.stay();
+  }
+
   const question = useQuestion({
     title: 'Discard your changes?',
     text: 'What you typed has not been saved.',
-    choices: [{ label: 'Discard', act: async () => onClose() }],
-    onCancel: () => setAsking(false),
+    choices: [{ label: 'Discard', act: discard }],
+    onCancel: goOn,
   });
-  if (asking) return <Overlay {...question} />;
+  if (asking || exit) return <Overlay {...question} />;
   return (
     <Overlay
       shape="sheet"

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { Text } from './text';
 
 /** A browser's screen reader follows live regions and alerts by itself. A phone's must be told. */
-function announce(text: string): void {
+export function announce(text: string): void {
   if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
 }
 

@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type HostInstance, TextInput, type TextInputProps, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { usePalette } from '@/lib/theme';
 import type { TextRule } from '@/rules/validation';
 import { useAnnouncement } from './announcement';
+import { useKeepInView } from './scroller';
 import { MAX_FONT_SCALE, Text } from './text';
 
-export function Input({ className, multiline, ...props }: TextInputProps): ReactNode {
+export function Input({ className, multiline, ...props }: ComponentProps<typeof TextInput>): ReactNode {
   return (
     <TextInput
       multiline={multiline}
@@ -16,7 +17,8 @@ export function Input({ className, multiline, ...props }: TextInputProps): React
       textAlignVertical={multiline ? 'top' : 'center'}
       className={classes(
         'min-h-12 rounded-md border border-faint bg-background px-3 py-2 font-regular text-[16px] text-foreground',
-        multiline && 'min-h-20',
+        // Longer text scrolls inside, so that the field fits above a small phone's keyboard.
+        multiline && 'max-h-40 min-h-20',
         className,
       )}
       {...props}
@@ -40,7 +42,7 @@ interface FieldProps<Form extends FieldValues> extends TextInputProps {
   rule: TextRule;
 }
 
-/** A form's text input, with its label above and its error below. */
+/** A form's text input, with its label above and its error below. It stays in view while it is typed in. */
 export function Field<Form extends FieldValues>({
   control,
   name,
@@ -48,18 +50,36 @@ export function Field<Form extends FieldValues>({
   rule,
   ...input
 }: FieldProps<Form>): ReactNode {
-  const { field, fieldState } = useController({ control, name, rules: { validate: (text) => rule(text) } });
+  const { field, fieldState, formState } = useController({
+    control,
+    name,
+    rules: { validate: (text) => rule(text) },
+  });
+  // Given the input, the form focuses it when it is refused.
+  const { value, onChange, ref } = field;
+  const { submitCount } = formState;
+  const [focused, setFocused] = useState(false);
+  const box = useRef<HostInstance>(null);
+  const keepInView = useKeepInView();
+  useEffect(() => {
+    if (!focused) return;
+    keepInView(box.current);
+    return () => keepInView(null);
+  }, [focused, submitCount, keepInView]);
   return (
-    <View className="gap-2">
+    <View ref={box} className="gap-2">
       <Text kind="label">{label}</Text>
       <Input
         aria-label={label}
-        value={field.value}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
+        value={value}
+        onChangeText={onChange}
+        ref={ref}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         {...input}
       />
-      <ProblemText text={fieldState.error?.message} />
+      {/* Each refused try says the error again. */}
+      <ProblemText key={submitCount} text={fieldState.error?.message} />
     </View>
   );
 }

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStack } from '@/context/routes';
 import { classes } from '@/lib/classes';
 import { Back } from '@/lib/icons';
 import { IconButton } from './button';
+import { Scroller } from './scroller';
 import { Heading } from './text';
+import { ScreenToast } from './toasts';
 
 /** Caps and centres content on wide screens. */
 export const COLUMN = 'w-full max-w-2xl self-center';
@@ -63,18 +65,11 @@ export function Screen({
         {list ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            contentContainerClassName={classes(
-              COLUMN,
-              'grow gap-5 px-4 pb-6 pt-2',
-              centred && 'justify-center',
-            )}
-          >
+          <Scroller className={classes(COLUMN, 'grow gap-5 px-4 pb-6 pt-2', centred && 'justify-center')}>
             {children}
-          </ScrollView>
+          </Scroller>
         )}
+        <ScreenToast />
         {footer && (
           <View className="border-t border-border">
             <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>

@@ -8,8 +8,15 @@ import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export function Spinner({ label = 'Loading' }: { label?: string }): ReactNode {
-  return <ActivityIndicator aria-label={label} size="large" color={usePalette().muted} className="p-6" />;
+export function Spinner({ label = 'Loading', small }: { label?: string; small?: boolean }): ReactNode {
+  return (
+    <ActivityIndicator
+      aria-label={label}
+      size={small ? 'small' : 'large'}
+      color={usePalette().muted}
+      className={small ? '' : 'p-6'}
+    />
+  );
 }
 
 interface PanelProps {

@@ -1,7 +1,7 @@
 /** The whole app on the phone of tests/doubles, driven as a singer would. */
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { App } from '@/app/App';
+import { createApp } from '@/app/App';
 
 import { phone } from '../../doubles/phone';
 import { launch, saveTake } from '../../support/journal';
@@ -12,9 +12,22 @@ export async function wait(ms = 300) {
 
 export const sing = (ms: number) => act(() => phone.sing(ms));
 
-export async function openApp() {
+let App: ReturnType<typeof createApp>;
+
+async function mount() {
   await render(<App />);
   await wait(500);
+}
+
+export async function openApp() {
+  App = createApp();
+  await mount();
+}
+
+/** As Android does after a change of text size or language: React starts again, in the same process. */
+export async function remount() {
+  await screen.unmount();
+  await mount();
 }
 
 /** Leaves the app closed, with two takes of "Aria" saved. */

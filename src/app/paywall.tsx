@@ -1,25 +1,40 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { CurrentSubscription, ShortTakeNote } from '@/components/paywall/PaywallNotes';
+import { AnalysisPreview } from '@/components/studio/AnalysisPreview';
+import { useAnnouncement } from '@/components/ui/announcement';
 import { Button } from '@/components/ui/button';
-import { Card, RowCard } from '@/components/ui/card';
+import { RowCard } from '@/components/ui/card';
 import { Checkmark } from '@/components/ui/checkmark';
 import { choosable } from '@/components/ui/choosable';
 import { ProblemText } from '@/components/ui/field';
-import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Banner, Failure, Spinner } from '@/components/ui/states';
-import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
+import { MIN_ANALYSIS_MS } from '@/constants/limits';
 import { useAction } from '@/context/action';
+import { useGoBack } from '@/context/leaving';
 import { useNotices } from '@/context/notices';
 import type { ScreenProps } from '@/context/routes';
-import { useActiveEntitlement, usePlans, useSubscription } from '@/context/subscription';
-import { formatSubscription } from '@/utils/format';
+import { useActiveEntitlement, useIsBuying, usePlans, useSubscription } from '@/context/subscription';
 
-export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
+const WAITING = 'Waiting for the store…';
+
+function Waiting(): ReactNode {
+  useAnnouncement(WAITING);
+  return (
+    <View className="flex-row items-center justify-center gap-2">
+      <Spinner small label="Purchasing" />
+      <Text kind="caption">{WAITING}</Text>
+    </View>
+  );
+}
+
+export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>): ReactNode {
   const subscription = useSubscription();
   const notices = useNotices();
-  const { clearSample } = subscription;
+  const goBack = useGoBack();
+  const buying = useIsBuying();
   const entitlement = useActiveEntitlement();
   const plans = usePlans();
   const [planId, setPlanId] = useState(entitlement?.planId ?? 'monthly');
@@ -29,45 +44,38 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
     async (purchase: () => Promise<void>) => {
       await purchase();
       notices.say('Your subscription is active');
-      navigation.goBack();
+      goBack();
     },
     { inline: true },
   );
-  const clear = useAction(async () => clearSample?.());
 
   const buttons = (
     <>
+      {buying && <Waiting />}
       <ProblemText text={buy.problem} />
       <Button
         size="large"
         label="Subscribe"
-        disabled={!plan || buy.busy}
+        disabled={!plan || buying}
         onPress={() => buy.run(() => subscription.subscribe(planId))}
       />
       <Button
         variant="ghost"
         label="Restore"
-        disabled={buy.busy}
+        disabled={buying}
         onPress={() => buy.run(subscription.restore)}
       />
     </>
   );
   return (
     <Screen title="Studio subscription" footer={buttons}>
+      {params?.takeId && <ShortTakeNote takeId={params.takeId} />}
+      <CurrentSubscription />
+      {!entitlement && <AnalysisPreview />}
       <Text className="text-muted">
-        See the pitch, range, dynamics, sustain and phrases of any take. Recording, playback, the archive and
-        reminders are always free.
+        See the pitch, range, dynamics, sustain and phrases of any take of {MIN_ANALYSIS_MS / 1000} s or
+        longer. Recording, playback, the archive and reminders are always free.
       </Text>
-      {entitlement && (
-        <Card>
-          <Row
-            title={formatSubscription(entitlement)}
-            detail={clearSample && 'Test switch: turn it off to clear the subscription.'}
-          >
-            {clearSample && <Switch on label="Test subscription" onChange={() => clear.run()} />}
-          </Row>
-        </Card>
-      )}
       {plans.isPending && <Spinner />}
       {plans.error && (
         <Failure text="The plans could not be loaded." error={plans.error} onRetry={plans.refetch} />
@@ -86,7 +94,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
           ))}
         </View>
       )}
-      {clearSample && <Banner text="These prices are samples, and nothing is charged." />}
+      {subscription.clearSample && <Banner text="These prices are samples, and nothing is charged." />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/utils/days';
 
-const HONOURED_MS = 7 * DAY_MS;
+export const HONOURED_DAYS = 7;
 
 export interface Entitlement {
   proActive: boolean;
@@ -9,8 +9,14 @@ export interface Entitlement {
   checkedAt: string;
 }
 
-export function isEntitled(entitlement: Entitlement | null, nowMs: number): boolean {
-  if (!entitlement?.proActive) return false;
-  const expired = entitlement.expiresAt !== null && nowMs >= Date.parse(entitlement.expiresAt);
-  return !expired && nowMs - Date.parse(entitlement.checkedAt) <= HONOURED_MS;
+/** An `unchecked` one is still in its term, but has gone too long without a check to be honoured. */
+export type Standing = 'active' | 'unchecked' | 'none';
+
+export function standingOf(entitlement: Entitlement | null, nowMs: number): Standing {
+  if (!entitlement?.proActive) return 'none';
+  if (entitlement.expiresAt !== null && nowMs >= Date.parse(entitlement.expiresAt)) return 'none';
+  return nowMs - Date.parse(entitlement.checkedAt) <= HONOURED_DAYS * DAY_MS ? 'active' : 'unchecked';
 }
+
+export const isEntitled = (entitlement: Entitlement | null, nowMs: number): boolean =>
+  standingOf(entitlement, nowMs) === 'active';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/types';
-import { type Entitlement, isEntitled } from '@/rules/entitlement';
+import { type Entitlement, isEntitled, type Standing, standingOf } from '@/rules/entitlement';
 import { loadStored } from '@/services/storedValue';
 import type { Billing, Plan } from './billing';
 
@@ -12,6 +12,7 @@ export interface Subscription {
   /** True while the store works on a purchase or a restore. */
   buying: StoreApi<boolean>;
   isActive(): boolean;
+  standing(): Standing;
   /** Renews the cache. Offline, it is left to age. */
   check(): Promise<void>;
   plans(): Promise<Plan[]>;
@@ -48,6 +49,7 @@ export async function loadSubscription(
     state,
     buying,
     isActive,
+    standing: () => standingOf(state.getState(), Date.now()),
     async check() {
       if (!(await network.isOnline())) return;
       // A check may hang, so nothing waits for it, and its answer is dropped if a newer one came first.

@@ -104,9 +104,12 @@ async function settle(deps: ServiceDeps, services: Services): Promise<void> {
 }
 
 function watchDevice(
-  { system, network, scheduler }: Device,
-  { subscription, outbox, recorder }: Services,
+  { device: { system, network, scheduler }, notices }: ServiceDeps,
+  { subscription, outbox, recorder, reminders }: Services,
 ): void {
+  const renewReminder = (): void => void reminders.renew().catch(notices.report);
+  system.onForeground(renewReminder);
+  scheduler.onPermissionChange?.(renewReminder);
   system.onForeground(() => {
     subscription.check().catch(warnAndCarryOn('checking the subscription'));
     void outbox.flush();
@@ -125,7 +128,7 @@ export async function openJournal(device: Device, options: JournalOptions = {}):
   const deps = { db: await openDatabase(await device.openSql()), device, notices: createNotices() };
   const services = await loadServices(deps, options);
   await repair(deps, services);
-  watchDevice(device, services);
+  watchDevice(deps, services);
   return {
     ...deps,
     ...services,

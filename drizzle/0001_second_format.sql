@@ -22,4 +22,6 @@ ALTER TABLE `songs` ADD `lyrics` text DEFAULT '' NOT NULL;--> statement-breakpoi
 ALTER TABLE `takes` ADD `starred` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `takes` ADD `number` integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE `takes` ADD `savedDay` text;--> statement-breakpoint
-ALTER TABLE `takes` ADD `sizeBytes` integer;
+ALTER TABLE `takes` ADD `sizeBytes` integer;--> statement-breakpoint
+CREATE INDEX `takes_by_saved_day` ON `takes` (`savedDay`);--> statement-breakpoint
+CREATE INDEX `takes_by_size` ON `takes` (`sizeBytes`);

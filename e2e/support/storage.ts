@@ -42,3 +42,18 @@ export async function storedAudio(page: Page) {
     }),
   );
 }
+
+/** The bytes of every private file, the database and its journal among them, a character for each. */
+export function storedText(page: Page) {
+  return page.evaluate(async () => {
+    let all = '';
+    const entries: FileSystemHandle[] = [await navigator.storage.getDirectory()];
+    for (const entry of entries) {
+      if (entry instanceof FileSystemDirectoryHandle)
+        for await (const inner of entry.values()) entries.push(inner);
+      if (entry instanceof FileSystemFileHandle)
+        all += new TextDecoder('latin1').decode(await (await entry.getFile()).arrayBuffer());
+    }
+    return all;
+  });
+}

@@ -1,72 +1,80 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { TakeRow } from '@/components/lists/TakeRow';
+import { NoMatches } from '@/components/lists/NoMatches';
 import { TakesByDay } from '@/components/lists/TakesByDay';
-import { SongActions } from '@/components/takes/SongActions';
+import { SelectableTake } from '@/components/songs/SelectableTake';
+import { SongActions } from '@/components/songs/SongActions';
+import { SongFooter } from '@/components/songs/SongFooter';
+import { SongHeader } from '@/components/songs/SongHeader';
 import { Button } from '@/components/ui/button';
-import { Checkmark } from '@/components/ui/checkmark';
-import { choosable } from '@/components/ui/choosable';
 import { Screen } from '@/components/ui/screen';
-import { Panel } from '@/components/ui/states';
-import { Heading, Text } from '@/components/ui/text';
-import { UNLABELED } from '@/constants/vocabulary';
+import { Panel, Pending } from '@/components/ui/states';
 import { type ScreenProps, UNLABELED_ID } from '@/context/routes';
 import { useSong } from '@/context/songs';
-import { useTakesOfSong } from '@/context/takes';
-import type { Take } from '@/db/takes';
-import { Swap, Waves } from '@/lib/icons';
-import { formatTime, formatWhenSung } from '@/utils/format';
+import { useTakePages } from '@/context/takes';
+import type { TakeSearch } from '@/db/search';
+import { Music, Waves } from '@/lib/icons';
 
-export function SongScreen({ route, navigation }: ScreenProps<'Song'>): ReactNode {
-  const songId = route.params.songId === UNLABELED_ID ? null : route.params.songId;
-  const { data: song } = useSong(route.params.songId);
+export function SongScreen({ route: { params } }: ScreenProps<'Song'>): ReactNode {
+  const songId = params.songId === UNLABELED_ID ? null : params.songId;
+  const [search, setSearch] = useState<TakeSearch>({
+    query: params.query,
+    starredOnly: Boolean(params.only),
+  });
+  const song = useSong(params.songId);
+  const pages = useTakePages({ ...search, songId });
   const [picked, setPicked] = useState<string[]>([]);
-  const pair = useTakesOfSong(picked, songId);
+  // From the rows, so that a take which was deleted, moved or filtered out is not selected unseen.
+  const selected = pages.takes.data?.filter(({ id }) => picked.includes(id)) ?? [];
 
   const toggle = (id: string): void =>
-    setPicked(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id].slice(-2));
+    setPicked(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id]);
 
-  function compare(): void {
-    const [a, b] = [...pair].sort((one, other) => one.recordedAtMs - other.recordedAtMs);
-    navigation.navigate('Compare', { a: a.id, b: b.id });
+  if (song.data === undefined || (songId && !song.data)) {
+    return (
+      <Screen title="Song">
+        {song.data === null ? (
+          <Panel
+            icon={Music}
+            text="This song is no longer in your archive."
+            detail="A song stays while it has takes or lyrics."
+          />
+        ) : (
+          <Pending query={song} />
+        )}
+      </Screen>
+    );
   }
-
-  const row = (take: Take): ReactNode => (
-    <View className="flex-row items-center">
-      <Pressable
-        {...choosable('checkbox', picked.includes(take.id), () => toggle(take.id))}
-        aria-label={`Select ${formatWhenSung(take)}`}
-        className="h-14 w-11 justify-center active:opacity-70"
-      >
-        <Checkmark on={picked.includes(take.id)} />
-      </Pressable>
-      <TakeRow take={take} title={formatTime(take.recordedAt)} className="flex-1" />
-    </View>
-  );
   return (
     <Screen
       list
       title="Song"
-      actions={song && <SongActions song={song} />}
-      footer={
-        <Button size="large" icon={Swap} label="Compare" disabled={pair.length < 2} onPress={compare} />
+      actions={
+        selected.length > 0 ? (
+          <Button variant="ghost" label="Clear selection" onPress={() => setPicked([])} />
+        ) : (
+          song.data && <SongActions song={song.data} />
+        )
       }
+      footer={<SongFooter songId={songId} selected={selected} />}
     >
       <TakesByDay
-        filter={{ songId }}
-        row={row}
-        header={
-          <View className="gap-1">
-            <Heading kind="title">{songId ? (song?.title ?? ' ') : UNLABELED}</Heading>
-            <Text kind="caption">Select two takes to hear them side by side.</Text>
-          </View>
-        }
-        empty={
-          <Panel
-            icon={Waves}
-            text="There are no takes here."
-            detail="Pick this song when you save your next take."
+        pages={pages}
+        search={search}
+        header={<SongHeader song={song.data} search={search} onSearch={setSearch} />}
+        row={(take) => (
+          <SelectableTake
+            take={take}
+            query={search.query}
+            selected={picked.includes(take.id)}
+            onToggle={() => toggle(take.id)}
           />
+        )}
+        empty={
+          search.query || search.starredOnly ? (
+            <NoMatches search={search} onClear={() => setSearch({})} />
+          ) : (
+            <Panel icon={Waves} text="There are no takes here." />
+          )
         }
       />
     </Screen>

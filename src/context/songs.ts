@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { TakeSearch } from '@/db/search';
 import type { Song, SongCount, SongSuggestion } from '@/db/songs';
 import { useLive } from './liveQuery';
 
@@ -9,8 +10,8 @@ export const useSong = (id: string): UseQueryResult<Song | null> =>
 export const useSongByTitle = (title: string): UseQueryResult<Song | null> =>
   useLive(['song titled', title], ({ archive }) => archive.songByTitle(title));
 
-export const useSongs = (search: string): UseQueryResult<SongCount[]> =>
-  useLive(['songs', search], ({ archive }) => archive.songs(search));
+export const useSongs = ({ query = '', starredOnly }: TakeSearch): UseQueryResult<SongCount[]> =>
+  useLive(['songs', query, starredOnly], ({ archive }) => archive.songs(query, starredOnly));
 
 export const useSongSuggestions = (typed: string): UseQueryResult<SongSuggestion[]> =>
   useLive(['suggestions', typed], ({ archive }) => archive.suggestSongs(typed));

@@ -3,6 +3,6 @@ import { useJournal } from './journal';
 import { useLive } from './liveQuery';
 
 export const useStorageUsed = (): UseQueryResult<number> =>
-  useLive(['storage'], ({ device }) => device.files.audio.usedBytes());
+  useLive(['storage'], ({ archive }) => archive.usedBytes());
 
 export const useDeleteAll = (): (() => Promise<void>) => useJournal().wipe.deleteAll;

@@ -23,18 +23,17 @@ export const useNeighbours = (take: Take): UseQueryResult<Neighbours> =>
 export const useRecentTakes = (count: number): UseQueryResult<Take[]> =>
   useLive(['recent', count], ({ archive }) => archive.takes({}, count));
 
-/** Those of `ids` that are still takes of the song: one may have been deleted, or moved to another. */
-export const useTakesOfSong = (ids: string[], songId: string | null): Take[] =>
-  useLive(['picked', ids], async ({ archive }) =>
-    (await Promise.all(ids.map(archive.take))).filter((take): take is Take => take?.songId === songId),
-  ).data ?? [];
-
 /** The first page is small, to show at once. Later ones are large, since a write reads each page again. */
 const pageSize = (after: Take | null): number => (after ? 200 : 40);
 const allPages = ({ pages }: { pages: Take[][] }): Take[] => pages.flat();
 
-/** The takes read so far, and the way to ask for the next page. */
-export function useTakePages(filter: TakeFilter): [UseInfiniteQueryResult<Take[]>, () => void] {
+export interface TakePages {
+  /** Those read so far. */
+  takes: UseInfiniteQueryResult<Take[]>;
+  readOn(): void;
+}
+
+export function useTakePages(filter: TakeFilter): TakePages {
   const { archive } = useJournal();
   const query = useInfiniteQuery({
     queryKey: [LIVE, 'takes', filter],
@@ -53,5 +52,5 @@ export function useTakePages(filter: TakeFilter): [UseInfiniteQueryResult<Take[]
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
   const due = lastId === wantedAfter && hasNextPage && !isFetching && !isError;
   useEffect(() => void (due && fetchNextPage()), [due, fetchNextPage]);
-  return [query, () => setWantedAfter(lastId)];
+  return { takes: query, readOn: () => setWantedAfter(lastId) };
 }

@@ -1,31 +1,37 @@
-import { inArray, type SQL, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { Sql } from './database';
+import { listOf } from './list';
 import { deletions, drafts, feedback, milestones, songs, takes, tallies, unreadableFiles } from './schema';
+import { dropEmptySongs } from './songs';
 
 export async function markFiles(db: Sql, names: string[]): Promise<void> {
-  await db.run(sql`insert or ignore into ${deletions} select value from json_each(${JSON.stringify(names)})`);
+  await db.run(sql`insert or ignore into ${deletions} select * from ${listOf(names)}`);
 }
 
-export async function markedFiles(db: Sql, limit: number): Promise<string[]> {
-  const rows = await db.select().from(deletions).limit(limit);
-  return rows.map(({ filePath }) => filePath);
-}
+const pathsOf = (rows: { filePath: string }[]): string[] => rows.map(({ filePath }) => filePath);
+
+export const markedFiles = (db: Sql): Promise<string[]> => db.select().from(deletions).then(pathsOf);
 
 export async function unmarkFiles(db: Sql, names: string[]): Promise<void> {
-  await db.delete(deletions).where(inArray(deletions.filePath, names));
+  await db.delete(deletions).where(inArray(deletions.filePath, listOf(names)));
 }
 
-/** Deletes takes with their analyses, and marks their files. */
-export async function deleteTakes(db: Sql, which: SQL): Promise<void> {
-  const gone = await db.delete(takes).where(which).returning({ filePath: takes.filePath });
-  await markFiles(
-    db,
-    gone.map(({ filePath }) => filePath),
-  );
+export const filesOfTakes = (db: Sql, ids: string[]): Promise<string[]> =>
+  db
+    .select({ filePath: takes.filePath })
+    .from(takes)
+    .where(inArray(takes.id, listOf(ids)))
+    .then(pathsOf);
+
+/** Deletes takes with their analyses, their marks and any song left empty, and marks their files for removal. */
+export async function deleteTakes(db: Sql, ids: string[]): Promise<void> {
+  await markFiles(db, await filesOfTakes(db, ids));
+  await db.delete(takes).where(inArray(takes.id, listOf(ids)));
+  await dropEmptySongs(db);
 }
 
-/** Empties every table but the marks themselves. */
+/** Empties every table but the list of files to remove. */
 export async function deleteAllRows(db: Sql): Promise<void> {
-  await deleteTakes(db, sql`1`);
-  for (const table of [songs, drafts, milestones, feedback, tallies, unreadableFiles]) await db.delete(table);
+  for (const table of [takes, songs, drafts, milestones, feedback, tallies, unreadableFiles])
+    await db.delete(table);
 }

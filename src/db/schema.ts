@@ -50,6 +50,8 @@ export const takes = sqliteTable(
   (take) => [
     index('takes_by_date').on(take.localDay, take.recordedAtMs, take.id),
     index('takes_by_song').on(take.songId, take.localDay, take.recordedAtMs, take.id),
+    index('takes_by_saved_day').on(take.savedDay),
+    index('takes_by_size').on(take.sizeBytes),
   ],
 );
 
@@ -129,7 +131,7 @@ export const traceBlocks = sqliteTable(
 
 /** Facts that outlive the takes they came from, and must change in the same transaction as them. */
 export const tallies = sqliteTable('tallies', {
-  name: text({ enum: ['takesSaved', 'freeAnalyses', 'unfinishedWipes'] }).primaryKey(),
+  name: text({ enum: ['takesSaved', 'freeAnalyses', 'unfinishedWipes', 'vacuumsDue'] }).primaryKey(),
   count: integer().notNull(),
 });
 

@@ -1,8 +1,30 @@
-import { and, type Column, or, type SQL, sql } from 'drizzle-orm';
-import { searchWords } from '@/utils/text';
+import { and, eq, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { UNLABELED } from '@/constants/vocabulary';
+import { searchKey, searchWords } from '@/utils/text';
+import { marks, songs, takes } from './schema';
 
-/** Every word of the query is in one of the columns. `instr` has no wildcards, so the query is only text. */
-export const matching = (query: string, ...columns: Column[]): SQL | undefined =>
-  and(
-    ...searchWords(query).map((word) => or(...columns.map((column) => sql`instr(${column}, ${word}) > 0`))),
+export interface TakeSearch {
+  query?: string;
+  starredOnly?: boolean;
+}
+
+/** `instr` has no wildcards, so a query is only text. */
+const holds = (key: SQLWrapper, word: string): SQL => sql`instr(${key}, ${word}) > 0`;
+
+const takeHolds = (word: string): SQL | undefined =>
+  or(
+    holds(sql`coalesce(${songs.titleSearch}, ${searchKey(UNLABELED)})`, word),
+    holds(takes.noteSearch, word),
+    sql`${takes.id} in (select ${marks.takeId} from ${marks} where ${holds(marks.textSearch, word)})`,
   );
+
+/** For takes joined with their songs. Each word of the query must be in the title, the note or a mark. */
+export const takeMatches = ({ query = '', starredOnly }: TakeSearch): SQL | undefined =>
+  and(starredOnly ? eq(takes.starred, true) : undefined, ...searchWords(query).map(takeHolds));
+
+export const titleMatches = (query: string): SQL | undefined =>
+  and(...searchWords(query).map((word) => holds(songs.titleSearch, word)));
+
+/** The mark holds any word of the query. */
+export const markMatches = (query: string): SQL | undefined =>
+  or(...searchWords(query).map((word) => holds(marks.textSearch, word)));

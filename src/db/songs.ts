@@ -1,9 +1,9 @@
-import { and, count, desc, eq, isNull, max, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, max, notExists, sql } from 'drizzle-orm';
 import type { TakeKind } from '@/constants/vocabulary';
 import { sameTextKey, searchKey, tidyLine, tidyParagraphs } from '@/utils/text';
 import type { Sql } from './database';
 import { songs, takes } from './schema';
-import { matching } from './search';
+import { takeMatches, type TakeSearch, titleMatches } from './search';
 
 export interface SongTitle {
   id: string;
@@ -16,6 +16,7 @@ export interface SongSuggestion extends SongTitle {
 }
 
 export interface Song extends SongSuggestion {
+  takeCount: number;
   lyrics: string;
 }
 
@@ -23,7 +24,9 @@ export interface SongCount {
   /** Both null for the takes without a song. */
   id: string | null;
   title: string | null;
+  /** Its takes that match the search, and all of them. */
   takeCount: number;
+  totalCount: number;
 }
 
 const TITLE = { id: songs.id, title: songs.title };
@@ -31,7 +34,8 @@ const TITLE = { id: songs.id, title: songs.title };
 const lastKind = sql<TakeKind | null>`(
   select kind from takes latest where latest.songId = songs.id
   order by latest.localDay desc, latest.recordedAtMs desc limit 1)`;
-const SONG = { ...TITLE, lastKind, lyrics: songs.lyrics };
+const totalCount = sql<number>`(select count(*) from takes every where every.songId is songs.id)`;
+const SONG = { ...TITLE, lastKind, takeCount: totalCount, lyrics: songs.lyrics };
 
 const titleColumns = (title: string) => ({
   title: tidyLine(title),
@@ -64,24 +68,36 @@ export async function setLyrics(db: Sql, id: string, lyrics: string): Promise<vo
     .where(eq(songs.id, id));
 }
 
-/** Its takes become unlabeled. */
 export async function deleteSong(db: Sql, id: string): Promise<void> {
   await db.delete(songs).where(eq(songs.id, id));
 }
 
-/** The songs that match, each with the number of its takes that do. */
-export async function countTakesBySong(db: Sql, query: string): Promise<SongCount[]> {
+/** A song lasts while it has takes or lyrics. */
+export async function dropEmptySongs(db: Sql): Promise<void> {
+  const unsung = notExists(db.select({ id: takes.id }).from(takes).where(eq(takes.songId, songs.id)));
+  const empty = await db
+    .select(TITLE)
+    .from(songs)
+    .where(and(unsung, eq(songs.lyrics, '')));
+  for (const { id } of empty) await deleteSong(db, id);
+}
+
+/** The songs whose title or takes match, then the unlabeled takes if any do. */
+export async function countTakesBySong(db: Sql, search: TakeSearch): Promise<SongCount[]> {
+  const counts = { ...TITLE, takeCount: count(takes.id), totalCount };
   const labeled = await db
-    .select({ ...TITLE, takeCount: count(takes.id) })
+    .select(counts)
     .from(songs)
     .leftJoin(takes, eq(takes.songId, songs.id))
-    .where(matching(query, songs.titleSearch, takes.noteSearch))
+    .where(takeMatches(search))
     .groupBy(songs.id);
-  const [{ takeCount }] = await db
-    .select({ takeCount: count() })
+  const unlabeled = await db
+    .select(counts)
     .from(takes)
-    .where(and(isNull(takes.songId), matching(query, takes.noteSearch)));
-  return takeCount ? [...labeled, { id: null, title: null, takeCount }] : labeled;
+    .leftJoin(songs, eq(takes.songId, songs.id))
+    .where(and(isNull(takes.songId), takeMatches(search)))
+    .groupBy(takes.songId);
+  return [...labeled, ...unlabeled];
 }
 
 /** The most recently sung first. */
@@ -90,7 +106,7 @@ export const suggestSongs = (db: Sql, typed: string, limit: number): Promise<Son
     .select({ ...TITLE, lastKind })
     .from(songs)
     .leftJoin(takes, eq(takes.songId, songs.id))
-    .where(matching(typed, songs.titleSearch))
+    .where(titleMatches(typed))
     .groupBy(songs.id)
     .orderBy(desc(eq(songs.titleKey, sameTextKey(typed))), desc(max(takes.recordedAtMs)))
     .limit(limit);

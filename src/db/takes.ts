@@ -1,12 +1,16 @@
-import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import { numberAmong } from '@/rules/takeNumber';
 import { searchKey, tidyParagraphs } from '@/utils/text';
 import type { Sql } from './database';
-import { songs, takes } from './schema';
-import { matching } from './search';
+import { marks, songs, takes } from './schema';
+import { markMatches, takeMatches, type TakeSearch } from './search';
 
 type StoredTake = typeof takes.$inferSelect;
-export type Take = StoredTake & { title: string | null };
+export type Take = StoredTake & {
+  title: string | null;
+  /** In search results: the text of its first mark that holds a word of the query. */
+  foundMark?: string;
+};
 export type StoredLabel = Pick<StoredTake, 'songId' | 'kind' | 'note'> & { starred?: boolean };
 type NewTake = StoredLabel &
   Pick<typeof takes.$inferInsert, 'id' | 'filePath' | 'durationMs' | 'recordedAt' | 'localDay' | 'savedDay'>;
@@ -17,8 +21,7 @@ export interface Neighbours {
   after: string | null;
 }
 
-export interface TakeFilter {
-  query?: string;
+export interface TakeFilter extends TakeSearch {
   /** Null selects the unlabeled takes. */
   songId?: string | null;
 }
@@ -37,7 +40,7 @@ const labelColumns = ({ songId, kind, note, starred }: StoredLabel) => ({
   noteSearch: searchKey(note),
 });
 
-export const withId = (id: string): SQL => eq(takes.id, id);
+const withId = (id: string): SQL => eq(takes.id, id);
 export const ofSong = (songId: string | null): SQL =>
   songId === null ? isNull(takes.songId) : eq(takes.songId, songId);
 
@@ -49,18 +52,39 @@ const sung = (relation: '<' | '>', take: Take): SQL =>
 export const findTake = (db: Sql, id: string): Promise<Take | undefined> =>
   selectTakes(db).where(withId(id)).get();
 
-/** Newest first, starting after the last take of the page before. */
-export const pageOfTakes = (db: Sql, filter: TakeFilter, limit: number, after?: Take): Promise<Take[]> =>
-  selectTakes(db)
+async function withFoundMarks(db: Sql, page: Take[], query: string): Promise<Take[]> {
+  const matches = markMatches(query);
+  if (!matches) return page;
+  const found = await db
+    .select({ takeId: marks.takeId, text: marks.text })
+    .from(marks)
     .where(
       and(
-        filter.songId === undefined ? undefined : ofSong(filter.songId),
-        matching(filter.query ?? '', songs.titleSearch, takes.noteSearch),
-        after && sung('<', after),
+        inArray(
+          marks.takeId,
+          page.map(({ id }) => id),
+        ),
+        matches,
       ),
     )
+    .orderBy(marks.atMs);
+  return page.map((take) => ({ ...take, foundMark: found.find(({ takeId }) => takeId === take.id)?.text }));
+}
+
+/** Newest first, starting after the last take of the page before. */
+export async function pageOfTakes(db: Sql, filter: TakeFilter, limit: number, after?: Take): Promise<Take[]> {
+  const inSong = filter.songId === undefined ? undefined : ofSong(filter.songId);
+  const page = await selectTakes(db)
+    .where(and(inSong, takeMatches(filter), after && sung('<', after)))
     .orderBy(...IN_TIME.map(desc))
     .limit(limit);
+  return withFoundMarks(db, page, filter.query ?? '');
+}
+
+export async function takeIdsOfSong(db: Sql, songId: string): Promise<string[]> {
+  const rows = await db.select({ id: takes.id }).from(takes).where(ofSong(songId));
+  return rows.map(({ id }) => id);
+}
 
 export async function findNeighbours(db: Sql, take: Take): Promise<Neighbours> {
   const [before] = await pageOfTakes(db, { songId: take.songId }, 1, take);
@@ -71,9 +95,11 @@ export async function findNeighbours(db: Sql, take: Take): Promise<Neighbours> {
   return { before: before?.id ?? null, after: after?.id ?? null };
 }
 
+/** The days when a take was begun, or saved. */
 export async function daysWithTakes(db: Sql): Promise<string[]> {
-  const rows = await db.selectDistinct({ day: takes.localDay }).from(takes);
-  return rows.map(({ day }) => day);
+  const rows = await db.values<[string]>(sql`
+    select distinct localDay from ${takes} union select distinct savedDay from ${takes} where savedDay is not null`);
+  return rows.flat();
 }
 
 export async function takesWithoutWaveform(db: Sql): Promise<string[]> {
@@ -108,6 +134,16 @@ export async function updateTake(db: Sql, id: string, change: Partial<StoredTake
 export async function relabelTake(db: Sql, take: Take, label: StoredLabel): Promise<void> {
   const number = label.songId === take.songId ? take.number : await numberIn(db, label.songId, take);
   await updateTake(db, take.id, { ...labelColumns(label), number });
+}
+
+/** Moves a song's takes to the unlabeled ones. Each day's follow those already there, in their old order. */
+export async function unlabelTakes(db: Sql, songId: string): Promise<void> {
+  await db.run(sql`
+    with used as materialized (
+      select localDay, max(number) as last from ${takes} where songId is null group by localDay)
+    update ${takes}
+    set songId = null, number = number + coalesce((select last from used where localDay = ${takes.localDay}), 0)
+    where songId = ${songId}`);
 }
 
 export async function countListen(db: Sql, id: string): Promise<void> {

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Sql } from './database';
 import { tallies } from './schema';
 
-type Tally = (typeof tallies.$inferSelect)['name'];
+export type Tally = (typeof tallies.$inferSelect)['name'];
 
 export async function readTally(db: Sql, name: Tally): Promise<number> {
   const row = await db.select().from(tallies).where(eq(tallies.name, name)).get();

@@ -12,3 +12,12 @@ export async function inTransaction<T>(connection: SqlConnection, work: () => Pr
     throw error;
   }
 }
+
+/** For rebuilding a table, which would otherwise cascade. The pragma is ignored inside a transaction. */
+export async function withoutForeignKeys(
+  connection: SqlConnection,
+  work: () => Promise<void>,
+): Promise<void> {
+  await connection.script('PRAGMA foreign_keys = OFF');
+  await work().finally(() => connection.script('PRAGMA foreign_keys = ON'));
+}

@@ -1,6 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { files } from './files/files';
+import { keyValue } from './keyValue/keyValue';
 import { microphone } from './microphone/microphone';
 import { scheduler } from './notifications/scheduler';
 import { speaker } from './player/speaker';
@@ -14,7 +13,7 @@ export const device: Device = {
   microphone,
   speaker,
   openSql,
-  keyValue: AsyncStorage,
+  keyValue,
   scheduler,
   network,
   system,

@@ -12,6 +12,7 @@ export type Permission = 'granted' | 'denied' | 'undetermined';
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  /** Once this resolves, no kill brings the value back. */
   removeItem(key: string): Promise<void>;
 }
 

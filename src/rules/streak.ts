@@ -20,9 +20,15 @@ function runsOf(practiceDays: string[]): Run[] {
 export const longestStreak = (practiceDays: string[]): number =>
   Math.max(0, ...runsOf(practiceDays).map(lengthOf));
 
-/** A streak is alive if it reaches yesterday. After a flight west it may even begin tomorrow. */
+/**
+ * A streak is alive if it reaches yesterday. After a flight west it may end tomorrow; one that goes further came
+ * from a wrong clock, and counts only as far as today.
+ */
 export function currentStreak(practiceDays: string[], today: string): number {
   const now = dayNumber(today);
-  const alive = runsOf(practiceDays).filter(({ first, last }) => last >= now - 1 && first <= now + 1);
-  return Math.max(0, ...alive.map(lengthOf));
+  const alive = runsOf(practiceDays).filter(({ last }) => last >= now - 1);
+  return Math.max(
+    0,
+    ...alive.map(({ first, last }) => lengthOf({ first, last: last > now + 1 ? now : last })),
+  );
 }

@@ -6,7 +6,8 @@ import {
   MAX_TITLE_LENGTH,
   MIN_FEEDBACK_LENGTH,
 } from '@/constants/limits';
-import { lengthOf, sameTextKey, tidyLine, tidyParagraphs } from '@/utils/text';
+import { UNLABELED } from '@/constants/vocabulary';
+import { isBlank, lengthOf, sameTextKey, tidyLine, tidyParagraphs, visiblePart } from '@/utils/text';
 
 /** The rules for what people type, shared by forms and services. Each returns the problem, if there is one. */
 export type TextRule = (text: string) => string | undefined;
@@ -16,13 +17,19 @@ function overLimit(what: string, text: string, max: number, typed = 'This one ha
   return length > max ? `${what} can have up to ${max} characters. ${typed} ${length}.` : undefined;
 }
 
-export const isBlank = (title: string): boolean => sameTextKey(title) === '';
+export { isBlank };
+
+export const namesNoSong = (title: string): boolean =>
+  isBlank(title) || sameTextKey(title) === sameTextKey(UNLABELED);
 
 export const optionalTitleProblem: TextRule = (title) =>
   overLimit('A title', tidyLine(title), MAX_TITLE_LENGTH);
 
-export const titleProblem: TextRule = (title) =>
-  optionalTitleProblem(title) ?? (isBlank(title) ? 'Enter a title.' : undefined);
+export const titleProblem: TextRule = (title) => {
+  if (isBlank(title)) return 'Enter a title.';
+  if (namesNoSong(title)) return `“${UNLABELED}” is for takes without a song. Choose another title.`;
+  return optionalTitleProblem(title);
+};
 
 export const noteProblem: TextRule = (note) => overLimit('A note', tidyParagraphs(note), MAX_NOTE_LENGTH);
 
@@ -33,7 +40,7 @@ export const lyricsProblem: TextRule = (lyrics) =>
 
 export const feedbackProblem: TextRule = (message) => {
   const text = tidyParagraphs(message);
-  return lengthOf(text) < MIN_FEEDBACK_LENGTH
+  return lengthOf(visiblePart(text)) < MIN_FEEDBACK_LENGTH
     ? `Write at least ${MIN_FEEDBACK_LENGTH} characters.`
     : overLimit('A message', text, MAX_FEEDBACK_LENGTH);
 };

@@ -5,11 +5,8 @@ import { readTally } from '@/db/tallies';
 import { type HabitCounts, MILESTONES, milestonesReached } from '@/rules/milestones';
 import { longestStreak } from '@/rules/streak';
 import type { ServiceDeps } from './deps';
-import { loadStoredValue } from './storedValue';
-
-export interface HabitState {
-  practiceDays: string[];
-}
+import type { Stored } from './storedSchema';
+import { loadStored } from './storedValue';
 
 export interface Progress {
   earned: EarnedMilestones;
@@ -17,7 +14,7 @@ export interface Progress {
 }
 
 export interface Habit {
-  state: StoreApi<HabitState>;
+  state: StoreApi<Stored<'habit'>>;
   /** Takes in the days and milestones of every saved take. Doing it twice changes nothing. */
   catchUp(): Promise<void>;
   awardMilestones(counts: Partial<HabitCounts>): Promise<void>;
@@ -26,9 +23,7 @@ export interface Habit {
 }
 
 export async function loadHabit({ db, device, notices }: ServiceDeps): Promise<Habit> {
-  const { state, update, reset } = await loadStoredValue<HabitState>(device.keyValue, 'habit', {
-    practiceDays: [],
-  });
+  const { state, update, reset } = await loadStored(device.keyValue, 'habit');
 
   async function awardMilestones(counts: Partial<HabitCounts>): Promise<void> {
     const earned = await db.read(earnedMilestones);

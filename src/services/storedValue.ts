@@ -21,28 +21,30 @@ function decode<Key extends StoredKey>(key: Key, json: string | null): Stored<Ke
   }
 }
 
-export const loadStored = <Key extends StoredKey>(
+/** A small JSON value under one key. One that is damaged starts afresh. */
+export async function loadStored<Key extends StoredKey>(
   keyValue: KeyValueStore,
   key: Key,
-): Promise<StoredValue<Stored<Key>>> => loadStoredValue<Stored<Key>>(keyValue, key, FRESH[key]);
-
-/** A small JSON value under one key. */
-export async function loadStoredValue<T>(
-  keyValue: KeyValueStore,
-  key: StoredKey,
-  initial: T,
-): Promise<StoredValue<T>> {
-  const stored = await keyValue.getItem(key);
-  const state = createStore<T>(() => (stored === null ? initial : (decode(key, stored) as T)));
+): Promise<StoredValue<Stored<Key>>> {
+  const json = await keyValue.getItem(key);
+  const state = createStore(() => decode(key, json));
   const turns = new Mutex();
 
-  const update: StoredValue<T>['update'] = (change) =>
-    turns.runExclusive(async () => {
-      const value = await change(state.getState());
-      if (value === state.getState()) return;
-      await (value === initial ? keyValue.removeItem(key) : keyValue.setItem(key, JSON.stringify(value)));
-      state.setState(value, true);
-    });
-
-  return { state, update, reset: () => update(() => initial) };
+  return {
+    state,
+    update: (change) =>
+      turns.runExclusive(async () => {
+        const value = await change(state.getState());
+        if (value === state.getState()) return;
+        await (value === FRESH[key]
+          ? keyValue.removeItem(key)
+          : keyValue.setItem(key, JSON.stringify(value)));
+        state.setState(value, true);
+      }),
+    reset: () =>
+      turns.runExclusive(async () => {
+        await keyValue.removeItem(key);
+        state.setState(FRESH[key], true);
+      }),
+  };
 }

@@ -5,6 +5,8 @@ export const disk = lasting(() => ({
   container: 1,
   freeBytes: 8e9,
   files: new Map<string, DiskFile>(),
+  /** The names of files that can't be deleted. */
+  locked: new Set<string>(),
   folders: new Set(['Documents', 'Caches']),
 }));
 

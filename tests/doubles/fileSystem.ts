@@ -102,6 +102,7 @@ export class File {
 
   delete() {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
+    if (disk.locked.has(this.path.split('/').at(-1)!)) throw new Error('Operation not permitted');
     if (storageStep(`delete ${this.path}`)) deleteFile(this.path);
   }
 }
@@ -139,9 +140,8 @@ export const readDirectoryAsync = (uri: string) =>
     return namesIn(pathOf(uri));
   });
 
-export const getInfoAsync = (folderUri: string) =>
+export const getInfoAsync = (fileUri: string) =>
   native(() => {
-    const folder = pathOf(folderUri);
-    const size = namesIn(folder).reduce((sum, name) => sum + disk.files.get(`${folder}/${name}`)!.size, 0);
-    return disk.folders.has(folder) ? { exists: true, size } : { exists: false };
+    const { exists, size } = new File(fileUri);
+    return exists ? { exists, size } : { exists };
   });

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Database, SqlJsStatic, SqlValue } from 'sql.js';
 
+import { disk } from './disk';
 import { isIos, lasting, native, onKill, storageStep } from './process';
 
 let engine: SqlJsStatic;
@@ -32,9 +33,11 @@ onKill(() => {
 
 /** Exporting may reopen the connection, which forgets its pragmas. */
 export function dump() {
-  const [[foreignKeys]] = rows('PRAGMA foreign_keys');
+  const pragmas = ['foreign_keys', 'secure_delete'].map(
+    (name) => `PRAGMA ${name} = ${rows(`PRAGMA ${name}`)}`,
+  );
   const bytes = connected().export();
-  connected().run(`PRAGMA foreign_keys = ${foreignKeys}`);
+  connected().run(pragmas.join(';'));
   return bytes;
 }
 
@@ -55,7 +58,14 @@ export function rows(sql: string, params: SqlValue[] = []) {
 }
 
 const WRITES = /(^|;)\s*(insert|update|delete|replace|create|alter|drop|commit)\b/im;
-const survives = (sql: string) => !WRITES.test(sql) || storageStep(sql.trim().slice(0, 60));
+/** What a small transaction's rollback journal takes. */
+const JOURNAL_BYTES = 12_000;
+
+function survives(sql: string) {
+  if (!WRITES.test(sql)) return true;
+  if (disk.freeBytes < JOURNAL_BYTES) throw new Error('Error code 13: database or disk is full');
+  return storageStep(sql.trim().slice(0, 60));
+}
 
 /** iOS binds every number as a REAL, where Android and sql.js bind a whole one as an INTEGER. */
 function asBound(sql: string, params: SqlValue[]) {

@@ -1,32 +1,66 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Waveform } from '@/components/player/Waveform';
-import { RowCard, type RowCardProps } from '@/components/ui/card';
+import { RowCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
 import { TAKE_KINDS, UNLABELED } from '@/constants/vocabulary';
 import { useStack } from '@/context/routes';
 import type { Take } from '@/db/takes';
+import { Chart, type Glyph, Star } from '@/lib/icons';
+import { excerptOf } from '@/rules/excerpt';
+import { takeName } from '@/rules/takeNumber';
 import { formatClock } from '@/utils/format';
 
-interface Props extends Partial<RowCardProps> {
-  take: Take;
-  /** The part of its date that the list doesn't already show. */
-  when?: string;
+function Badge({ label, icon, solid }: { label: string; icon: Glyph; solid?: boolean }): ReactNode {
+  return (
+    <View role="img" aria-label={label}>
+      <Icon of={icon} size={16} color={solid ? 'foreground' : 'muted'} filled={solid} />
+    </View>
+  );
 }
 
-export function TakeRow({ take, when, ...row }: Props): ReactNode {
+/** What tells one attempt from the next. */
+function NumberAndBadges({ take }: { take: Take }): ReactNode {
+  return (
+    <View className="min-h-11 items-end gap-1 pt-0.5">
+      <Text kind="label" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE} className="text-sm">
+        {takeName(take)}
+      </Text>
+      <View className="flex-row gap-1.5">
+        {take.analysisStatus === 'done' && <Badge label="Analyzed" icon={Chart} />}
+        {take.starred && <Badge label="Starred" icon={Star} solid />}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  take: Take;
+  /** Its song's, unless given. */
+  title?: string;
+  /** The part of its date that the list doesn't already show. */
+  when?: string;
+  /** The search that found it. The row shows the part of its note or mark that matches. */
+  query?: string;
+  className?: string;
+}
+
+export function TakeRow({ take, title, when, query = '', className }: Props): ReactNode {
   const stack = useStack();
   return (
     <RowCard
-      title={take.title ?? UNLABELED}
+      title={title ?? take.title ?? UNLABELED}
       detail={[when, formatClock(take.durationMs), TAKE_KINDS[take.kind]].filter(Boolean).join(' · ')}
-      extra={take.note}
+      extra={excerptOf([take.note, take.foundMark ?? ''], query) ?? take.note}
       leading={
         <View className="h-14 w-14 items-center justify-center rounded-md bg-secondary">
           <Waveform peaks={take.peaks} width={41} height={30} />
         </View>
       }
+      trailing={<NumberAndBadges take={take} />}
+      className={className}
       onPress={() => stack.navigate('Take', { takeId: take.id })}
-      {...row}
     />
   );
 }

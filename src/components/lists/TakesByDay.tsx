@@ -1,26 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Heading } from '@/components/ui/text';
-import { useTakePages } from '@/context/takes';
+import type { TakePages } from '@/context/takes';
 import { useToday } from '@/context/today';
-import type { Take, TakeFilter } from '@/db/takes';
+import type { TakeSearch } from '@/db/search';
+import type { Take } from '@/db/takes';
 import { formatDay } from '@/utils/format';
 import { JournalList } from './JournalList';
 
 interface Props {
-  filter: TakeFilter;
+  pages: TakePages;
+  search: TakeSearch;
   header?: ReactElement;
   empty: ReactNode;
   row(take: Take): ReactNode;
 }
 
 /** Takes under a heading for each day, newest first, read a page at a time. */
-export function TakesByDay({ filter, header, empty, row }: Props): ReactNode {
-  const [query, readOn] = useTakePages(filter);
+export function TakesByDay({ pages: { takes, readOn }, search, header, empty, row }: Props): ReactNode {
   const today = useToday();
   return (
     <JournalList
-      query={query}
+      query={takes}
+      search={search}
       empty={empty}
       ListHeaderComponent={header}
       keyExtractor={({ id }) => id}
@@ -28,7 +30,7 @@ export function TakesByDay({ filter, header, empty, row }: Props): ReactNode {
       onEndReachedThreshold={2}
       renderItem={({ item, index }) => (
         <View className="gap-3">
-          {item.localDay !== query.data?.[index - 1]?.localDay && (
+          {item.localDay !== takes.data?.[index - 1]?.localDay && (
             <Heading className="pt-2">{formatDay(item.localDay, today)}</Heading>
           )}
           {row(item)}

@@ -34,7 +34,7 @@ export function StorageCard(): ReactNode {
       {asking && (
         <Confirmation
           title="Delete all data?"
-          text="Every take, song, analysis, streak, milestone and reminder will be gone for good. Your subscription stays."
+          text="Every take, song, analysis, streak, milestone and reminder will be gone for good, and so will any unsent feedback. Your subscription stays."
           choices={[{ label: 'Delete everything', act: deleteAll }]}
           onCancel={() => setAsking(false)}
         />

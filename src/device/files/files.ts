@@ -38,10 +38,10 @@ function openFile(handle: FileHandle, size: number): OpenFile {
 
 function folder(place: Place): Folder {
   return {
-    // The legacy calls walk the folder off the JS thread; `Directory.list` and `.size` block it.
+    // The legacy calls run off the JS thread; `Directory.list` and `File.size` block it.
     names: async () => readDirectoryAsync(place().uri),
-    async usedBytes() {
-      const info = await getInfoAsync(place().uri);
+    async sizeOf(name) {
+      const info = await getInfoAsync(new File(place(), name).uri);
       return info.exists ? info.size : 0;
     },
     async open(name, access) {

@@ -1,9 +1,6 @@
 import { askWorker, AUDIO_FOLDER } from './opfs.web';
 import type { Files, Folder } from './types';
 
-/** The browser answers in order, so asking for every file's size at once would hold up a recording. */
-const SIZES_AT_ONCE = 200;
-
 /** Posting a view would copy the whole buffer behind it. */
 const compact = (bytes: Uint8Array): Uint8Array =>
   bytes.length === bytes.buffer.byteLength ? bytes : bytes.slice();
@@ -16,28 +13,20 @@ function nullIfMissing(error: DOMException): null {
 const sizeOf = async (handle: FileSystemFileHandle): Promise<number> =>
   (await handle.getFile().catch(nullIfMissing))?.size ?? 0;
 
-function opfsFolder(folder: string): Folder {
+export function opfsFolder(folder: string): Folder {
   const directory = async (): Promise<FileSystemDirectoryHandle> =>
     (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true });
   const handleOf = async (name: string): Promise<FileSystemFileHandle> =>
     (await directory()).getFileHandle(name);
 
-  async function handles(): Promise<FileSystemFileHandle[]> {
-    const found: FileSystemFileHandle[] = [];
-    for await (const entry of (await directory()).values()) if (entry.kind === 'file') found.push(entry);
-    return found;
-  }
-
   return {
-    names: async () => (await handles()).map(({ name }) => name),
-    async usedBytes() {
-      const left = await handles();
-      let total = 0;
-      while (left.length > 0) {
-        for (const size of await Promise.all(left.splice(0, SIZES_AT_ONCE).map(sizeOf))) total += size;
-      }
-      return total;
+    async names() {
+      const found: string[] = [];
+      for await (const entry of (await directory()).values())
+        if (entry.kind === 'file') found.push(entry.name);
+      return found;
     },
+    sizeOf: async (name) => (await handleOf(name).then(sizeOf, nullIfMissing)) ?? 0,
     async open(name, access) {
       const handle = await handleOf(name).catch(nullIfMissing);
       if (!handle) return null;

@@ -11,7 +11,8 @@ export interface OpenFile {
 /** One flat folder. Files go by bare name, because the folder's own path can change between launches. */
 export interface Folder {
   names(): Promise<string[]>;
-  usedBytes(): Promise<number>;
+  /** In bytes; 0 when there is no such file. */
+  sizeOf(name: string): Promise<number>;
   /** Resolves to null when there is no such file. 'write' keeps the contents. */
   open(name: string, access: 'read' | 'write'): Promise<OpenFile | null>;
   /** Writes a whole file, replacing any of that name. */

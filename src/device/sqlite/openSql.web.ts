@@ -1,4 +1,5 @@
 import { connect } from './connect';
+import { withReserve } from './reserve.web';
 import type { SqlConnection } from './types';
 
 /** A page that was just reloaded lets go of its lock, and then of the database's files, a moment late. */
@@ -25,7 +26,7 @@ export async function openSql(): Promise<SqlConnection> {
   await (claim ??= claimJournal());
   for (const deadline = performance.now() + FILES_WAIT_MS; ;) {
     try {
-      return await connect();
+      return await withReserve(await connect());
     } catch (cause) {
       if (performance.now() > deadline) {
         throw new Error('This browser would not open its storage. Private windows often refuse it.', {

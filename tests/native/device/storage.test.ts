@@ -11,7 +11,7 @@ describe('files', () => {
       null,
       null,
     ]);
-    expect([await audio.names(), await audio.usedBytes()]).toEqual([[], 0]);
+    expect([await audio.names(), await audio.sizeOf('none.wav')]).toEqual([[], 0]);
   });
 
   test('put replaces, and each folder counts only its own', async () => {
@@ -19,7 +19,7 @@ describe('files', () => {
     await audio.put('a.wav', new Uint8Array(100));
     await audio.put('a.wav', new Uint8Array(10));
     await scratch.put('b.wav', new Uint8Array(5));
-    expect([await audio.names(), await audio.usedBytes(), await device.files.freeBytes()]).toEqual([
+    expect([await audio.names(), await audio.sizeOf('a.wav'), await device.files.freeBytes()]).toEqual([
       ['a.wav'],
       10,
       985,

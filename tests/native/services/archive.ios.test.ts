@@ -80,7 +80,13 @@ test('a rename follows into search, and a refused one changes nothing', async ()
   const { songId: id } = await save('Winter');
   await expect(archive.renameSong({ id, title: ' ÉTÉ' })).rejects.toThrow('already have a song called “Été”');
   await expect(archive.renameSong({ id, title: ' ' })).rejects.toThrow('Enter a title.');
-  expect(await archive.song(id)).toEqual({ id, title: 'Winter', lastKind: 'freeform', lyrics: '' });
+  expect(await archive.song(id)).toEqual({
+    id,
+    title: 'Winter',
+    lastKind: 'freeform',
+    takeCount: 1,
+    lyrics: '',
+  });
 
   await archive.renameSong({ id, title: 'WINTER' });
   await archive.renameSong({ id, title: 'Spring' });
@@ -93,6 +99,68 @@ test('song, kind and note can be edited within their limits', async () => {
   await expect(archive.relabel(id, { ...NO_LABEL, note: 'x'.repeat(501) })).rejects.toThrow('up to 500');
   expect(await allTakes(journal, 'second')).toMatchObject([{ title: 'New', kind: 'original' }]);
   expect(await allTakes(journal, 'first')).toEqual([]);
+});
+
+test('editing only the capitals of a take’s song retitles it, but joining another song does not', async () => {
+  const [own, other] = [await save('blue moon'), await save('Other')];
+  await archive.relabel(own.id, { ...NO_LABEL, title: 'Blue Moon' });
+  await archive.relabel(other.id, { ...NO_LABEL, title: 'BLUE MOON' });
+  expect(await songs()).toEqual([['Blue Moon', 2]]);
+});
+
+test('a take labeled “Unlabeled” has no song, and a search for that word finds it', async () => {
+  for (const title of ['', 'unlabeled', 'Aria']) await save(title);
+  expect([await songs('Unlabeled'), countRows('songs')]).toEqual([[[null, 2]], 1]);
+});
+
+test('a take keeps its number in its song’s day, and no two share one', async () => {
+  const numbers = async (query) => (await allTakes(journal, query)).map(({ number }) => number).reverse();
+  const [early, first, second] = [
+    await save('Other'),
+    await save('Aria'),
+    await save('Aria'),
+    await save('Aria'),
+    await save(''),
+  ];
+  await archive.deleteTake(first.id);
+  expect(await numbers('aria')).toEqual([2, 3]);
+
+  await archive.relabel(second.id, { ...NO_LABEL, title: 'Slip' });
+  await archive.relabel(early.id, { ...NO_LABEL, title: 'Aria' });
+  await archive.relabel(second.id, { ...NO_LABEL, title: 'Aria' });
+  await phone.jumpTo(Date.now() + 86_400_000);
+  await save('Aria');
+  expect(await numbers('aria')).toEqual([1, 2, 3, 1]);
+
+  await archive.deleteSong(first.songId, 'keep');
+  expect(await numbers('')).toEqual([2, 3, 4, 1, 1]);
+});
+
+test('a take steps to those before and after it in its song, whose last kind is its latest take’s', async () => {
+  const [first, , second] = [await save('Aria'), await save('Other'), await save('Aria')];
+  const last = await saveTake(journal, 1_000, { title: 'Aria', kind: 'cover' });
+  expect(await Promise.all([first, second, last].map(archive.neighbours))).toEqual([
+    { before: null, after: second.id },
+    { before: first.id, after: last.id },
+    { before: second.id, after: null },
+  ]);
+  expect(await archive.suggestSongs('ar')).toMatchObject([{ lastKind: 'cover' }]);
+});
+
+test('a star lasts through an edit, and narrows both lists', async () => {
+  const starred = await saveTake(journal, 1_000, { title: 'Aria', starred: true });
+  const [unstarred] = [await save('Aria'), await save('Other')];
+  await archive.relabel(starred.id, { title: 'Aria', kind: 'cover', note: 'the best' });
+  for (const on of [true, false]) await archive.starTake(unstarred.id, on);
+  expect(await archive.takes({ starredOnly: true }, 9)).toMatchObject([{ id: starred.id }]);
+  expect(await archive.songs('', true)).toMatchObject([{ title: 'Aria', takeCount: 1, totalCount: 2 }]);
+});
+
+test('lyrics keep their lines, and too many change nothing', async () => {
+  const { songId } = await save('Aria');
+  await archive.setLyrics(songId, ' One\n\nTwo \n');
+  await expect(archive.setLyrics(songId, 'x'.repeat(10_001))).rejects.toThrow('Lyrics can have up to');
+  expect(await archive.songByTitle('ARIA')).toMatchObject({ lyrics: 'One\n\nTwo' });
 });
 
 test('deleting a song keeps its takes unlabeled, or deletes them with their files', async () => {
@@ -108,10 +176,10 @@ test('deleting a song keeps its takes unlabeled, or deletes them with their file
 
 test('a double tap on Delete removes one take, and storage drops', async () => {
   const [gone, kept] = [await save(''), await save('')];
-  const before = await journal.device.files.audio.usedBytes();
+  const before = await archive.usedBytes();
   await Promise.all([archive.deleteTake(gone.id), archive.deleteTake(gone.id)]);
   expect([await allTakes(journal), countRows('deletions')]).toEqual([[kept], 0]);
-  expect(await journal.device.files.audio.usedBytes()).toBe(before / 2);
+  expect(await archive.usedBytes()).toBe(before / 2);
 });
 
 test('a launch draws the waveform that a kill cut off', async () => {

@@ -13,6 +13,9 @@ export const snapshot = () => ({
   audio: phone.audio.names().map((name) => [name, phone.audio.read(name).slice()] as const),
 });
 
+/** The database file's bytes, a character for each. */
+export const databaseText = () => Buffer.from(phone.database.dump()).toString('latin1');
+
 /** Launches the app on what a snapshot held. */
 export async function restore({ database, keyValue, audio }: ReturnType<typeof snapshot>) {
   await phone.kill();

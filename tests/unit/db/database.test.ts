@@ -13,7 +13,7 @@ test('migrations run once each, and one that fails part way changes nothing', as
   await expect(migrate(connection, [FIRST, 'DELETE FROM kept; DROP TABLE absent'])).rejects.toThrow('absent');
   expect(await contents()).toEqual([['la', 1]]);
 
-  await migrate(connection, [FIRST, "UPDATE kept SET word = word || 'la'"]);
+  await migrate(connection, [FIRST, "UPDATE kept SET word = word || 'la'"], {});
   expect(await contents()).toEqual([['lala', 2]]);
 });
 

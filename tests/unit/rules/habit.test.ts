@@ -27,6 +27,11 @@ test('a day far in the future, from a wrong clock, is no current streak', () => 
   expect(currentStreak(['2027-05-01', '2031-01-01'], '2027-05-09')).toBe(0);
 });
 
+test('days to come count only as far as a flight west explains them', () => {
+  const streakOf = (...offsets: number[]) => currentStreak(offsets.map(dayAt), dayAt(0));
+  expect([streakOf(0, 1), streakOf(-1, 0, 1, 2, 3), streakOf(1, 2, 3)]).toEqual([2, 2, 0]);
+});
+
 test.each(MILESTONES)('$title is reached at its target and no sooner', ({ code, counts, target }) => {
   expect(milestonesReached({ [counts]: target })).toContain(code);
   expect(milestonesReached({ [counts]: target - 1 })).not.toContain(code);

@@ -7,11 +7,20 @@ test.each([
   ['It’s  me', "it's\u00a0me"],
   ['Ｂｌｕｅ', 'bl\u200bue'],
   ['❤️', '❤'],
+  ['İstanbul', 'istanbul'],
+  ['Aria – live', 'aria - live'],
+  ['\u202aBlue\u202c\u3164', 'blue'],
 ])('%j and %j are the same title', (a, b) => expect(sameTextKey(a)).toBe(sameTextKey(b)));
 
 test.each([
   ['Søren Łódź', 'soren lodz'],
-  ['İstanbul', 'istanbul'],
+  ['Kır', 'Kir'],
+  ['Don’t', 'dont'],
+  ['F♯4 to B♭4', 'f#4 to bb4'],
+  ['サクラ', 'さくら'],
+  ['ｶﾞｯｺｳ', 'がっこう'],
+  ['Warm‑up', 'warmup'],
+  ['R.E.M.', 'rem'],
   ['שָׁלוֹם', 'שלום'],
 ])('%j is found by %j, but is another title', (title, query) => {
   expect(searchKey(title)).toBe(searchKey(query));

@@ -1,0 +1,62 @@
+import bundle from '~drizzle/migrations';
+import { openDatabase } from '@/db/database';
+import { migrate } from '@/db/migrate';
+import { countTakesBySong, findSongByTitle } from '@/db/songs';
+import { pageOfTakes } from '@/db/takes';
+
+import { memorySql } from '../../support/memorySql';
+
+/** Each song's title with its key in the first format, then the notes of its takes. */
+const SONGS = [
+  ['İstanbul', 'i\u0307stanbul', '', ''],
+  ['istanbul', 'istanbul', 'The F♯4 was flat'],
+  ['Kır', 'kir', ''],
+  ['Don’t Stop', "don't stop", 'サクラ'],
+  ['Unlabeled', 'unlabeled', ''],
+  ['\u200d', '\u200d', ''],
+  ['Relabelled away', 'relabelled away'],
+];
+
+async function firstFormat() {
+  const connection = await memorySql();
+  await migrate(connection, [bundle.migrations.m0000]);
+  let order = 0;
+  for (const [id, [title, key, ...notes]] of SONGS.entries()) {
+    await connection.query('INSERT INTO songs VALUES (?1, ?2, ?3, ?3, ?1)', [`${id}`, title, key]);
+    for (const note of notes) {
+      await connection.query(
+        `INSERT INTO takes (id, filePath, recordedAtMs, songId, note, noteSearch, kind, durationMs, recordedAt, localDay)
+         VALUES (?1, ?1, ?1, ?2, ?3, lower(?3), 'cover', 1000, '2027-03-09T12:00Z', '2027-03-09')`,
+        [order++, `${id}`, note],
+      );
+    }
+  }
+  return openDatabase(connection);
+}
+
+test('songs that now count as one are joined, and no take is lost', async () => {
+  const db = await firstFormat();
+  const takes = await db.read((sql) => pageOfTakes(sql, {}, 99));
+  expect(takes.reverse().map(({ title, number }) => [title, number])).toEqual([
+    ['İstanbul', 1],
+    ['İstanbul', 2],
+    ['İstanbul', 3],
+    ['Kır', 1],
+    ['Don’t Stop', 1],
+    ['Unlabeled (song)', 1],
+    [null, 1],
+  ]);
+  expect(await db.read((sql) => countTakesBySong(sql, {}))).toHaveLength(5);
+});
+
+test('old titles and notes are found by today’s rules', async () => {
+  const db = await firstFormat();
+  const titled = async (typed) => (await db.read((sql) => findSongByTitle(sql, typed)))?.title;
+  expect([await titled('ISTANBUL'), await titled('kır'), await titled('Kir')]).toEqual([
+    'İstanbul',
+    'Kır',
+    undefined,
+  ]);
+  for (const query of ['dont', 'F#4', 'さくら'])
+    expect(await db.read((sql) => pageOfTakes(sql, { query }, 9))).toHaveLength(1);
+});

@@ -95,9 +95,15 @@ async function repair(deps: ServiceDeps, { wipe, afterSave }: Services): Promise
 async function settle(deps: ServiceDeps, services: Services): Promise<void> {
   // Not awaited: a store may be slow to answer.
   services.subscription.check().catch(warnAndCarryOn('checking the subscription'));
-  await services.habit.catchUp().catch(warnAndCarryOn('updating practice days'));
+  // Before anything is awaited, so that Delete all can't overtake the recovery.
+  await services.wipe
+    .holdOff(async () => {
+      await services.habit.catchUp().catch(warnAndCarryOn('updating practice days'));
+      for (const takeId of await recoverStrayAudio(deps)) await services.afterSave(takeId);
+    })
+    .catch(warnAndCarryOn('recovering stray audio'));
   await services.reminders.renew().catch(deps.notices.report);
-  for (const takeId of await recoverStrayAudio(deps)) await services.afterSave(takeId);
+  await services.archive.storeNewSizes().catch(warnAndCarryOn('measuring audio files'));
   for (const takeId of await deps.db.read(takesWithoutWaveform))
     await services.archive.ensureWaveform(takeId).catch(warnAndCarryOn('measuring a waveform'));
   await services.outbox.flush();

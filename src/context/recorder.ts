@@ -17,7 +17,7 @@ export const useRecorder = (): Recorder => useJournal().recorder;
 export const useRecorderState = <Field extends keyof RecorderState>(field: Field): RecorderState[Field] =>
   useStore(useRecorder().state, (state) => state[field]);
 
-/** Keeps checking what would block a take while the screen exists, and then saves an unfinished one. */
+/** Keeps checking what would block a take while the screen exists. */
 export function useRecorderVisit(): void {
   const { recorder, device } = useJournal();
   useEffect(() => {
@@ -27,7 +27,8 @@ export function useRecorderVisit(): void {
     const unwatch = device.system.onForeground(check);
     return () => {
       unwatch();
-      void recorder.leave();
+      // A take under way outlasts the screen, which Android mounts again when a setting changes.
+      if (recorder.state.getState().phase === 'idle') void recorder.leave();
     };
   }, [recorder, device]);
 }

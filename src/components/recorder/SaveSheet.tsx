@@ -37,7 +37,7 @@ function AutoSave({ control }: { control: Control<TakeLabel> }): ReactNode {
 export function SaveSheet({ kindFollowsSong, onExit }: Props): ReactNode {
   const recorder = useRecorder();
   const elapsedMs = useRecorderState('elapsedMs');
-  const { control, handleSubmit } = useForm({ defaultValues: useRecorderState('label') });
+  const { control, handleSubmit } = useForm({ defaultValues: recorder.state.getState().label });
   const { field: star } = useController({ control, name: 'starred' });
   const [discarding, setDiscarding] = useState(false);
   const question = useQuestion({

@@ -47,17 +47,17 @@ interface Props {
 
 /** Song, kind and note: one form for saving a take and for editing it. */
 export function LabelFields({ control, kindFollowsSong }: Props): ReactNode {
-  const { field: title } = useController({ control, name: 'title' });
-  const { field: kind, fieldState, formState } = useController({ control, name: 'kind' });
+  const { field: title, fieldState: titleState } = useController({ control, name: 'title' });
+  const { field: kind, fieldState: kindState, formState } = useController({ control, name: 'kind' });
   const { data: songs = [] } = useSongSuggestions(title.value.slice(0, MAX_SEARCH_LENGTH));
   const picked = songs.find((song) => sameTextKey(song.title) === sameTextKey(title.value));
 
   const { onChange: setKind, onBlur: markKindChosen } = kind;
-  const songKind =
-    kindFollowsSong && !fieldState.isTouched && (picked?.lastKind ?? formState.defaultValues?.kind);
+  const follows = kindFollowsSong && !kindState.isTouched;
+  const songKind = (titleState.isDirty && picked?.lastKind) || formState.defaultValues?.kind;
   useEffect(() => {
-    if (songKind) setKind(songKind);
-  }, [songKind, setKind]);
+    if (follows) setKind(songKind);
+  }, [follows, songKind, setKind]);
 
   function chooseKind(chosen: TakeKind): void {
     markKindChosen();

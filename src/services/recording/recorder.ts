@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { MAX_TAKE_MS, MIN_TAKE_MS } from '@/constants/limits';
-import type { DraftMark } from '@/db/schema';
 import type { CaptureProgress } from '@/device/microphone/types';
 import { canContinueTake, canStartTake } from '@/rules/space';
 import type { ServiceDeps } from '@/services/deps';
@@ -135,11 +134,11 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
   }
 
   /** Waits for no turn: a mark belongs to the moment of its tap, and its text is shown as it is typed. */
-  async function changeMarks(change: (now: RecorderState) => DraftMark[]): Promise<void> {
+  async function annotate(change: (now: RecorderState) => Partial<RecorderState>): Promise<void> {
     if (isIn('idle')) return;
-    const marks = change(state.getState());
-    state.setState({ marks });
-    await session.annotate({ marks });
+    state.setState(change);
+    const { label, marks } = state.getState();
+    await session.annotate({ label, marks });
   }
 
   const pause = (cause: RecorderCause | null) =>
@@ -153,12 +152,14 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
     record: (options) => during(['idle'], () => record(options)),
     pause: () => pause(null),
     resume: () => during(['paused'], async () => ((await hasSpace()) ? startSegment() : undefined)),
-    mark: () => changeMarks(({ marks, elapsedMs }) => [...marks, { atMs: elapsedMs, text: '' }]),
+    mark: () => annotate(({ marks, elapsedMs }) => ({ marks: [...marks, { atMs: elapsedMs, text: '' }] })),
     setMarkText: (index, text) =>
-      changeMarks(({ marks }) => marks.map((mark, at) => (at === index ? { ...mark, text } : mark))),
+      annotate(({ marks }) => ({
+        marks: marks.map((mark, at) => (at === index ? { ...mark, text } : mark)),
+      })),
     stop: () => stop(null),
     joinedFile,
-    keepLabel: (label) => session.annotate({ label }),
+    keepLabel: (label) => annotate(() => ({ label })),
     save: (label) => during(['review'], () => save(label)),
     discard: () => during(['review'], () => session.discard().then(() => state.setState(IDLE))),
     leave: (label) => turns.runExclusive(() => leave(label)),

@@ -11,7 +11,7 @@ export interface RecorderState {
   tooLoud: boolean;
   microphoneOff: boolean;
   cause: RecorderCause | null;
-  /** What the take was known as when it began. */
+  /** As the take began, and then as typed on the save sheet. */
   label: TakeLabel;
   marks: DraftMark[];
 }

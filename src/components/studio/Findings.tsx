@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Overview } from '@/components/charts/Overview';
+import { MarkList } from '@/components/marks/MarkList';
 import { List } from '@/components/ui/list';
 import { COLUMN } from '@/components/ui/screen';
 import { Banner } from '@/components/ui/states';
@@ -33,6 +34,7 @@ const Sections = memo(function Sections({ study, updating }: { study: Study; upd
         <Answers study={study} />
         {study.outdated && <Banner icon={Chart} text={updating ? UPDATING : NOT_UPDATED} />}
       </View>
+      <MarkList takeId={study.take.id} playback={study.timeline.playback} />
       <RangeSection study={study} />
       <SustainSection study={study} />
       <DynamicsSection study={study} />

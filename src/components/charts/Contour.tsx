@@ -28,7 +28,7 @@ export const Contour = memo(function Contour({ pitches, span, low, high, lit }: 
   return (
     <View aria-hidden className={classes('rounded-md p-1', lit ? 'bg-primary' : 'bg-secondary')}>
       <Svg width={WIDTH} height={HEIGHT}>
-        <TracePath path={ribbonPath(pitches, { view, width: WIDTH }, axis)} ink={ink} weight={1} />
+        <TracePath path={ribbonPath(pitches, { view, width: WIDTH }, axis)} ink={ink} weight={0.75} />
       </Svg>
     </View>
   );

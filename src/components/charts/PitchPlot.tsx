@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 import type { Spelling } from '@/audio/noteNames';
-import { type Canvas, endOf } from '@/components/timeline/viewport';
-import { pitchAxis, pitchesWithin, type ValueAxis } from './geometry/axes';
+import type { Canvas } from '@/components/timeline/viewport';
+import { pitchAxis, pitchesInView, type ValueAxis } from './geometry/axes';
 import type { Pyramid } from './geometry/pyramid';
 import { NoteGrid } from './NoteGrid';
 import { Plot, type PlotProps } from './Plot';
@@ -29,7 +29,7 @@ function Fitted({
   children,
 }: Props & { canvas: Canvas }): ReactNode {
   const { view, width } = canvas;
-  const inView = pitchesWithin(pitches, { startMs: view.startMs, endMs: endOf(view) }, floorMidi);
+  const inView = pitchesInView(pitches, view, floorMidi);
   const axis = useEasedAxis(pitchAxis(inView, height));
   return (
     <>

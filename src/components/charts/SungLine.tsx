@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import type { HeldNote } from '@/analysis';
 import type { Canvas } from '@/components/timeline/viewport';
 import { usePalette } from '@/lib/theme';
@@ -8,8 +8,8 @@ import { BAR_RADIUS, barsPath, ribbonPath, rulesPath } from './geometry/paths';
 import type { Pyramid } from './geometry/pyramid';
 import { TracePath } from './TracePath';
 
-/** With more than this in view, a heavier line would run together. */
-const CROWDED_MS = 40_000;
+/** The wash around the current note's bar, in points. */
+const HALO_WEIGHT = 16;
 
 interface Props {
   canvas: Canvas;
@@ -22,22 +22,19 @@ interface Props {
 
 /** The pitch trace, with a bar through the centre of each note. */
 export function SungLine({ canvas, axis, pitches, notes, current }: Props): ReactNode {
-  const { foreground, muted, faint } = usePalette();
-  const weight = canvas.view.spanMs > CROWDED_MS ? 1 : 1.5;
+  const { foreground, muted } = usePalette();
   return (
     <>
-      <TracePath path={barsPath(notes, canvas, axis)} ink={faint} weight={2 * BAR_RADIUS} />
       {current && (
         <>
-          <Path
-            d={rulesPath([Math.round(current.midi)], axis, canvas.width)}
-            stroke={muted}
-            strokeDasharray="3 3"
-          />
-          <TracePath path={barsPath([current], canvas, axis)} ink={foreground} weight={2 * BAR_RADIUS} />
+          <G opacity={0.16}>
+            <TracePath path={barsPath([current], canvas, axis)} ink={foreground} weight={HALO_WEIGHT} />
+          </G>
+          <Path d={rulesPath([Math.round(current.midi)], axis, canvas.width)} stroke={muted} strokeDasharray="3 3" />
         </>
       )}
-      <TracePath path={ribbonPath(pitches, canvas, axis)} ink={foreground} weight={weight} />
+      <TracePath path={ribbonPath(pitches, canvas, axis)} ink={muted} weight={1} />
+      <TracePath path={barsPath(notes, canvas, axis)} ink={foreground} weight={2 * BAR_RADIUS} />
     </>
   );
 }

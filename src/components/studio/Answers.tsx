@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { spellNote, spellSpan } from '@/audio/noteNames';
 import { countOf } from '@/utils/format';
 import { Figure, Figures } from './Figure';
-import { type Study, zoomAndHear } from './study';
+import type { Study } from './study';
 import { formatLength, formatTuning } from './wording';
 
 /** What a singer asks first. */
-export function Answers({ study: { timeline, summary, spelling } }: { study: Study }): ReactNode {
+export function Answers({ study: { closeUp, summary, spelling } }: { study: Study }): ReactNode {
   const { lowMidi, highMidi, longestSustain, highestHeld } = summary;
   const semitones = Math.round(highMidi) - Math.round(lowMidi);
   return (
@@ -21,7 +21,7 @@ export function Answers({ study: { timeline, summary, spelling } }: { study: Stu
           label="Longest sustain"
           value={formatLength(longestSustain)}
           detail={`on ${spellNote(longestSustain.midi, spelling)}`}
-          onHear={() => zoomAndHear(timeline, longestSustain)}
+          onHear={() => closeUp.hear(longestSustain)}
         />
       )}
       {highestHeld && (
@@ -29,7 +29,7 @@ export function Answers({ study: { timeline, summary, spelling } }: { study: Stu
           label="Top note"
           value={spellNote(highestHeld.midi, spelling)}
           detail={formatTuning(highestHeld.midi)}
-          onHear={() => zoomAndHear(timeline, highestHeld)}
+          onHear={() => closeUp.hear(highestHeld)}
         />
       )}
     </Figures>

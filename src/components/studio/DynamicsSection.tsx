@@ -7,7 +7,7 @@ import { formatFineClock } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
 import { Figure, Figures } from './Figure';
 import { Section } from './Section';
-import { type Study, zoomAndHear } from './study';
+import type { Study } from './study';
 import { formatLevel } from './wording';
 
 /** Played on either side of a moment, which is too short to be recognised alone. */
@@ -17,11 +17,11 @@ function LevelAtPlayhead({ study: { timeline, traces } }: { study: Study }): Rea
   const level = useStore(timeline.playback.state, ({ positionMs }) =>
     formatLevel(traces.dbfs[clamp(frameAt(positionMs), 0, traces.dbfs.length - 1)]),
   );
-  return <Text kind="caption">{`At the playhead: ${level}`}</Text>;
+  return <Text kind="caption">{`The playhead is at ${level}.\nLevels depend on your distance from the microphone.`}</Text>;
 }
 
 export function DynamicsSection({ study }: { study: Study }): ReactNode {
-  const { timeline, take, traces } = study;
+  const { timeline, closeUp, take, traces } = study;
   const { softest, loudest } = study.highlights;
   const moment = (label: string, { startMs, endMs, dbfs }: Moment): ReactNode => (
     <Figure
@@ -29,7 +29,7 @@ export function DynamicsSection({ study }: { study: Study }): ReactNode {
       value={formatLevel(dbfs)}
       detail={`at ${formatFineClock(startMs)}`}
       onHear={() =>
-        zoomAndHear(timeline, {
+        closeUp.hear({
           startMs: Math.max(0, startMs - AROUND_MS),
           endMs: Math.min(take.durationMs, endMs + AROUND_MS),
         })
@@ -47,9 +47,6 @@ export function DynamicsSection({ study }: { study: Study }): ReactNode {
         {moment('Loudest', loudest)}
       </Figures>
       <LevelAtPlayhead study={study} />
-      <Text kind="caption" className="-mt-2">
-        Levels depend on your distance from the microphone.
-      </Text>
     </Section>
   );
 }

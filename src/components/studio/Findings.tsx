@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Overview } from '@/components/charts/Overview';
 import { MarkList } from '@/components/marks/MarkList';
@@ -6,6 +6,7 @@ import { List } from '@/components/ui/list';
 import { COLUMN } from '@/components/ui/screen';
 import { Banner } from '@/components/ui/states';
 import type { Take } from '@/db/takes';
+import { classes } from '@/lib/classes';
 import { Chart } from '@/lib/icons';
 import type { Playback } from '@/services/playback/playback';
 import type { SavedAnalysis } from '@/services/studio/savedAnalysis';
@@ -54,10 +55,11 @@ interface Props {
 export function Findings({ take, playback, analysis, updating }: Props): ReactNode {
   const study = useStudy(take, analysis, playback);
   const pinned = useWindowDimensions().height >= MIN_PINNING_HEIGHT;
+  const [scrolled, setScrolled] = useState(false);
   return (
     <>
       {pinned && (
-        <View className={`${COLUMN} px-4`}>
+        <View className={classes(COLUMN, 'border-b px-4', scrolled ? 'border-border' : 'border-background')}>
           <TracePanel study={study} />
         </View>
       )}
@@ -65,6 +67,7 @@ export function Findings({ take, playback, analysis, updating }: Props): ReactNo
         data={study.phrases}
         keyExtractor={(phrase) => String(phrase.startMs)}
         renderItem={({ item, index }) => <PhraseRow study={study} phrase={item} number={index + 1} />}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
         initialNumToRender={3}
         windowSize={9}
         ListHeaderComponent={

@@ -13,7 +13,7 @@ const ONE_LINE = {
 export function NoteWords({ words: [name, facts, vibrato] }: { words: string[] }): ReactNode {
   return (
     <View className="items-center">
-      <Text {...ONE_LINE} kind="section" className="font-heavy">
+      <Text {...ONE_LINE} kind="section" className="font-heavy leading-6">
         {name}
         <Text
           {...ONE_LINE}

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { classes } from '@/lib/classes';
 import { Repeat } from '@/lib/icons';
-import { type Study, zoomAndHear, zoomTo } from './study';
+import type { Study } from './study';
 import { formatLength, formatTimes } from './wording';
 
 const TAGS: Record<PhraseTag, string> = { longest: 'Longest', highest: 'Highest', loudest: 'Loudest' };
@@ -22,8 +22,8 @@ interface Props {
 }
 
 export const PhraseRow = memo(function PhraseRow({ study, phrase, number }: Props): ReactNode {
-  const { timeline, highlights } = study;
-  const { playback } = timeline;
+  const { closeUp, highlights } = study;
+  const { playback } = study.timeline;
   const { startMs, endMs } = phrase;
   const looping = useStore(playback.state, ({ loop }) => loop?.startMs === startMs && loop.endMs === endMs);
   const current =
@@ -37,15 +37,14 @@ export const PhraseRow = memo(function PhraseRow({ study, phrase, number }: Prop
       playback.pause();
       playback.setLoop(null);
     } else {
-      zoomTo(timeline, phrase);
-      timeline.loop(phrase);
+      closeUp.loop(phrase);
     }
   }
 
   return (
     <View
       className={classes(
-        'flex-row items-center rounded-lg border pr-1',
+        'flex-row items-center rounded-lg border pr-2',
         current ? 'border-foreground' : 'border-border',
       )}
     >
@@ -55,7 +54,7 @@ export const PhraseRow = memo(function PhraseRow({ study, phrase, number }: Prop
         aria-current={current}
         accessibilityState={{ selected: current }}
         className="flex-1 flex-row items-center gap-3 py-2 pl-2 active:opacity-70"
-        onPress={() => zoomAndHear(timeline, phrase)}
+        onPress={() => closeUp.hear(phrase)}
       >
         <Contour
           pitches={study.pitches}
@@ -75,7 +74,7 @@ export const PhraseRow = memo(function PhraseRow({ study, phrase, number }: Prop
               </View>
             ))}
           </View>
-          <View className="flex-row flex-wrap gap-x-2">
+          <View className="flex-row flex-wrap gap-x-3">
             <Text kind="caption" className="text-xs">
               {times}
             </Text>

@@ -5,17 +5,17 @@ import { Keyboard } from '@/components/charts/Keyboard';
 import { formatFineClock } from '@/utils/format';
 import { Figure, Figures } from './Figure';
 import { Section } from './Section';
-import { type Study, zoomAndHear } from './study';
+import type { Study } from './study';
 
 export function RangeSection({ study }: { study: Study }): ReactNode {
-  const { timeline, summary, highlights, spelling } = study;
+  const { closeUp, summary, highlights, spelling } = study;
   const held = (label: string, note: HeldNote | null): ReactNode =>
     note && (
       <Figure
         label={label}
         value={spellNote(note.midi, spelling)}
         detail={`at ${formatFineClock(note.startMs)}`}
-        onHear={() => zoomAndHear(timeline, note)}
+        onHear={() => closeUp.hear(note)}
       />
     );
   return (

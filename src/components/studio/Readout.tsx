@@ -47,7 +47,7 @@ export function Readout({ study }: { study: Study }): ReactNode {
     />
   );
   return (
-    <View className="h-16 flex-row items-center rounded-lg bg-secondary">
+    <View className="h-14 flex-row items-center rounded-lg bg-secondary">
       {arrow('Previous note', ChevronLeft, previous)}
       <View
         accessible

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { Play } from '@/lib/icons';
 import { formatFineClock } from '@/utils/format';
 import { Section } from './Section';
-import { type Study, zoomAndHear } from './study';
+import type { Study } from './study';
 import { formatDrift, formatHeld } from './wording';
 
 function SustainRow({ study, sustain }: { study: Study; sustain: Sustain }): ReactNode {
@@ -19,7 +19,7 @@ function SustainRow({ study, sustain }: { study: Study; sustain: Sustain }): Rea
       role="button"
       aria-label={`Hear ${title}. At ${formatFineClock(sustain.startMs)}, ${drift}`}
       className="flex-row items-center gap-3 rounded-lg border border-border p-2 pr-3 active:opacity-70"
-      onPress={() => zoomAndHear(study.timeline, sustain)}
+      onPress={() => study.closeUp.hear(sustain)}
     >
       <Contour pitches={study.pitches} span={sustain} low={sustain.midi} high={sustain.midi} />
       <View className="flex-1">

@@ -12,7 +12,7 @@ import type { Study } from './study';
 /** About what the header, the readout and the player's controls take of the window. */
 const CONTROLS_HEIGHT = 300;
 /** The chart's share of the rest. The sections scroll in what it leaves. */
-const CHART_SHARE = 0.37;
+const CHART_SHARE = 0.4;
 
 function Clock({ study }: { study: Study }): ReactNode {
   const position = useStore(study.timeline.playback.state, (state) => formatFineClock(state.positionMs));

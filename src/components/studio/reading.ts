@@ -1,5 +1,5 @@
 /** What the readout shows for a place of the playhead, and where its arrows lead from there. */
-import { frameAt, HOP_MS, lastStarted, noteAt, type SungNote, type VoiceAnalysis } from '@/analysis';
+import { frameAt, lastStarted, noteAt, type SungNote, type VoiceAnalysis } from '@/analysis';
 
 export const firstSungMs = ({ notes, phrases }: VoiceAnalysis): number =>
   (notes[0] ?? phrases[0])?.startMs ?? 0;
@@ -11,7 +11,7 @@ const LEAD_IN_MS = 250;
 function readMs(analysis: VoiceAnalysis, positionMs: number): number {
   const waiting = positionMs < (analysis.phrases[0]?.startMs ?? 0) + LEAD_IN_MS;
   // A player may report a hair less than the start of the note that it was sent to.
-  return Math.max(positionMs + HOP_MS / 2, waiting ? firstSungMs(analysis) : 0);
+  return Math.max(Math.round(positionMs), waiting ? firstSungMs(analysis) : 0);
 }
 
 export const noteInReadout = (analysis: VoiceAnalysis, positionMs: number): SungNote | undefined =>

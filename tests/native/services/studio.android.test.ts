@@ -58,6 +58,24 @@ test('a short, a silent and a missing take all keep the free analysis', async ()
   expect(await studio.isFreeAnalysisUsed()).toBe(false);
 });
 
+test.each([
+  [160_044, 'The audio file is damaged. It holds only 0:05.0 of 0:11.0.'],
+  [20, 'The audio file is damaged. The WAV header is cut short.'],
+])('a file cut to %d bytes is named as damaged, and keeps the free analysis', async (bytes, message) => {
+  const take = await saveTake(journal, 11_000);
+  phone.audio.write(take.filePath, phone.audio.read(take.filePath).slice(0, bytes));
+  await expect(analyze(take)).rejects.toThrow(message);
+  expect([await statusOf(take), await studio.isFreeAnalysisUsed()]).toEqual(['none', false]);
+});
+
+test('the phone stays awake for as long as an analysis runs', async () => {
+  const take = await saveTake(journal, 11_000);
+  let awakeMidRun;
+  midRun(take, () => (awakeMidRun = phone.isAwake()));
+  await analyze(take);
+  expect([awakeMidRun, phone.isAwake()]).toEqual([true, false]);
+});
+
 test('Cancel keeps the free analysis, and the take can be analyzed again', async () => {
   const take = await saveTake(journal, 11_000);
   midRun(take, () => studio.cancel(take.id));
@@ -85,11 +103,15 @@ test('Cancel on a take that is waiting its turn does not wait for the one ahead'
 
 test.each([
   ['its take', (take) => journal.archive.deleteTake(take.id)],
+  ['its song', (take) => journal.archive.deleteSong(take.songId, 'delete')],
   ['everything', () => journal.wipe.deleteAll()],
-])('deleting %s mid-run leaves nothing behind and spends nothing', async (_, remove) => {
-  const take = await saveTake(journal, 30_000);
+])('deleting %s mid-run stops it, leaves nothing behind and spends nothing', async (_, remove) => {
+  const take = await saveTake(journal, 90_000, { title: 'Aria' });
+  let furthest = 0;
+  studio.progress.subscribe((progress) => (furthest = progress[take.id] ?? furthest));
   midRun(take, () => remove(take));
   await analyze(take);
+  expect(furthest).toBeLessThan(0.9);
   expect(['takes', 'analyses', 'traceBlocks'].map(countRows)).toEqual([0, 0, 0]);
   expect([phone.audio.names(), await studio.isFreeAnalysisUsed()]).toEqual([[], false]);
 });

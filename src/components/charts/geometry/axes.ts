@@ -39,14 +39,16 @@ const joined = (all: Extremes[]): Extremes => ({
   high: Math.max(...all.map(({ high }) => high)),
 });
 
+/** Close up, the slides to and from a note would set the scale. This much of each edge may run off the chart. */
+const EDGE_MS = 180;
+
 /**
- * The pitches of a span, or of the whole traces where it is silent. Those under `floorMidi` count only when
- * the span holds nothing else.
+ * The pitches in view, or those of the whole traces where the view is silent. Those under `floorMidi` count
+ * only when there is nothing else.
  */
-export function pitchesWithin(traces: Pyramid[], { startMs, endMs }: Span, floorMidi = 0): Extremes {
-  const { low, high } = joined(
-    traces.map((trace) => extremesWithin(trace, frameAt(startMs), frameAt(endMs))),
-  );
+export function pitchesInView(traces: Pyramid[], view: Viewport, floorMidi = 0): Extremes {
+  const [first, last] = [view.startMs + EDGE_MS, endOf(view) - EDGE_MS].map(frameAt);
+  const { low, high } = joined(traces.map((trace) => extremesWithin(trace, first, last)));
   if (low > high) return joined(traces.map(extremesOf));
   return { low: high < floorMidi ? low : Math.max(low, floorMidi), high };
 }

@@ -52,7 +52,7 @@ export function hillPath(pyramid: Pyramid, canvas: Canvas, axis: ValueAxis): str
 }
 
 /** A bar's round ends reach this far, in points. A note that is narrower than both gets no bar. */
-export const BAR_RADIUS = 2.5;
+export const BAR_RADIUS = 2;
 
 /** A level line through each note in view, in units, to be stroked with round ends. */
 export function barsPath(notes: HeldNote[], { view, width }: Canvas, axis: ValueAxis): string {

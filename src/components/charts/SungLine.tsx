@@ -30,7 +30,11 @@ export function SungLine({ canvas, axis, pitches, notes, current }: Props): Reac
           <G opacity={0.16}>
             <TracePath path={barsPath([current], canvas, axis)} ink={foreground} weight={HALO_WEIGHT} />
           </G>
-          <Path d={rulesPath([Math.round(current.midi)], axis, canvas.width)} stroke={muted} strokeDasharray="3 3" />
+          <Path
+            d={rulesPath([Math.round(current.midi)], axis, canvas.width)}
+            stroke={muted}
+            strokeDasharray="3 3"
+          />
         </>
       )}
       <TracePath path={ribbonPath(pitches, canvas, axis)} ink={muted} weight={1} />

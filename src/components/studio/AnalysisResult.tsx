@@ -15,7 +15,11 @@ export function AnalysisResult({ take }: { take: Take }): ReactNode {
   const phraseAt = (tMs: number): Phrase | undefined =>
     analysis?.phrases[Math.max(0, lastStarted(analysis.phrases, tMs))];
   return (
-    <AnalysisFrame take={take} list={Boolean(analysis)} footer={<PlayerControls playback={playback} takeId={take.id} loopAt={phraseAt} />}>
+    <AnalysisFrame
+      take={take}
+      list={Boolean(analysis)}
+      footer={<PlayerControls playback={playback} takeId={take.id} loopAt={phraseAt} />}
+    >
       {analysis ? (
         <Findings take={take} playback={playback} analysis={analysis} updating={updating} />
       ) : (

@@ -17,7 +17,9 @@ function LevelAtPlayhead({ study: { timeline, traces } }: { study: Study }): Rea
   const level = useStore(timeline.playback.state, ({ positionMs }) =>
     formatLevel(traces.dbfs[clamp(frameAt(positionMs), 0, traces.dbfs.length - 1)]),
   );
-  return <Text kind="caption">{`The playhead is at ${level}.\nLevels depend on your distance from the microphone.`}</Text>;
+  return (
+    <Text kind="caption">{`The playhead is at ${level}.\nLevels depend on your distance from the microphone.`}</Text>
+  );
 }
 
 export function DynamicsSection({ study }: { study: Study }): ReactNode {

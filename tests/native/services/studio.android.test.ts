@@ -106,9 +106,13 @@ test.each([
   ['its song', (take) => journal.archive.deleteSong(take.songId, 'delete')],
   ['everything', () => journal.wipe.deleteAll()],
 ])('deleting %s mid-run stops it, leaves nothing behind and spends nothing', async (_, remove) => {
-  const take = await saveTake(journal, 90_000, { title: 'Aria' });
+  const take = await saveTake(journal, 30_000, { title: 'Aria' });
   let furthest = 0;
-  studio.progress.subscribe((progress) => (furthest = progress[take.id] ?? furthest));
+  studio.progress.subscribe((progress) => {
+    furthest = progress[take.id] ?? furthest;
+    // Each read takes time, so the run gives way to other work as it does on a phone.
+    jest.setSystemTime(Date.now() + 20);
+  });
   midRun(take, () => remove(take));
   await analyze(take);
   expect(furthest).toBeLessThan(0.9);

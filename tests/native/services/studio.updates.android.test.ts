@@ -11,7 +11,8 @@ let takes;
 let songId;
 
 const ARIA = { title: 'Aria' };
-const statuses = () => Promise.all(takes.map(async ({ id }) => (await journal.archive.take(id)).analysisStatus));
+const statuses = () =>
+  Promise.all(takes.map(async ({ id }) => (await journal.archive.take(id)).analysisStatus));
 const analyzeRemaining = () => phone.until(studio.songs.analyzeRemaining(songId));
 
 /** Acts once, when the song's run comes to its second take. */
@@ -39,10 +40,15 @@ describe('a song’s remaining takes', () => {
     const runs = [];
     studio.songs.runs.subscribe((all) => runs.push(all[songId]));
     await Promise.all([analyzeRemaining(), studio.songs.analyzeRemaining(songId)]);
-    expect(runs).toEqual([...[2, 1, 0].map((at, index) => ({ takeId: takes[at].id, index, count: 3 })), undefined]);
+    expect(runs).toEqual([
+      ...[2, 1, 0].map((at, index) => ({ takeId: takes[at].id, index, count: 3 })),
+      undefined,
+    ]);
     expect(await statuses()).toEqual(['done', 'done', 'done', 'none', 'none']);
     expect(await studio.songs.analyses(songId)).toMatchObject({
-      measured: takes.slice(0, 3).map(({ id }) => ({ id, longestPhrase: { endMs: expect.closeTo(3_000, -2) } })),
+      measured: takes
+        .slice(0, 3)
+        .map(({ id }) => ({ id, longestPhrase: { endMs: expect.closeTo(3_000, -2) } })),
       unanalyzedCount: 0,
     });
   });
@@ -61,7 +67,9 @@ describe('a song’s remaining takes', () => {
 
   test('carry on past a damaged one, and then name the cause', async () => {
     phone.audio.remove(takes[1].filePath);
-    await expect(analyzeRemaining()).rejects.toThrow('1 take could not be analyzed. The audio file is missing.');
+    await expect(analyzeRemaining()).rejects.toThrow(
+      '1 take could not be analyzed. The audio file is missing.',
+    );
     expect(await statuses()).toEqual(['done', 'none', 'done']);
   });
 
@@ -86,7 +94,10 @@ describe('an older engine’s analysis', () => {
   test('gains its notes with no subscription, once, and spends nothing', async () => {
     expect(await studio.load(takes[0].id)).toMatchObject({ outdated: true, notes: [] });
     await update(takes[0]);
-    expect(await studio.load(takes[0].id)).toMatchObject({ outdated: false, notes: [{ midi: expect.closeTo(57, 1) }] });
+    expect(await studio.load(takes[0].id)).toMatchObject({
+      outdated: false,
+      notes: [{ midi: expect.closeTo(57, 1) }],
+    });
     expect([versions(), countRows('traceBlocks')]).toEqual([[1, 1, ENGINE_VERSION], 3]);
     expect(await studio.isFreeAnalysisUsed()).toBe(false);
 
@@ -120,7 +131,10 @@ describe('an older engine’s analysis', () => {
 
   test('is not charted beside newer ones until the song is brought up to date', async () => {
     await update(takes[0]);
-    expect(await studio.songs.analyses(songId)).toMatchObject({ measured: [{ id: takes[0].id }], outdatedCount: 2 });
+    expect(await studio.songs.analyses(songId)).toMatchObject({
+      measured: [{ id: takes[0].id }],
+      outdatedCount: 2,
+    });
     await phone.until(studio.songs.update(songId, new AbortController().signal));
     expect(await studio.songs.analyses(songId)).toMatchObject({ measured: { length: 3 }, outdatedCount: 0 });
   });

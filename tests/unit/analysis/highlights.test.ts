@@ -6,7 +6,8 @@ import { hzOfMidi } from '@/audio/noteNames';
 
 import { join, silence, vibrato, voice } from '../../support/signals';
 
-const sung = (midi, seconds, dbfs) => join(voice({ hz: vibrato(hzOfMidi(midi), 20), seconds, dbfs }), silence(0.5));
+const sung = (midi, seconds, dbfs) =>
+  join(voice({ hz: vibrato(hzOfMidi(midi), 20), seconds, dbfs }), silence(0.5));
 const near = (ms) => expect.closeTo(ms, -2.3);
 const highlightsOf = (analysis) => runToEnd(findHighlights(analysis));
 
@@ -18,7 +19,9 @@ function analysisOf(samples) {
 
 describe('a take of four phrases', () => {
   // They start at 0, 2.5, 3.6 and 5.1 s.
-  const analysis = analysisOf(join(sung(57, 2, -20), sung(67, 0.6, -30), sung(60, 1, -12), sung(57, 1.5, -20)));
+  const analysis = analysisOf(
+    join(sung(57, 2, -20), sung(67, 0.6, -30), sung(60, 1, -12), sung(57, 1.5, -20)),
+  );
   const { timeOnNotes, sustains, softest, loudest, phraseTags } = highlightsOf(analysis);
 
   test('has its time summed by note', () => {
@@ -38,11 +41,18 @@ describe('a take of four phrases', () => {
   });
 
   test('has its longest, highest and loudest phrases tagged', () => {
-    expect(analysis.phrases.map((phrase) => phraseTags.get(phrase))).toEqual([['longest'], ['highest'], ['loudest'], undefined]);
+    expect(analysis.phrases.map((phrase) => phraseTags.get(phrase))).toEqual([
+      ['longest'],
+      ['highest'],
+      ['loudest'],
+      undefined,
+    ]);
   });
 
   test('keeps its longest sustain when it was stored without notes', () => {
-    expect(highlightsOf({ ...analysis, notes: [] }).sustains).toMatchObject([analysis.summary.longestSustain]);
+    expect(highlightsOf({ ...analysis, notes: [] }).sustains).toMatchObject([
+      analysis.summary.longestSustain,
+    ]);
   });
 });
 
@@ -52,14 +62,21 @@ test('a single phrase gets no tag', () => {
 
 test('staccato still has a softest and a loudest moment', () => {
   const dbfs = new Float32Array(50).fill(-90).fill(-30, 5, 15).fill(-10, 30, 40);
-  const runs = [{ from: 5, to: 15 }, { from: 30, to: 40 }];
-  expect(runToEnd(findDynamics(dbfs, runs))).toMatchObject({ softest: { dbfs: -30 }, loudest: { dbfs: -10 } });
+  const runs = [
+    { from: 5, to: 15 },
+    { from: 30, to: 40 },
+  ];
+  expect(runToEnd(findDynamics(dbfs, runs))).toMatchObject({
+    softest: { dbfs: -30 },
+    loudest: { dbfs: -10 },
+  });
 });
 
 describe('the drift of a note', () => {
   /** `pitchAt` and `levelAt` take seconds. */
   function driftWith(seconds, pitchAt, levelAt, swing = null) {
-    const traceOf = (valueAt) => Float32Array.from({ length: 100 * seconds }, (_, i) => valueAt(frameTimeMs(i) / 1000));
+    const traceOf = (valueAt) =>
+      Float32Array.from({ length: 100 * seconds }, (_, i) => valueAt(frameTimeMs(i) / 1000));
     const note = { startMs: 0, endMs: 1000 * seconds, midi: 60, vibrato: swing };
     return driftOf({ midi: traceOf(pitchAt), dbfs: traceOf(levelAt) }, note);
   }
@@ -70,11 +87,14 @@ describe('the drift of a note', () => {
     expect(driftWith(3, pitchAt, levelAt)).toEqual({ cents: -25, decibels: -6 });
   });
 
-  test.each([4.5, 5.8, 7.5])('is not made by a vibrato of %d a second, wherever in its cycle the note ends', (rateHz) => {
-    const pitchAt = (t) => 60 + Math.sin(2 * Math.PI * rateHz * t);
-    for (const seconds of [0.8, 0.85, 0.9, 3, 3.05, 3.1]) {
-      const { cents } = driftWith(seconds, pitchAt, () => -20, { rateHz, extentCents: 100 });
-      expect(Math.abs(cents)).toBeLessThan(7);
-    }
-  });
+  test.each([4.5, 5.8, 7.5])(
+    'is not made by a vibrato of %d a second, wherever in its cycle the note ends',
+    (rateHz) => {
+      const pitchAt = (t) => 60 + Math.sin(2 * Math.PI * rateHz * t);
+      for (const seconds of [0.8, 0.85, 0.9, 3, 3.05, 3.1]) {
+        const { cents } = driftWith(seconds, pitchAt, () => -20, { rateHz, extentCents: 100 });
+        expect(Math.abs(cents)).toBeLessThan(7);
+      }
+    },
+  );
 });

@@ -137,7 +137,8 @@ describe('axes', () => {
       .fill(72.2, 200, 300)
       .fill(40, 300);
     const traces = [buildPyramid(midi)];
-    const within = (startMs, endMs, floorMidi?) => pitchesInView(traces, canvasOf(startMs, endMs - startMs).view, floorMidi);
+    const within = (startMs, endMs, floorMidi?) =>
+      pitchesInView(traces, canvasOf(startMs, endMs - startMs).view, floorMidi);
     const axis = pitchAxis(within(1_900, 3_100), 200);
     expect(yOf(axis, 72) - yOf(axis, 72.2)).toBeGreaterThan(10);
     expect(within(0, 2_500)).toEqual({ low: 48, high: midi[200] });

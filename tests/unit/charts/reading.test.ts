@@ -2,7 +2,12 @@ import { neighbourNotes, noteInReadout, pitchInReadout } from '@/components/stud
 import { describeNote, formatDrift, formatTuning } from '@/components/studio/wording';
 
 const note = (startMs, endMs, midi, vibrato = null) => ({ startMs, endMs, midi, vibrato });
-const notes = [note(2_100, 3_000, 60), note(3_000, 4_000, 62), note(4_100, 5_000, 64), note(8_000, 9_000, 65)];
+const notes = [
+  note(2_100, 3_000, 60),
+  note(3_000, 4_000, 62),
+  note(4_100, 5_000, 64),
+  note(8_000, 9_000, 65),
+];
 const analysis = {
   notes,
   phrases: [{ startMs: 2_000 }, { startMs: 6_000 }, { startMs: 8_000 }],
@@ -24,7 +29,11 @@ describe('the readout', () => {
 
   test('gives the passing pitch in a glide, and nothing in a pause or past the end', () => {
     expect(notesAt(5_500, 6_500)).toEqual([undefined, undefined]);
-    expect([5_500, 6_500, 11_000].map((tMs) => pitchInReadout(analysis, tMs))).toEqual([undefined, 70.5, undefined]);
+    expect([5_500, 6_500, 11_000].map((tMs) => pitchInReadout(analysis, tMs))).toEqual([
+      undefined,
+      70.5,
+      undefined,
+    ]);
   });
 
   test('starts on the first pitch of a take without notes', () => {

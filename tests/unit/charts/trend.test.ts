@@ -20,7 +20,11 @@ function takeOn(day, { low = 57, high = 64, sustainMs = 2_000, number = 1, spell
 }
 
 describe('the words', () => {
-  const takes = [takeOn(1), takeOn(8, { high: 70, spelling: 'flats' }), takeOn(21, { high: 67, sustainMs: 3_400 })];
+  const takes = [
+    takeOn(1),
+    takeOn(8, { high: 70, spelling: 'flats' }),
+    takeOn(21, { high: 67, sustainMs: 3_400 }),
+  ];
   const describeBy = (measure, some = takes) => describeSeries(seriesOf(some, measure), measure);
 
   test('give the first take, the latest and a peak between them, each in its own spelling', () => {
@@ -28,7 +32,9 @@ describe('the words', () => {
       '3 takes: from A3–E4 on Jan 1, 2027 to A3–G4 on Jan 21, 2027. The highest was B♭4, on Jan 8, 2027.',
     );
     expect(describeBy('sustain')).toBe('3 takes: from 2.0 s on Jan 1, 2027 to 3.4 s on Jan 21, 2027.');
-    expect(describePoint(seriesOf(takes, 'sustain')[2].high, 'sustain')).toBe('Jan 21, 2027 · Take 1 · 3.4 s on C4');
+    expect(describePoint(seriesOf(takes, 'sustain')[2].high, 'sustain')).toBe(
+      'Jan 21, 2027 · Take 1 · 3.4 s on C4',
+    );
   });
 
   test('tell one day’s takes apart by number, and give one note one name', () => {
@@ -40,7 +46,9 @@ describe('the words', () => {
 
 test('a take with no held note is charted only by its phrase', () => {
   const siren = { ...takeOn(2), summary: { lowestHeld: null, highestHeld: null, longestSustain: null } };
-  const counts = ['range', 'sustain', 'phrase'].map((measure) => seriesOf([takeOn(1), siren], measure).length);
+  const counts = ['range', 'sustain', 'phrase'].map(
+    (measure) => seriesOf([takeOn(1), siren], measure).length,
+  );
   expect(counts).toEqual([1, 1, 2]);
 });
 
@@ -49,16 +57,25 @@ test('takes lie by date, and those of one sitting far enough apart to be tapped'
   expect(xs).toEqual([0, 16, 32, 98, 264]);
 });
 
-test.each([2, 500])('each point of %d takes is inside the chart, and a tap on it finds its moment', (count) => {
-  const takes = Array.from({ length: count }, (_, i) => takeOn(i + 1, { high: 62 + (i % 7), sustainMs: 900 * (1 + (i % 40)) }));
-  for (const [measure, startsMs] of [['range', [1_000, 5_000]], ['sustain', [8_000]], ['phrase', [7_000]]]) {
-    const { dots, ticks } = layOut(seriesOf(takes, measure), measure, 300, 112);
-    expect(dots.every(({ x, y }) => x > 0 && x < 300 && y > 0 && y < 112)).toBe(true);
-    expect(ticks.length).toBeGreaterThanOrEqual(2);
-    const tapped = dots.slice(-startsMs.length).map(({ x, y }) => nearestDot(dots, x, y).point);
-    expect(tapped).toMatchObject(startsMs.map((startMs) => ({ take: takes.at(-1), span: { startMs } })));
-  }
-});
+test.each([2, 500])(
+  'each point of %d takes is inside the chart, and a tap on it finds its moment',
+  (count) => {
+    const takes = Array.from({ length: count }, (_, i) =>
+      takeOn(i + 1, { high: 62 + (i % 7), sustainMs: 900 * (1 + (i % 40)) }),
+    );
+    for (const [measure, startsMs] of [
+      ['range', [1_000, 5_000]],
+      ['sustain', [8_000]],
+      ['phrase', [7_000]],
+    ]) {
+      const { dots, ticks } = layOut(seriesOf(takes, measure), measure, 300, 112);
+      expect(dots.every(({ x, y }) => x > 0 && x < 300 && y > 0 && y < 112)).toBe(true);
+      expect(ticks.length).toBeGreaterThanOrEqual(2);
+      const tapped = dots.slice(-startsMs.length).map(({ x, y }) => nearestDot(dots, x, y).point);
+      expect(tapped).toMatchObject(startsMs.map((startMs) => ({ take: takes.at(-1), span: { startMs } })));
+    }
+  },
+);
 
 test('a few takes are joined as they are, and the line through many passes over an odd one', () => {
   expect(runningMedian([2, 9, 3])).toEqual([2, 9, 3]);

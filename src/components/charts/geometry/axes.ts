@@ -1,4 +1,4 @@
-import { frameAt, type Span, type VoiceAnalysis } from '@/analysis';
+import { frameAt, type VoiceAnalysis } from '@/analysis';
 import { endOf, type Viewport } from '@/components/timeline/viewport';
 import { formatClock, formatFineClock } from '@/utils/format';
 import { type Extremes, extremesOf, extremesWithin, type Pyramid } from './pyramid';

@@ -1,15 +1,16 @@
 /**
- * Chromium sets aside at least 1 MB of quota for each open file that grows, so with little left not even a deletion
- * could be written. SQLite is therefore kept to one journal file, and some quota is held back for it.
+ * Chromium sets aside 1 MB of quota for each of the six files that expo-sqlite keeps open, the spare ones first, so
+ * with little left not even a deletion could be written. Some quota is held back, and let go when a write fails.
  */
 import { MIN_FREE_BYTES } from '@/constants/limits';
 import { files, opfsFolder } from '@/device/files/files.web';
 import { isDiskFull, warnAndCarryOn } from '@/utils/errors';
 import type { SqlConnection } from './types';
 
+/** Otherwise each transaction would take another of the spare files, and its quota. */
 const ONE_JOURNAL_FILE = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE;';
 const RESERVE = 'reserve';
-const RESERVE_BYTES = 3 * 2 ** 20;
+const RESERVE_BYTES = 8 * 2 ** 20;
 
 const folder = opfsFolder('reserve');
 

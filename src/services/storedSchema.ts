@@ -22,8 +22,8 @@ export const SHAPES = {
   }),
   entitlement: v.nullable(v.object({ ...purchase, proActive: v.boolean(), checkedAt: instant })),
   localPurchase: v.object(purchase),
-  /** By exercise id. */
-  warmUps: v.record(v.string(), v.object({ startMidi: integer, topMidi: integer, bpm: integer })),
+  /** What the singer has set, by exercise id. */
+  warmUps: v.record(v.string(), v.partial(v.object({ startMidi: integer, topMidi: integer, bpm: integer }))),
 };
 
 export type StoredKey = keyof typeof SHAPES;

@@ -60,15 +60,25 @@ test.describe('a finished analysis', () => {
       await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
     }
     await expect(pitchTrace(page)).toHaveAccessibleName(/3 phrases, mostly within A3–E4.* 4\.0 s on E4/);
-    await expect(page.getByRole('img', { name: /^Keyboard/ })).toHaveAccessibleName(/2\.0 s on A3, 2\.0 s on C4, 4\.0 s on E4/);
+    await expect(page.getByRole('img', { name: /^Keyboard/ })).toHaveAccessibleName(
+      /2\.0 s on A3, 2\.0 s on C4, 4\.0 s on E4/,
+    );
     await expect(button(page, /^Hear 4\.0 s on E4\..* ends at the same pitch and level/)).toBeVisible();
     await expect(text(page, '15 dB from softest to loudest')).toBeVisible();
     await expect(button(page, /^Phrase 2,.* Longest, Highest, Loudest$/)).toBeVisible();
     await expectAccessible(page);
   });
 
-  test('opens on its answers and its first note, and one tap gives the top note’s vibrato', async ({ page }) => {
-    for (const answer of [text(page, 'Unlabeled'), pitchTrace(page), text(page, 'A3–E4'), button(page, /^Hear 4\.0 s\. Longest sustain/), button(page, /^Hear E4\. Top note/)]) {
+  test('opens on its answers and its first note, and one tap gives the top note’s vibrato', async ({
+    page,
+  }) => {
+    for (const answer of [
+      text(page, 'Unlabeled'),
+      pitchTrace(page),
+      text(page, 'A3–E4'),
+      button(page, /^Hear 4\.0 s\. Longest sustain/),
+      button(page, /^Hear E4\. Top note/),
+    ]) {
       await expect(answer).toBeInViewport({ ratio: 1 });
     }
     await expect(readout(page)).toHaveAccessibleName(/^At 0:00\.0: A3 · \d cents?.* · 2\.0 s$/);
@@ -76,7 +86,9 @@ test.describe('a finished analysis', () => {
     await expect(readout(page)).toHaveAccessibleName(TOP_NOTE);
   });
 
-  test('the arrows step through the notes however quickly they are tapped, and say each one', async ({ page }) => {
+  test('the arrows step through the notes however quickly they are tapped, and say each one', async ({
+    page,
+  }) => {
     await button(page, 'Next note').dblclick();
     await expect(readout(page)).toHaveAccessibleName(/: C4 · /);
     await expect(button(page, 'Next note')).toBeDisabled();
@@ -130,7 +142,9 @@ test.describe('a finished analysis', () => {
     expect(await playhead(page)).toBe(0);
   });
 
-  test('a tap anywhere on a note plays it with one steady reading, and a tap in a pause seeks', async ({ page }) => {
+  test('a tap anywhere on a note plays it with one steady reading, and a tap in a pause seeks', async ({
+    page,
+  }) => {
     for (const seconds of [4.1, 5.23, 6.9]) {
       await page.mouse.click(...(await pointAt(page, seconds)));
       await expect(readout(page)).toHaveAccessibleName(TOP_NOTE);
@@ -158,7 +172,9 @@ test.describe('a finished analysis', () => {
     expect((await view(page)).end).toBeGreaterThan(11);
   });
 
-  test('a phrase loops through a tap inside it, until the pinned control stops the loop', async ({ page }) => {
+  test('a phrase loops through a tap inside it, until the pinned control stops the loop', async ({
+    page,
+  }) => {
     const position = () => expect.poll(() => playhead(page), { intervals: [50] });
     await button(page, 'Loop phrase 1').click();
     await page.mouse.click(...(await pointAt(page, 1.5)));

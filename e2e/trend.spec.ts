@@ -7,8 +7,13 @@ import { leaveRecordings } from './support/storage';
 const note = (midi: number, seconds: number) =>
   join(silence(0.5), voice({ hz: vibrato(hzOfMidi(midi), 20), seconds }));
 
-test('a song’s remaining takes are analyzed in one go and charted, and a point plays its moment', async ({ page }) => {
-  const recordings = { early: join(note(57, 1), note(64, 2)), late: join(note(57, 1.5), note(67, 3), silence(1)) };
+test('a song’s remaining takes are analyzed in one go and charted, and a point plays its moment', async ({
+  page,
+}) => {
+  const recordings = {
+    early: join(note(57, 1), note(64, 2)),
+    late: join(note(57, 1.5), note(67, 3), silence(1)),
+  };
   await leaveRecordings(page, recordings);
   for (const id of Object.keys(recordings)) {
     await page.goto(`/take/${id}`);

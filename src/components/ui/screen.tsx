@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStack } from '@/context/routes';
+import { useGoBack } from '@/context/leaving';
 import { classes } from '@/lib/classes';
 import { Back } from '@/lib/icons';
 import { IconButton } from './button';
@@ -13,7 +13,7 @@ import { ScreenToast } from './toasts';
 export const COLUMN = 'w-full max-w-2xl self-center';
 
 function BackButton(): ReactNode {
-  return <IconButton label="Back" icon={Back} onPress={useStack().goBack} />;
+  return <IconButton label="Back" icon={Back} onPress={useGoBack()} />;
 }
 
 export interface ScreenFrameProps {

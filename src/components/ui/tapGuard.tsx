@@ -10,6 +10,10 @@ import { createStore, useStore } from 'zustand';
 const COVER_MS = 800;
 /** How far from the first tap a finger may land the second. */
 const DRIFT_PX = 40;
+/** Android's gestures pass through a view with no background, and 'transparent' counts as none. */
+const CLEAR = { backgroundColor: '#FFFFFF00' };
+
+type Point = { pageX: number; pageY: number };
 
 interface Spot {
   left: number;
@@ -19,7 +23,7 @@ interface Spot {
 }
 
 const covered = createStore<Spot | null>(() => null);
-let lastTapped: Spot | null = null;
+let lastTap: Point;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 function cover(spot: Spot): void {
@@ -41,20 +45,22 @@ function spotOf({ currentTarget, nativeEvent: { pageX, pageY } }: GestureRespond
   };
 }
 
-/** Acts on a tap and covers its spot, and again when slow work ends, since the screen changes then. */
+const holds = ({ left, top, width, height }: Spot, { pageX, pageY }: Point): boolean =>
+  pageX >= left && pageX <= left + width && pageY >= top && pageY <= top + height;
+
+/** Acts on a tap and covers its spot, and again when slow work ends, unless the singer has moved on. */
 export async function actOnce(tap: GestureResponderEvent, act: () => unknown): Promise<void> {
-  const spot = (lastTapped = spotOf(tap));
+  const spot = spotOf(tap);
+  lastTap = { pageX: tap.nativeEvent.pageX, pageY: tap.nativeEvent.pageY };
   cover(spot);
   await act();
-  if (lastTapped === spot) cover(spot);
+  if (holds(spot, lastTap)) cover(spot);
 }
 
 /** On a phone, a touch can land before the cover is drawn. */
-function isCovered({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
+function isCovered({ nativeEvent }: GestureResponderEvent): boolean {
   const spot = covered.getState();
-  if (!spot) return false;
-  const [x, y] = [pageX - spot.left, pageY - spot.top];
-  return x >= 0 && x <= spot.width && y >= 0 && y <= spot.height;
+  return spot !== null && holds(spot, nativeEvent);
 }
 
 /** Goes around all that a window shows: the app, and each modal. */
@@ -63,7 +69,7 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
   return (
     <View className="flex-1" onStartShouldSetResponderCapture={isCovered}>
       {children}
-      {spot && <View collapsable={false} className="absolute web:cursor-pointer" style={spot} />}
+      {spot && <View collapsable={false} className="absolute web:cursor-pointer" style={[CLEAR, spot]} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CurrentSubscription, ShortTakeNote } from '@/components/paywall/PaywallNotes';
 import { AnalysisPreview } from '@/components/studio/AnalysisPreview';
 import { useAnnouncement } from '@/components/ui/announcement';
@@ -18,6 +18,8 @@ import { useNotices } from '@/context/notices';
 import type { ScreenProps } from '@/context/routes';
 import { useActiveEntitlement, useIsBuying, usePlans, useSubscription } from '@/context/subscription';
 
+/** On a shorter screen, the picture would push the prices out of sight. */
+const TALL_PX = 760;
 const WAITING = 'Waiting for the store…';
 
 function Waiting(): ReactNode {
@@ -39,6 +41,7 @@ export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>): Re
   const plans = usePlans();
   const [planId, setPlanId] = useState(entitlement?.planId ?? 'monthly');
   const plan = plans.data?.find(({ id }) => id === planId);
+  const previewFirst = useWindowDimensions().height >= TALL_PX && !entitlement;
 
   const buy = useAction(
     async (purchase: () => Promise<void>) => {
@@ -71,7 +74,7 @@ export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>): Re
     <Screen title="Studio subscription" footer={buttons}>
       {params?.takeId && <ShortTakeNote takeId={params.takeId} />}
       <CurrentSubscription />
-      {!entitlement && <AnalysisPreview />}
+      {previewFirst && <AnalysisPreview />}
       <Text className="text-muted">
         See the pitch, range, dynamics, sustain and phrases of any take of {MIN_ANALYSIS_MS / 1000} s or
         longer. Recording, playback, the archive and reminders are always free.
@@ -95,6 +98,7 @@ export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>): Re
         </View>
       )}
       {subscription.clearSample && <Banner text="These prices are samples, and nothing is charged." />}
+      {!previewFirst && <AnalysisPreview />}
     </Screen>
   );
 }

@@ -1,0 +1,39 @@
+import { expect, type Locator, test } from '@playwright/test';
+
+import { button, field, sendFeedback, text } from './support/app';
+
+const bottomOf = (target: Locator) => target.evaluate((view) => view.getBoundingClientRect().bottom);
+const topOf = (target: Locator) => target.evaluate((view) => view.getBoundingClientRect().top);
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('a revoked reminder goes off, and its toast has room of its own under the body', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/settings');
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await context.clearPermissions();
+  const toast = page.getByRole('status');
+  await expect(toast).toContainText('Notifications are off');
+  await expect(page.getByRole('switch')).not.toBeChecked();
+
+  const body = page.locator('[tabindex="0"]', { has: page.getByRole('switch') });
+  await expect(async () => {
+    expect(await topOf(toast)).toBeGreaterThanOrEqual(await bottomOf(body));
+    expect(await bottomOf(toast)).toBeLessThanOrEqual(await topOf(page.getByRole('tablist')));
+  }).toPass({ intervals: [100], timeout: 5_000 });
+});
+
+test('feedback’s error is brought into view', async ({ page }) => {
+  await page.goto('/feedback');
+  for (const message of ['The first message', 'The second message']) {
+    await sendFeedback(page, message);
+    await expect(field(page, 'Message')).toHaveValue('');
+  }
+  await text(page, 'The first message').scrollIntoViewIfNeeded();
+  await expect(field(page, 'Message')).not.toBeInViewport();
+  await button(page, 'Send').click();
+  await expect(text(page, 'Write at least 10 characters.')).toBeInViewport({ ratio: 1 });
+});

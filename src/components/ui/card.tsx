@@ -18,6 +18,8 @@ export interface RowCardProps extends TouchableProps {
   /** A third line, cut to fit. */
   extra?: string;
   leading?: ReactNode;
+  /** Ends the title's line, in place of the chevron. */
+  aside?: ReactNode;
   /** A chevron, unless given. */
   trailing?: ReactNode;
 }
@@ -28,6 +30,7 @@ export function RowCard({
   detail,
   extra,
   leading,
+  aside,
   trailing,
   className,
   ...props
@@ -40,9 +43,12 @@ export function RowCard({
     >
       {leading}
       <View className="flex-1">
-        <Text kind="row" numberOfLines={2} className="self-start leading-6">
-          {title}
-        </Text>
+        <View className="flex-row items-start justify-between gap-2">
+          <Text kind="row" numberOfLines={2} className="shrink leading-6">
+            {title}
+          </Text>
+          {aside}
+        </View>
         <Text kind="caption">{detail}</Text>
         {extra ? (
           <Text kind="caption" numberOfLines={1} className="self-start">
@@ -50,7 +56,7 @@ export function RowCard({
           </Text>
         ) : null}
       </View>
-      {trailing ?? <Icon of={Chevron} color="muted" />}
+      {trailing ?? (!aside && <Icon of={Chevron} color="muted" />)}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
 import { LatestMark } from '@/components/recorder/LatestMark';
 import { LevelMeter, LevelStrip } from '@/components/recorder/LevelMeter';
 import { RecorderAlert, MicrophoneOff } from '@/components/recorder/RecorderAlerts';
@@ -43,12 +44,12 @@ export function RecorderScreen({ route: { params } }: ScreenProps<'Recorder'>): 
 
   // Pinned, so that it stays in sight however far the lyrics are scrolled.
   const footer = (
-    <>
+    <View className="gap-3">
       {phase !== 'review' && <RecorderAlert />}
       {phase !== 'review' && <LatestMark />}
       {lyrics ? <LevelStrip /> : null}
       <RecorderControls withTones={Boolean(plan)} label={label} />
-    </>
+    </View>
   );
   const body = lyrics ? <Text className="text-2xl leading-9">{lyrics}</Text> : <LevelMeter />;
   return (

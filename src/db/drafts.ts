@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Sql } from './database';
+import { listOf } from './list';
 import { deletions, drafts, takes, unreadableFiles } from './schema';
 
 export type Draft = typeof drafts.$inferInsert;
@@ -39,7 +40,7 @@ export async function markUnreadable(db: Sql, filePath: string): Promise<void> {
 /** Those of `names` that belong to no take, are not being deleted and are not known to be unreadable. */
 export async function unclaimedFiles(db: Sql, names: string[]): Promise<string[]> {
   const rows = await db.values<[string]>(sql`
-    select value from json_each(${JSON.stringify(names)})
+    select value from ${listOf(names)}
     except select ${takes.filePath} from ${takes}
     except select ${deletions.filePath} from ${deletions}
     except select ${unreadableFiles.filePath} from ${unreadableFiles}`);

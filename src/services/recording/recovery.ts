@@ -1,6 +1,6 @@
 import { WavError } from '@/audio/wav';
 import { allDrafts, type Draft, markUnreadable, unclaimedFiles } from '@/db/drafts';
-import { isBlank } from '@/rules/validation';
+import { namesNoSong } from '@/rules/validation';
 import type { ServiceDeps } from '@/services/deps';
 import { withAudioFile } from '@/services/takes/audioFile';
 import { explain } from '@/utils/errors';
@@ -36,7 +36,7 @@ async function recover(deps: ServiceDeps, draft: Draft, segments: string[]): Pro
     const label = keptLabel(draft);
     await saveDraft(deps, draft, audio, label);
     const what = `${formatClock(audio.durationMs)} from ${formatWhenSung(draft)}`;
-    const where = isBlank(label.title) ? 'without a song' : `under “${label.title}”`;
+    const where = namesNoSong(label.title) ? 'without a song' : `under “${label.title}”`;
     deps.notices.say(`Recovered an unsaved take, ${what}. It is in your archive ${where}.`, 'news');
     return [draft.id];
   } catch (error) {

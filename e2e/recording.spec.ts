@@ -1,6 +1,5 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
-import { PitchDetector } from 'pitchy';
-import { rmsOf } from '../tests/support/signals';
+import { formatClock } from '@/utils/format';
 import {
   button,
   dialog,
@@ -21,15 +20,8 @@ import {
   takeRows,
   text,
 } from './support/app';
-import { SUNG } from './support/settings';
+import { expectAsSung, expectNoGap, inputStates, watchMicrophone } from './support/microphone';
 import { storedAudio } from './support/storage';
-
-/** The level in dBFS of each whole stretch of `length` samples. */
-const levelsOf = (samples: Float32Array, length: number) =>
-  Array.from(
-    { length: Math.floor(samples.length / length) },
-    (_, i) => 20 * Math.log10(rmsOf(samples.subarray(i * length, (i + 1) * length))),
-  );
 
 const doubleTap = (target: Locator) => target.dblclick({ delay: 30 });
 
@@ -41,31 +33,32 @@ async function expectOneTake(page: Page, row: RegExp) {
   expect(stored[0].seconds).toBeGreaterThanOrEqual(2);
 }
 
-/** Returns a function that gives the state of every input opened from now on. */
-async function watchInputs(page: Page) {
-  const tracks = await page.evaluateHandle(() => {
-    const opened: MediaStreamTrack[] = [];
-    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
-    navigator.mediaDevices.getUserMedia = async (constraints) => {
-      const stream = await open(constraints);
-      opened.push(...stream.getTracks());
-      return stream;
-    };
-    return opened;
-  });
-  return () => tracks.evaluate((opened) => opened.map(({ readyState }) => readyState));
+/** From Home to the save sheet. */
+async function singAndStop(page: Page) {
+  await openRecorder(page);
+  await button(page, 'Record').click();
+  await singUntil(page, 2);
+  await button(page, 'Stop').click();
 }
 
-test.beforeEach(({ page }) => install(page));
+test.beforeEach(async ({ page }) => {
+  await watchMicrophone(page);
+  await install(page);
+});
 
 test('a take survives a reload, is found three ways, plays, and holds what was sung', async ({ page }) => {
   await recordTake(page, 15, 'Blue Morning');
   await page.reload();
   await goBack(page);
 
+  const [take] = await storedAudio(page);
+  expect(take.seconds).toBeGreaterThanOrEqual(15);
+  expectNoGap(take);
+  expectAsSung(take);
+
   await tab(page, 'Archive').click();
   await expect(heading(page, 'Today')).toBeVisible();
-  await expect(takeRows(page)).toHaveText([/Blue Morning.*0:1[56]/]);
+  await expect(takeRows(page)).toHaveText([new RegExp(`Blue Morning.*${formatClock(take.seconds * 1000)}`)]);
   await field(page, 'Search').fill('evening');
   await expect(text(page, 'Nothing matches your search.')).toBeVisible();
   await field(page, 'Search').fill('blue mor');
@@ -75,18 +68,10 @@ test('a take survives a reload, is found three ways, plays, and holds what was s
   await takeRows(page).click();
 
   await scrub(position(page), 0.5);
-  await expect.poll(() => secondsAt(position(page))).toBe(8);
+  await expect
+    .poll(async () => Math.abs((await secondsAt(position(page))) - take.seconds / 2))
+    .toBeLessThan(0.7);
   await expectToPlay(page);
-
-  const [{ samples, rateHz, seconds }] = await storedAudio(page);
-  expect(seconds).toBeGreaterThanOrEqual(15);
-  // The input takes a moment to open.
-  const steady = samples.subarray(rateHz / 4);
-  const [hz] = PitchDetector.forFloat32Array(4096).findPitch(steady.subarray(0, 4096), rateHz);
-  expect(Math.abs(1200 * Math.log2(hz / SUNG.hz)), 'cents off').toBeLessThan(5);
-  // Measured over every two cycles, so a gap of a few milliseconds shows as a dip.
-  const levels = levelsOf(steady, Math.round((2 * rateHz) / SUNG.hz));
-  expect(levels.filter((dbfs) => Math.abs(dbfs - SUNG.dbfs) > 1)).toEqual([]);
 });
 
 test('the browser’s Back while recording keeps the take', async ({ page }) => {
@@ -101,14 +86,37 @@ test('the browser’s Back while recording keeps the take', async ({ page }) => 
 });
 
 test('Escape on the save sheet keeps the take, with what was typed', async ({ page }) => {
-  await openRecorder(page);
-  await button(page, 'Record').click();
-  await singUntil(page, 2);
-  await button(page, 'Stop').click();
+  await singAndStop(page);
   await field(page, 'Song').fill('Blue Morning');
   await page.keyboard.press('Escape');
   await expect(heading(page, 'You recorded today')).toBeVisible();
   await expectOneTake(page, /Blue Morning/);
+});
+
+test('the save sheet plays the take, stays at a tap above it, and returns as typed', async ({ page }) => {
+  await singAndStop(page);
+  await field(page, 'Song').fill('Blue Mo');
+  await page.getByRole('radio', { name: 'Cover' }).click();
+  await field(page, 'Note').fill('Tired');
+  await page.mouse.click(195, 30);
+  await expectToPlay(page);
+  await expect(field(page, 'Song')).toHaveValue('Blue Mo');
+  await expectOneTake(page, /Blue Mo.*Cover.*Tired/);
+});
+
+test('the timer loses nothing at a pause', async ({ page }) => {
+  await openRecorder(page);
+  await button(page, 'Record').click();
+  await singUntil(page, 1);
+  // By key, which may repeat at once.
+  for (let pauses = 0; pauses < 20; pauses++) {
+    await button(page, 'Pause').press('Enter');
+    await button(page, 'Resume').press('Enter');
+  }
+  await button(page, 'Pause').press('Enter');
+  await expect.poll(() => inputStates(page)).toEqual(Array(21).fill('ended'));
+  const seconds = (await storedAudio(page)).reduce((sum, segment) => sum + segment.seconds, 0);
+  await expect(page.getByRole('timer')).toHaveText(formatClock(Math.round(seconds * 1000)));
 });
 
 test('double taps on Record, Stop, Save, Analyze and Delete act once', async ({ page }) => {
@@ -138,7 +146,7 @@ test('double taps on Record, Stop, Save, Analyze and Delete act once', async ({ 
 });
 
 test('the microphone is on only while recording, and a pause joins into one take', async ({ page }) => {
-  const inputs = await watchInputs(page);
+  const inputs = () => inputStates(page);
   await openRecorder(page);
   await expect(text(page, 'Ready when you are')).toBeVisible();
   expect(await inputs()).toEqual([]);

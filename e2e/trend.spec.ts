@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { hzOfMidi } from '@/audio/noteNames';
 import { join, silence, vibrato, voice } from '../tests/support/signals';
-import { button, expectAccessible, field, heading, openSong, tab, text } from './support/app';
+import { button, expectAccessible, field, heading, install, openSong, tab, text } from './support/app';
 import { leaveRecordings } from './support/storage';
 
 const note = (midi: number, seconds: number) =>
@@ -14,6 +14,7 @@ test('a song’s remaining takes are analyzed in one go and charted, and a point
     early: join(note(57, 1), note(64, 2)),
     late: join(note(57, 1.5), note(67, 3), silence(1)),
   };
+  await install(page);
   await leaveRecordings(page, recordings);
   for (const id of Object.keys(recordings)) {
     await page.goto(`/take/${id}`);

@@ -75,6 +75,13 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'Buffer'],
     },
   },
+  {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/components/ui/touchable.tsx'],
+    rules: {
+      'no-restricted-imports': ['error', { name: 'react-native', importNames: ['Pressable'], message: 'Use Touchable, so that a repeated tap acts once.' }],
+    },
+  },
   ...oneWayImports,
   {
     files: ['*.js', 'plugins/**', 'tests/**'],

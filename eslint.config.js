@@ -79,7 +79,14 @@ module.exports = defineConfig([
     files: ['src/**/*.tsx'],
     ignores: ['src/components/ui/touchable.tsx'],
     rules: {
-      'no-restricted-imports': ['error', { name: 'react-native', importNames: ['Pressable'], message: 'Use Touchable, so that a repeated tap acts once.' }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable'],
+          message: 'Use Touchable, so that a repeated tap acts once.',
+        },
+      ],
     },
   },
   ...oneWayImports,

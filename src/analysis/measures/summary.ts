@@ -1,10 +1,11 @@
-import { LEVEL_BINS, percentilesOf, PITCH_BINS } from '@/analysis/percentiles';
+import { LEVEL_BINS, percentilesOf } from '@/analysis/percentiles';
 import { voicedRuns } from '@/analysis/runs';
 import type { Steps } from '@/analysis/steps';
-import type { HeldNote, Traces, VoiceAnalysis } from '@/analysis/types';
+import type { Traces, VoiceAnalysis } from '@/analysis/types';
 import { greatest } from '@/utils/numbers';
-import { centreLineOf } from './centreLine';
+import { findNotes } from './notes/findNotes';
 import { findPhrases } from './phrases';
+import { melodyOf, rangeOf, spanningNotes } from './range';
 import { findHeldNotes } from './sustain';
 
 const MIN_VOICED_SHARE = 0.1;
@@ -21,14 +22,12 @@ export function* summarize(
   if (voicedCount === 0 || voicedCount / midi.length < MIN_VOICED_SHARE) return null;
 
   const whenVoiced = (frame: number): number => (midi[frame] > 0 ? 1 : 0);
-  const pitch = yield* percentilesOf(midi, PITCH_BINS, whenVoiced);
   const level = yield* percentilesOf(dbfs, LEVEL_BINS, whenVoiced);
-  const centre = yield* centreLineOf(midi, runs);
-  const held = yield* findHeldNotes(midi, centre, runs);
-  const phrases = yield* findPhrases(dbfs, centre, runs, sungDbfs);
+  const { notes, centre } = yield* findNotes(traces, trebleDbfs ?? dbfs, runs);
+  const held = yield* findHeldNotes(midi, notes);
+  const phrases = yield* findPhrases(dbfs, melodyOf(centre, notes), runs, sungDbfs);
   const summary = {
-    lowMidi: pitch(0.05),
-    highMidi: pitch(0.95),
+    ...(yield* rangeOf(centre, notes)),
     lowestHeld: greatest(held, (note) => -note.midi),
     highestHeld: greatest(held, (note) => note.midi),
     longestSustain: greatest(held, (note) => note.endMs - note.startMs),
@@ -36,10 +35,5 @@ export function* summarize(
     softestDbfs: level(0.05),
     loudestDbfs: level(0.995),
   };
-  const notes = held.map((note, i) => ({
-    ...note,
-    endMs: Math.min(note.endMs, held[i + 1]?.startMs ?? Infinity),
-    vibrato: null,
-  }));
-  return { traces, summary, phrases, notes };
+  return { traces, summary, phrases: spanningNotes(phrases, notes), notes };
 }

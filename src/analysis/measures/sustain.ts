@@ -1,82 +1,50 @@
-import { sampledPercentiles } from '@/analysis/percentiles';
-import { lengthMsOf, type Run, spanOf } from '@/analysis/runs';
-import { inSlices, type Steps } from '@/analysis/steps';
-import type { HeldNote } from '@/analysis/types';
+import { frameAt, HOP_MS } from '@/analysis/framing';
+import { type Run, spanOf } from '@/analysis/runs';
+import type { Steps } from '@/analysis/steps';
+import type { HeldNote, SungNote } from '@/analysis/types';
+import { inSlicesOf } from './frames';
 
 /** ±50 cents. */
 const BAND = 0.5;
 const MIN_HELD_MS = 300;
-/** What averaging leaves of the shortest held note between two leaps. */
-const MIN_PLATEAU_MS = 100;
-/**
- * A glide also takes a while to cross the band. It is told from a note by the spread of its middle half, in
- * semitones: a short note may have the first value, and a long one may drift by the second each second.
- */
-const STEADY_SPREAD = 0.2;
-const DRIFT_PER_SECOND = 0.45;
+/** The pitch is averaged over a cycle of the note's vibrato, or of this one. */
+const USUAL_VIBRATO_HZ = 5;
 
-/** Cuts a run wherever the centre line leaves the band around its mean since the last cut. */
-function* plateausOf(centre: Float32Array, run: Run): Steps<Run[]> {
-  const plateaus: Run[] = [];
-  let start = run.from;
+/**
+ * The longest stretch of a note whose averaged pitch stays within the band. Near the note's ends the window
+ * stops sliding instead of shrinking, since part of a cycle would not average out.
+ */
+function* longestInBand(midi: Float32Array, note: SungNote): Steps<Run> {
+  const run = { from: frameAt(note.startMs), to: frameAt(note.endMs) };
+  const width = Math.round(1000 / HOP_MS / (note.vibrato?.rateHz ?? USUAL_VIBRATO_HZ));
+  const low = (note.midi - BAND) * width;
+  const high = (note.midi + BAND) * width;
+  let end = run.from;
   let sum = 0;
-  yield* inSlices(run.to - run.from, (from, to) => {
-    for (let frame = run.from + from; frame < run.from + to; frame++) {
-      const offset = centre[frame] - sum / (frame - start);
-      if (offset > BAND || offset < -BAND) {
-        plateaus.push({ from: start, to: frame });
-        start = frame;
-        sum = 0;
-      }
-      sum += centre[frame];
+  while (end < run.from + width) sum += midi[end++];
+
+  let longest = { from: run.from, to: run.from };
+  let start = run.from;
+  const leaveAt = (frame: number): void => {
+    if (frame - start > longest.to - longest.from) longest = { from: start, to: frame };
+    start = frame + 1;
+  };
+  yield* inSlicesOf(run, (from, to) => {
+    for (let frame = from; frame < to; frame++) {
+      if (end < run.to && 2 * (end - frame) < width) sum += midi[end] - midi[end++ - width];
+      if (sum < low || sum > high) leaveAt(frame);
     }
   });
-  plateaus.push({ from: start, to: run.to });
-  return plateaus.filter((plateau) => lengthMsOf(plateau) >= MIN_PLATEAU_MS);
+  leaveAt(run.to);
+  return longest;
 }
 
-/**
- * The first frame outside the band, going from `frame` by `direction`. The pitch itself counts as well as its
- * centre line, which starts to move 100 ms before a leap does.
- */
-function bandEdge(
-  midi: Float32Array,
-  centre: Float32Array,
-  note: number,
-  frame: number,
-  direction: 1 | -1,
-): number {
-  const low = note - BAND;
-  const high = note + BAND;
-  while ((centre[frame] >= low && centre[frame] <= high) || (midi[frame] >= low && midi[frame] <= high)) {
-    frame += direction;
+/** The notes that are held within ±50 cents of their centre, each without a long scoop or fall. */
+export function* findHeldNotes(midi: Float32Array, notes: SungNote[]): Steps<HeldNote[]> {
+  const held: HeldNote[] = [];
+  for (const note of notes.filter(({ startMs, endMs }) => endMs - startMs >= MIN_HELD_MS)) {
+    const { startMs, endMs } = spanOf(yield* longestInBand(midi, note));
+    if (endMs - startMs >= MIN_HELD_MS) held.push({ startMs, endMs, midi: note.midi });
   }
-  return frame;
-}
-
-function heldNoteAround(midi: Float32Array, centre: Float32Array, plateau: Run): HeldNote | null {
-  const percentile = sampledPercentiles(centre, plateau.from, plateau.to);
-  const note = percentile(0.5);
-  const middle = (plateau.from + plateau.to) >> 1;
-  const held = {
-    from: bandEdge(midi, centre, note, middle, -1) + 1,
-    to: bandEdge(midi, centre, note, middle, 1),
-  };
-  const heldMs = lengthMsOf(held);
-  const spread = percentile(0.75) - percentile(0.25);
-  const steady = spread <= Math.max(STEADY_SPREAD, (DRIFT_PER_SECOND * heldMs) / 1000);
-  return heldMs >= MIN_HELD_MS && steady ? { ...spanOf(held), midi: note } : null;
-}
-
-/** The notes whose centre line stays within ±50 cents of its median, in order. Neighbours may overlap. */
-export function* findHeldNotes(midi: Float32Array, centre: Float32Array, runs: Run[]): Steps<HeldNote[]> {
-  const notes: HeldNote[] = [];
-  for (const run of runs) {
-    for (const plateau of yield* plateausOf(centre, run)) {
-      const note = heldNoteAround(midi, centre, plateau);
-      if (note) notes.push(note);
-      yield;
-    }
-  }
-  return notes;
+  return held;
 }

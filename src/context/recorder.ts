@@ -11,6 +11,12 @@ import { useJournal } from './journal';
 import { useLive } from './liveQuery';
 import { useStack } from './routes';
 
+/** A screen with Record again readies the microphone once its own drawing and its player are done. */
+const READY_AFTER_MS = 200;
+
+const getReady = (recorder: Recorder): void =>
+  void recorder.check().catch(warnAndCarryOn('checking the microphone and free space'));
+
 export const useRecorder = (): Recorder => useJournal().recorder;
 
 /** One field, so that the meter's ten updates a second render only what shows them. */
@@ -21,10 +27,8 @@ export const useRecorderState = <Field extends keyof RecorderState>(field: Field
 export function useRecorderVisit(): void {
   const { recorder, device } = useJournal();
   useEffect(() => {
-    const check = (): void =>
-      void recorder.check().catch(warnAndCarryOn('checking the microphone and free space'));
-    check();
-    const unwatch = device.system.onForeground(check);
+    getReady(recorder);
+    const unwatch = device.system.onForeground(() => getReady(recorder));
     return () => {
       unwatch();
       // A take under way outlasts the screen, which Android mounts again when a setting changes.
@@ -44,10 +48,15 @@ export const useSongToSing = (id?: string, title?: string): Song | null | undefi
 export function useRecordAgain(): (songId: string | null, kind?: TakeKind) => Promise<void> {
   const { archive, recorder } = useJournal();
   const stack = useStack();
+  useEffect(() => {
+    const timer = setTimeout(() => getReady(recorder), READY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [recorder]);
   return async (songId, kind) => {
     const song = songId ? await archive.song(songId) : null;
-    stack.navigate('Recorder', song ? { songId: song.id } : kind && { kind });
+    // Before the screen, whose drawing would hold up the microphone.
     await recorder.record({ withTones: false, label: labelForSong(song, kind) });
+    stack.navigate('Recorder', song ? { songId: song.id } : kind && { kind });
   };
 }
 

@@ -70,7 +70,7 @@ async function capture(
 
 export const microphone: Microphone = {
   async permission() {
-    // The Recorder asks as it opens, a moment before Record is pressed.
+    // A screen that can record asks as it opens, a moment before the tap.
     void prepareNode();
     const { state } = await navigator.permissions.query({ name: 'microphone' });
     return state === 'prompt' ? 'undetermined' : state;

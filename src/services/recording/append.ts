@@ -9,7 +9,7 @@ const RESAMPLE_SAMPLES = 2_048;
 
 /** Writes a segment's audio after the last sample of `into`, at its rate. Returns the grown layout. */
 export async function appendAudio(
-  into: { file: OpenFile; layout: WavLayout },
+  into: { file: Pick<OpenFile, 'write'>; layout: WavLayout },
   from: { file: ByteSource; layout: WavLayout },
 ): Promise<WavLayout> {
   const grown = { ...into.layout };

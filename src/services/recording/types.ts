@@ -16,7 +16,7 @@ export interface SavedTake {
 /** Commands take turns, and one that doesn't fit the phase does nothing, so a double tap acts once. */
 export interface Recorder {
   state: StoreApi<RecorderState>;
-  /** Looks for what would block a take, without asking the singer anything. */
+  /** Readies the microphone and looks for what would block a take, without asking the singer anything. */
   check(): Promise<void>;
   record(options: TakeOptions): Promise<void>;
   pause(): Promise<void>;

@@ -2,7 +2,7 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_first_format.sql';
-import m0001 from './0001_second_format.sql';
+import m0001 from './0001_practice_tools.sql';
 
   export default {
     journal,

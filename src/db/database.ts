@@ -2,9 +2,8 @@ import { Mutex } from 'async-mutex';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection } from '@/device/sqlite/types';
-import { warnAndCarryOn } from '@/utils/errors';
 import { migrate } from './migrate';
-import { scrub, tablesToScrub } from './scrub';
+import { deletesText, loadScrubber } from './scrub';
 import { inTransaction } from './transaction';
 
 export type Sql = SqliteRemoteDatabase;
@@ -27,28 +26,22 @@ function throwCause(error: unknown): never {
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrate(connection);
-  const unscrubbed = new Set<string>();
-  const sql = drizzle(async (text, params, method) => {
-    for (const table of tablesToScrub(text)) unscrubbed.add(table);
-    const rows = await connection.query(text, params);
-    return { rows: method === 'get' ? rows[0] : rows };
-  });
   const turns = new Mutex();
   const inTurn = <T>(work: () => Promise<T>): Promise<T> => turns.runExclusive(work).catch(throwCause);
+  const scrubber = await loadScrubber(connection, inTurn);
+  const sql = drizzle(async (text, params, method) => {
+    const rows = await connection.query(text, params);
+    if (deletesText(text)) await scrubber.markDue();
+    return { rows: method === 'get' ? rows[0] : rows };
+  });
   const listeners = new Set<() => void>();
-
-  async function scrubDeleted(): Promise<void> {
-    const tables = [...unscrubbed];
-    unscrubbed.clear();
-    if (tables.length > 0) await scrub(connection, tables);
-  }
 
   return {
     read: (work) => inTurn(() => work(sql)),
     async write(work) {
       const result = await inTurn(() => inTransaction(connection, () => work(sql)));
       listeners.forEach((listener) => listener());
-      if (unscrubbed.size > 0) await inTurn(scrubDeleted).catch(warnAndCarryOn('wiping deleted text'));
+      await scrubber.afterCommit();
       return result;
     },
     vacuum: () => inTurn(() => connection.script('VACUUM')),

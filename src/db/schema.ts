@@ -131,7 +131,9 @@ export const traceBlocks = sqliteTable(
 
 /** Facts that outlive the takes they came from, and must change in the same transaction as them. */
 export const tallies = sqliteTable('tallies', {
-  name: text({ enum: ['takesSaved', 'freeAnalyses', 'unfinishedWipes', 'vacuumsDue'] }).primaryKey(),
+  name: text({
+    enum: ['takesSaved', 'freeAnalyses', 'unfinishedWipes', 'scrubsDue', 'vacuumsDue'],
+  }).primaryKey(),
   count: integer().notNull(),
 });
 

@@ -25,6 +25,9 @@ export const takeMatches = ({ query = '', starredOnly }: TakeSearch): SQL | unde
 export const titleMatches = (query: string): SQL | undefined =>
   and(...searchWords(query).map((word) => holds(songs.titleSearch, word)));
 
-/** The mark holds any word of the query. */
-export const markMatches = (query: string): SQL | undefined =>
-  or(...searchWords(query).map((word) => holds(marks.textSearch, word)));
+/** The text of a take's first mark that holds any word of the query. */
+export function firstMarkWith(query: string): SQL<string | null> {
+  const anyWord = or(...searchWords(query).map((word) => holds(marks.textSearch, word)));
+  const found = and(eq(marks.takeId, takes.id), anyWord);
+  return sql`(select ${marks.text} from ${marks} where ${found} order by ${marks.atMs} limit 1)`;
+}

@@ -1,15 +1,15 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
 import { numberAmong } from '@/rules/takeNumber';
 import { searchKey, tidyParagraphs } from '@/utils/text';
 import type { Sql } from './database';
-import { marks, songs, takes } from './schema';
-import { markMatches, takeMatches, type TakeSearch } from './search';
+import { songs, takes } from './schema';
+import { firstMarkWith, takeMatches, type TakeSearch } from './search';
 
 type StoredTake = typeof takes.$inferSelect;
 export type Take = StoredTake & {
   title: string | null;
   /** In search results: the text of its first mark that holds a word of the query. */
-  foundMark?: string;
+  foundMark?: string | null;
 };
 export type StoredLabel = Pick<StoredTake, 'songId' | 'kind' | 'note'> & { starred?: boolean };
 type NewTake = StoredLabel &
@@ -26,9 +26,13 @@ export interface TakeFilter extends TakeSearch {
   songId?: string | null;
 }
 
-const selectTakes = (db: Sql) =>
+const selectTakes = (db: Sql, query = '') =>
   db
-    .select({ ...getTableColumns(takes), title: songs.title })
+    .select({
+      ...getTableColumns(takes),
+      title: songs.title,
+      ...(query && { foundMark: firstMarkWith(query) }),
+    })
     .from(takes)
     .leftJoin(songs, eq(takes.songId, songs.id));
 
@@ -52,33 +56,13 @@ const sung = (relation: '<' | '>', take: Take): SQL =>
 export const findTake = (db: Sql, id: string): Promise<Take | undefined> =>
   selectTakes(db).where(withId(id)).get();
 
-async function withFoundMarks(db: Sql, page: Take[], query: string): Promise<Take[]> {
-  const matches = markMatches(query);
-  if (!matches) return page;
-  const found = await db
-    .select({ takeId: marks.takeId, text: marks.text })
-    .from(marks)
-    .where(
-      and(
-        inArray(
-          marks.takeId,
-          page.map(({ id }) => id),
-        ),
-        matches,
-      ),
-    )
-    .orderBy(marks.atMs);
-  return page.map((take) => ({ ...take, foundMark: found.find(({ takeId }) => takeId === take.id)?.text }));
-}
-
 /** Newest first, starting after the last take of the page before. */
-export async function pageOfTakes(db: Sql, filter: TakeFilter, limit: number, after?: Take): Promise<Take[]> {
+export function pageOfTakes(db: Sql, filter: TakeFilter, limit: number, after?: Take): Promise<Take[]> {
   const inSong = filter.songId === undefined ? undefined : ofSong(filter.songId);
-  const page = await selectTakes(db)
+  return selectTakes(db, filter.query)
     .where(and(inSong, takeMatches(filter), after && sung('<', after)))
     .orderBy(...IN_TIME.map(desc))
     .limit(limit);
-  return withFoundMarks(db, page, filter.query ?? '');
 }
 
 export async function takeIdsOfSong(db: Sql, songId: string): Promise<string[]> {

@@ -17,8 +17,6 @@ function overLimit(what: string, text: string, max: number, typed = 'This one ha
   return length > max ? `${what} can have up to ${max} characters. ${typed} ${length}.` : undefined;
 }
 
-export { isBlank };
-
 export const namesNoSong = (title: string): boolean =>
   isBlank(title) || sameTextKey(title) === sameTextKey(UNLABELED);
 

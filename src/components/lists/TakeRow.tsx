@@ -23,14 +23,12 @@ function Badge({ label, icon, solid }: { label: string; icon: Glyph; solid?: boo
 /** What tells one attempt from the next. */
 function NumberAndBadges({ take }: { take: Take }): ReactNode {
   return (
-    <View className="min-h-11 items-end gap-1 pt-0.5">
+    <View className="min-h-6 flex-row items-center gap-1.5">
+      {take.analysisStatus === 'done' && <Badge label="Analyzed" icon={Chart} />}
+      {take.starred && <Badge label="Starred" icon={Star} solid />}
       <Text kind="label" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE} className="text-sm">
         {takeName(take)}
       </Text>
-      <View className="flex-row gap-1.5">
-        {take.analysisStatus === 'done' && <Badge label="Analyzed" icon={Chart} />}
-        {take.starred && <Badge label="Starred" icon={Star} solid />}
-      </View>
     </View>
   );
 }
@@ -58,7 +56,7 @@ export function TakeRow({ take, title, when, query = '', className }: Props): Re
           <Waveform peaks={take.peaks} width={41} height={30} />
         </View>
       }
-      trailing={<NumberAndBadges take={take} />}
+      aside={<NumberAndBadges take={take} />}
       className={className}
       onPress={() => stack.navigate('Take', { takeId: take.id })}
     />

@@ -16,13 +16,17 @@ interface Props {
   onSearch(search: TakeSearch): void;
 }
 
-/** What stands above a song's takes. */
+/** What stands above a song's takes. A search leaves out the lyrics and the chart, to keep its matches in sight. */
 export function SongHeader({ song, search: { query, starredOnly = false }, onSearch }: Props): ReactNode {
   return (
     <View className="gap-3">
       <Heading kind="title">{song?.title ?? UNLABELED}</Heading>
-      {song && <LyricsCard song={song} />}
-      {song && <SongTrend songId={song.id} />}
+      {song && !query && (
+        <>
+          <LyricsCard song={song} />
+          <SongTrend songId={song.id} />
+        </>
+      )}
       <View className="flex-row items-center gap-3">
         <Text kind="caption" className="flex-1">
           Select two takes to hear them side by side.

@@ -49,8 +49,9 @@ test('a song goes with its last take unless it has lyrics, and then with those',
   expect(countRows('songs')).toBe(0);
 });
 
-test('no deleted title or note stays in the database file, however its row had moved about', async () => {
-  const lengths = fc.sample(fc.noBias(fc.nat(200)), { seed: 1, numRuns: 150 });
+/** Adds takes without audio, whose rows grow and move as real ones do. Returns their ids, shuffled. */
+async function addTakes(count: number) {
+  const lengths = fc.sample(fc.noBias(fc.nat(200)), { seed: 1, numRuns: count });
   for (const [i, length] of lengths.entries()) {
     await journal.db.write(async (sql) => {
       const label = { ...NO_LABEL, title: `<${i}> title`, note: `<${i}> `.padEnd(length, 'x') };
@@ -64,13 +65,28 @@ test('no deleted title or note stays in the database file, however its row had m
     });
     phone.database.rows('update takes set peaks = ? where id = ?', ['p'.repeat(320), `${i}`]);
   }
-  const readable: number[] = [];
-  for (const i of [...lengths.keys()].sort((a, b) => lengths[a] - lengths[b])) {
-    await archive.deleteTake(`${i}`);
-    await phone.wait(1_000);
-    if (databaseText().includes(`<${i}> `)) readable.push(i);
+  return [...lengths.keys()].sort((a, b) => lengths[a] - lengths[b]).map(String);
+}
+
+function readable(ids: string[]) {
+  const file = databaseText();
+  return ids.filter((id) => file.includes(`<${id}> `));
+}
+
+test('no deleted title or note stays in the database file', async () => {
+  for (const id of await addTakes(100)) {
+    await archive.deleteTake(id);
+    expect(readable([id])).toEqual([]);
   }
-  expect(readable).toEqual([]);
+});
+
+test('in a big journal they are gone moments later, even across a kill', async () => {
+  const doomed = (await addTakes(400)).slice(0, 150);
+  await archive.deleteTakes(doomed);
+  expect(readable(doomed)).not.toEqual([]);
+  await relaunch();
+  await phone.wait(2_000);
+  expect([readable(doomed), countRows('takes')]).toEqual([[], 250]);
 });
 
 test('nothing typed stays in the database file after Delete all', async () => {

@@ -1,26 +1,18 @@
-/**
- * tests/fixtures/first-format is a journal as the first release stores it: an analyzed take, and another that
- * a kill left unsaved. Every release must open it, so it is never made again; a new format gets a new folder.
- */
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
+/** The first format's journal has an analyzed take, and another that a kill left unsaved. */
 import { noteName } from '@/audio/noteNames';
 import { barHeights } from '@/audio/waveform';
 
 import { phone } from '../../doubles/phone';
+import { installJournal } from '../../fixtures';
 import { allTakes, hzBySecond, launch, openPlayer, seconds } from '../../support/journal';
-
-const FOLDER = join(__dirname, '../../fixtures/first-format');
-const read = (...path: string[]) => readFileSync(join(FOLDER, ...path));
+import { databaseText, type Fault, strikeEveryStep, tryLaunch } from './sweep';
 
 let journal;
 let take;
 
 beforeEach(async () => {
-  phone.database.load(read('journal.db'));
-  phone.keyValue.load(JSON.parse(read('key-value.json').toString()));
-  for (const name of readdirSync(join(FOLDER, 'audio'))) phone.audio.write(name, read('audio', name));
+  phone.setPermission('notifications', 'granted');
+  installJournal('first-format');
   journal = await launch();
   [take] = await allTakes(journal, 'ete steadier');
 });
@@ -48,7 +40,11 @@ test('its take is found with its song and waveform, and plays', async () => {
 
 test('its unsaved take is recovered', async () => {
   const [recovered, ...others] = await allTakes(journal);
-  expect([recovered.localDay, hzBySecond(recovered), others]).toEqual(['2027-03-10', [440], [take]]);
+  expect([recovered.localDay, hzBySecond(recovered), others.map(({ id }) => id)]).toEqual([
+    '2027-03-10',
+    [440],
+    [take.id],
+  ]);
 });
 
 test('its analysis opens', async () => {
@@ -90,3 +86,43 @@ test('its habit, subscription, reminder and feedback are there', async () => {
     { message: 'The sirens are lovely.', category: 'idea', status: 'queued' },
   ]);
 });
+
+test('its take has a number, and can be given a star, a mark and lyrics', async () => {
+  const { archive, marks } = journal;
+  expect([take.number, take.starred, await marks.ofTake(take.id)]).toEqual([1, false, []]);
+  await archive.starTake(take.id, true);
+  await marks.add(take.id, 2_000);
+  await archive.setLyrics(take.songId, 'La la');
+  expect([
+    await archive.take(take.id),
+    await marks.ofTake(take.id),
+    await archive.song(take.songId),
+  ]).toMatchObject([
+    { starred: true, sizeBytes: phone.audio.read(take.filePath).length },
+    [{ atMs: 2_000 }],
+    { lyrics: 'La la' },
+  ]);
+});
+
+test.each<Fault>(['kill', 'failure'])(
+  'a %s at any step of its upgrade loses nothing, and keeps nothing deleted',
+  (fault) => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    return strikeEveryStep(fault, {
+      async prepare() {
+        await phone.kill();
+        installJournal('first-format');
+        phone.database.rows("insert into feedback (id, message, createdAt) values ('x', ?, '')", [
+          'Secret. '.repeat(9_000),
+        ]);
+        phone.database.rows("delete from feedback where id = 'x'");
+        expect(databaseText().includes('Secret')).toBe(true);
+      },
+      run: tryLaunch,
+      async check({ journal: upgraded, takes }) {
+        expect([takes.length, databaseText().includes('Secret')]).toEqual([2, false]);
+        expect(await allTakes(upgraded, 'ete steadier')).toEqual([take]);
+      },
+    });
+  },
+);

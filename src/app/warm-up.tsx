@@ -7,16 +7,16 @@ import { Banner, Panel } from '@/components/ui/states';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { Cue } from '@/components/warmups/Cue';
-import { START_NOTES, TEMPOS } from '@/constants/exercises';
+import { type Exercise, START_NOTES, TEMPOS } from '@/constants/exercises';
 import { type ScreenProps, useStack } from '@/context/routes';
 import { useAdjustableWarmUp, useWarmUpChoice } from '@/context/warmUps';
 import { Headphones, Mic, Music, Play, Stop } from '@/lib/icons';
-import { nameInKey, topNotesFor, type WarmUpChoice } from '@/rules/warmUp';
+import { nameInKey, topNotesFor } from '@/rules/warmUp';
 
-function WarmUp({ initial }: { initial: WarmUpChoice }): ReactNode {
+function WarmUp({ exercise }: { exercise: Exercise }): ReactNode {
   const stack = useStack();
-  const { choice, plan, playback, adjust } = useAdjustableWarmUp(initial);
-  const { exercise, startMidi, topMidi, bpm } = choice;
+  const { choice, plan, playback, adjust } = useAdjustableWarmUp(exercise);
+  const { startMidi, topMidi, bpm } = choice;
   const playing = useStore(playback.state, (state) => state.playing);
 
   function stop(): void {
@@ -77,8 +77,8 @@ function WarmUp({ initial }: { initial: WarmUpChoice }): ReactNode {
 }
 
 export function WarmUpScreen({ route }: ScreenProps<'WarmUp'>): ReactNode {
-  const initial = useWarmUpChoice(route.params.exerciseId);
-  if (initial) return <WarmUp key={initial.exercise.id} initial={initial} />;
+  const exercise = useWarmUpChoice(route.params.exerciseId)?.exercise;
+  if (exercise) return <WarmUp key={exercise.id} exercise={exercise} />;
   return (
     <Screen title="Warm-up">
       <Panel icon={Music} text="There is no such exercise." />

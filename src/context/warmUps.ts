@@ -1,5 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
-import { cueAt, fitWarmUp, planWarmUp, type WarmUpChoice, type WarmUpPlan } from '@/rules/warmUp';
+import type { Exercise } from '@/constants/exercises';
+import {
+  cueAt,
+  fitWarmUp,
+  planWarmUp,
+  type WarmUpChoice,
+  type WarmUpPlan,
+  type WarmUpSettings,
+} from '@/rules/warmUp';
 import type { Playback } from '@/services/playback/playback';
 import { useJournal } from './journal';
 import { useWarmUpPlayback } from './playback';
@@ -7,7 +15,10 @@ import { useWarmUpPlayback } from './playback';
 /** The exercise as the singer last set it. Null if there is no such exercise. */
 export function useWarmUpChoice(exerciseId: string | undefined): WarmUpChoice | null {
   const { warmUps } = useJournal();
-  return useMemo(() => warmUps.choiceFor(exerciseId), [warmUps, exerciseId]);
+  return useMemo(() => {
+    const request = warmUps.recall(exerciseId);
+    return request && fitWarmUp(request);
+  }, [warmUps, exerciseId]);
 }
 
 interface AdjustableWarmUp {
@@ -15,13 +26,14 @@ interface AdjustableWarmUp {
   plan: WarmUpPlan;
   playback: Playback;
   /** Remembers the change. Tones that are playing carry on: from a new start note, or else from the same round. */
-  adjust(change: Partial<WarmUpChoice>): void;
+  adjust(change: Partial<WarmUpSettings>): void;
 }
 
-export function useAdjustableWarmUp(initial: WarmUpChoice): AdjustableWarmUp {
+export function useAdjustableWarmUp(exercise: Exercise): AdjustableWarmUp {
   const { warmUps, notices } = useJournal();
-  const [choice, setChoice] = useState(initial);
+  const [request, setRequest] = useState(() => ({ exercise, ...warmUps.recall(exercise.id) }));
   const [resumedRound, setResumedRound] = useState<number | null>(null);
+  const choice = useMemo(() => fitWarmUp(request), [request]);
   const plan = useMemo(() => planWarmUp(choice), [choice]);
   const playback = useWarmUpPlayback(plan);
 
@@ -31,12 +43,12 @@ export function useAdjustableWarmUp(initial: WarmUpChoice): AdjustableWarmUp {
     playback.play();
   }, [playback, plan, resumedRound]);
 
-  function adjust(change: Partial<WarmUpChoice>): void {
-    const next = fitWarmUp({ ...choice, ...change });
+  function adjust(change: Partial<WarmUpSettings>): void {
+    const next = { ...request, ...change };
     const { playing, positionMs } = playback.state.getState();
-    const round = next.startMidi === choice.startMidi ? cueAt(plan, positionMs).round : 0;
+    const round = 'startMidi' in change ? 0 : cueAt(plan, positionMs).round;
     setResumedRound(playing ? round : null);
-    setChoice(next);
+    setRequest(next);
     warmUps.remember(next).catch(notices.report);
   }
 

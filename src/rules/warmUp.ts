@@ -1,6 +1,6 @@
 import { spellNote } from '@/audio/noteNames';
 import { pitchAlong, type Tone } from '@/audio/tones';
-import { type Exercise, EXERCISES, START_NOTES, TEMPOS } from '@/constants/exercises';
+import { type Exercise, START_NOTES, TEMPOS } from '@/constants/exercises';
 import { clamp } from '@/utils/numbers';
 
 const DEFAULT_RISE_SEMITONES = 12;
@@ -11,13 +11,19 @@ const FLAT_KEYS = [1, 3, 5, 8, 10];
 const BREATH_BEATS = 2;
 const MIN_BREATH_MS = 1_200;
 
-export interface WarmUpChoice {
-  exercise: Exercise;
+export interface WarmUpSettings {
   startMidi: number;
   /** The highest note of the last round. */
   topMidi: number;
   bpm: number;
 }
+
+export interface WarmUpChoice extends WarmUpSettings {
+  exercise: Exercise;
+}
+
+/** An exercise, with only those settings that the singer has touched. */
+export type WarmUpRequest = Partial<WarmUpSettings> & { exercise: Exercise };
 
 export interface WarmUpPlan {
   tones: (Tone & { round: number })[];
@@ -35,10 +41,7 @@ export const topNotesFor = ({ intervals }: Exercise, startMidi: number): typeof 
 });
 
 /** What is missing takes its default, and the rest is kept within limits. */
-export function fitWarmUp({
-  exercise,
-  ...asked
-}: Partial<WarmUpChoice> & { exercise: Exercise }): WarmUpChoice {
+export function fitWarmUp({ exercise, ...asked }: WarmUpRequest): WarmUpChoice {
   const startMidi = clamp(asked.startMidi ?? exercise.defaultStartMidi, START_NOTES.min, START_NOTES.max);
   const topNotes = topNotesFor(exercise, startMidi);
   return {

@@ -66,8 +66,8 @@ test('each exercise remembers its own notes and tempo, until Delete all', async 
   const chosen = { exercise: arpeggio, startMidi: 60, topMidi: 79, bpm: 90 };
   await (await launch()).warmUps.remember(chosen);
   const { warmUps, wipe } = await relaunch();
-  expect(warmUps.choiceFor(arpeggio.id)).toEqual(chosen);
-  expect(warmUps.choiceFor(scale.id)).toMatchObject({ startMidi: 48, topMidi: 67, bpm: 120 });
+  expect(warmUps.recall(arpeggio.id)).toEqual(chosen);
+  expect(warmUps.recall(scale.id)).toEqual({ exercise: scale });
   await phone.until(wipe.deleteAll());
-  expect(warmUps.choiceFor(arpeggio.id)).toMatchObject({ startMidi: 48, topMidi: 72, bpm: 110 });
+  expect(warmUps.recall(arpeggio.id)).toEqual({ exercise: arpeggio });
 });

@@ -16,6 +16,7 @@ import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Confirmation } from '@/components/ui/confirmation';
 import { Screen } from '@/components/ui/screen';
+import { useGoBack } from '@/context/leaving';
 import { useNotices } from '@/context/notices';
 import { useTakePlayback } from '@/context/playback';
 import { type ScreenProps, useStack } from '@/context/routes';
@@ -41,6 +42,7 @@ function TakeDetail({ take }: { take: Take }): ReactNode {
   const archive = useArchive();
   const notices = useNotices();
   const stack = useStack();
+  const goBack = useGoBack();
   const playback = useTakePlayback(take);
   const [open, setOpen] = useState<'edit' | 'delete' | null>(null);
   const close = (): void => setOpen(null);
@@ -48,7 +50,7 @@ function TakeDetail({ take }: { take: Take }): ReactNode {
   async function remove(): Promise<void> {
     await archive.deleteTake(take.id);
     notices.say('Take deleted');
-    stack.goBack();
+    goBack();
   }
 
   const actions = (
@@ -65,12 +67,12 @@ function TakeDetail({ take }: { take: Take }): ReactNode {
     <Screen title="Take" actions={actions} footer={<NextSteps take={take} />}>
       <Card>
         <TakeStepper take={take} onStep={(takeId) => stack.setParams({ takeId })} />
-        <Scrubber take={take} playback={playback} label="Position" height={104} />
+        <Scrubber take={take} playback={playback} label="Position" height={96} />
         <PlayerControls playback={playback} takeId={take.id} size="large" />
       </Card>
       <TakeFacts take={take} />
-      <AnalysisCard take={take} />
       <MarkList takeId={take.id} playback={playback} />
+      <AnalysisCard take={take} />
 
       {open === 'edit' && (
         <EditSheet<TakeLabel>

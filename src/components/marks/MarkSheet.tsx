@@ -33,6 +33,7 @@ export function MarkSheet({ mark, onClose }: { mark: Mark; onClose(): void }): R
             label="Delete mark"
             icon={Trash}
             variant="danger"
+            className="self-start"
             disabled={remove.busy}
             onPress={remove.run}
           />

@@ -35,7 +35,8 @@ export function Scrubber({ take, playback, ...track }: Props): ReactNode {
 
   return (
     <View className="gap-2">
-      <View onLayout={onLayout}>
+      {/* The padding lets the marks' flags stand clear of the waveform. */}
+      <View className="pt-2.5" onLayout={onLayout}>
         <Track timeline={timeline} peaks={peaks} {...track} {...canvas} />
         <MarkFlags marks={marks} {...canvas} />
         <LoopRegion playback={playback} {...canvas} />

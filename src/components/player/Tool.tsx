@@ -21,7 +21,7 @@ interface Props extends TouchableProps, Pick<ToolProps, 'size'> {
   on?: boolean;
 }
 
-/** The button under Loop, Speed and Mark. It is filled while it is on. */
+/** The button under Loop, Speed and Mark. While it is on it has a ring, since only Play is filled. */
 export function Tool({ label, text, icon, on, size, ...props }: Props): ReactNode {
   const large = size === 'large';
   return (
@@ -29,18 +29,18 @@ export function Tool({ label, text, icon, on, size, ...props }: Props): ReactNod
       role="button"
       aria-label={label}
       className={classes(
-        'h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full active:opacity-70',
+        'h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border-2 active:opacity-70',
         large && 'flex-1 bg-secondary',
-        on && 'bg-primary',
+        on ? 'border-foreground bg-secondary' : 'border-transparent',
       )}
       {...props}
     >
-      {icon && <Icon of={icon} size={large ? 16 : 20} color={on ? 'on-primary' : 'foreground'} />}
+      {icon && <Icon of={icon} size={large ? 16 : 20} />}
       {(large || !icon) && (
         <Text
           kind="label"
           maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
-          className={classes(large ? 'text-sm' : 'px-1 text-[13px]', on && 'text-on-primary')}
+          className={large ? 'text-sm' : 'px-0.5 text-[13px]'}
         >
           {text}
         </Text>

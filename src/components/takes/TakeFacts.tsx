@@ -14,27 +14,25 @@ import { countOf, formatWhenSung } from '@/utils/format';
 export function TakeFacts({ take }: { take: Take }): ReactNode {
   const stack = useStack();
   return (
-    <View className="gap-2">
-      <View>
-        <Touchable
-          role="link"
-          accessibilityHint="Opens the song"
-          className="min-h-11 flex-row items-center gap-1 active:opacity-70"
-          onPress={() => stack.navigate('Song', { songId: take.songId ?? UNLABELED_ID }, { pop: true })}
-        >
-          <Heading kind="title" className="shrink">
-            {take.title ?? UNLABELED}
-          </Heading>
-          <Icon of={Chevron} color="muted" />
-        </Touchable>
-        <Text className="text-muted">{formatWhenSung(take)}</Text>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
+    <View>
+      <Touchable
+        role="link"
+        accessibilityHint="Opens the song"
+        className="min-h-11 flex-row items-center gap-1 active:opacity-70"
+        onPress={() => stack.navigate('Song', { songId: take.songId ?? UNLABELED_ID }, { pop: true })}
+      >
+        <Heading kind="title" className="shrink">
+          {take.title ?? UNLABELED}
+        </Heading>
+        <Icon of={Chevron} color="muted" />
+      </Touchable>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text className="pr-1 text-muted">{formatWhenSung(take)}</Text>
         <Tag label={TAKE_KINDS[take.kind]} />
         {take.listenCount > 0 && <Tag label={countOf(take.listenCount, 'listen')} />}
       </View>
       {take.note ? (
-        <Text selectable className="pt-1">
+        <Text selectable className="pt-3">
           {take.note}
         </Text>
       ) : null}

@@ -82,13 +82,9 @@ function Handle({ playback, loop, end, onDrag, ...canvas }: HandleProps): ReactN
   );
 }
 
-/** The loop and its two handles, laid over a waveform or a chart. The audio follows when the finger lifts. */
-export function LoopRegion(props: Props): ReactNode {
-  const set = useStore(props.playback.state, (state) => state.loop);
+function Region({ playedLoop, ...props }: Props & { playedLoop: Loop }): ReactNode {
   const [dragged, setDragged] = useState<Loop | null>(null);
-  if (!set) return null;
-
-  const loop = dragged ?? set;
+  const loop = dragged ?? playedLoop;
   const left = xOf(props, loop.startMs);
   return (
     <>
@@ -107,4 +103,10 @@ export function LoopRegion(props: Props): ReactNode {
       )}
     </>
   );
+}
+
+/** The loop and its two handles, laid over a waveform or a chart. The audio follows when the finger lifts. */
+export function LoopRegion(props: Props): ReactNode {
+  const loop = useStore(props.playback.state, (state) => state.loop);
+  return loop && <Region {...props} playedLoop={loop} />;
 }

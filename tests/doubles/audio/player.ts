@@ -9,6 +9,12 @@ const focus = volatile(() => ({ holders: new Set<AudioPlayer>() }));
 /** Whether a player has Android's audio focus or iOS's session, which keeps other apps' music stopped. */
 export const holdsAudioFocus = () => focus.holders.size > 0;
 
+/** Another app starts its music. Players are paused, and nothing starts them again. */
+export function loseAudioFocus() {
+  for (const player of focus.holders) player.pause();
+  focus.holders.clear();
+}
+
 /** On Android, reading a player's property blocks JavaScript until the UI thread has answered. */
 export const blockingReads = volatile(() => ({ count: 0 }));
 

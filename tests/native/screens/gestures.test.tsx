@@ -8,9 +8,12 @@ import { hostViews, openApp, press, wait } from './app';
 
 const WIDTH = 300;
 
+const measuredAround = (view) => (view.props.onLayout ? view : measuredAround(view.parent));
+
 async function layOut() {
   const layout = { x: 0, y: 0, width: WIDTH, height: 100 };
-  for (const { children } of detectors()) await fireEvent(children[0], 'layout', { nativeEvent: { layout } });
+  for (const { children } of detectors())
+    await fireEvent(measuredAround(children[0]), 'layout', { nativeEvent: { layout } });
 }
 
 const detectors = () => hostViews(({ props }) => props.handlerTags?.length > 1);
@@ -47,6 +50,18 @@ test('a tap, a drag and a screen reader’s swipe move the scrubber', async () =
   await fireEvent(screen.getByLabelText('Position'), 'accessibilityAction', swipe);
   await wait();
   expect(phone.players()[0].positionMs).toBeCloseTo(1_000, -2);
+});
+
+test('a drag and a screen reader’s swipe move the loop’s handles', async () => {
+  await press('Loop');
+  await layOut();
+  await touch(1, 'Pan', { translationX: 0 }, { translationX: WIDTH / 4 });
+  await touch(2, 'Pan', { translationX: 0 }, { translationX: -WIDTH / 2 });
+  const swipe = { nativeEvent: { actionName: 'increment' } };
+  await fireEvent(screen.getByLabelText('Loop end'), 'accessibilityAction', swipe);
+  expect([valueOf('Loop start'), valueOf('Loop end')]).toEqual(['0:03.0', '0:06.1']);
+  await press('Play');
+  expect(phone.sounding()).toMatchObject([{ positionMs: 3_300 }]);
 });
 
 test('a pinch zooms the pitch trace, and a drag pans it', async () => {

@@ -1,5 +1,5 @@
 import { session } from '../../doubles/audio/hardware';
-import { AudioPlayer, blockingReads, holdsAudioFocus } from '../../doubles/audio/player';
+import { AudioPlayer, blockingReads, holdsAudioFocus, loseAudioFocus } from '../../doubles/audio/player';
 import { phone } from '../../doubles/phone';
 import { launch, openPlayer, saveTake } from '../../support/journal';
 
@@ -154,6 +154,25 @@ test.each([
   await stop();
   await phone.flush();
   expect([phone.isAwake(), holdsAudioFocus()]).toEqual([false, false]);
+});
+
+test('another app’s music pauses the take, and Play takes the sound back', async () => {
+  player.play();
+  await phone.wait(500);
+  loseAudioFocus();
+  await phone.wait(500);
+  expect(state()).toMatchObject({ playing: false, positionMs: 500 });
+  player.play();
+  await phone.wait(500);
+  expect([phone.sounding()[0].positionMs, holdsAudioFocus()]).toEqual([1_000, true]);
+});
+
+test('auto-lock doesn’t cut off a long spell of looping', async () => {
+  phone.setAutoLock(3_000);
+  player.setLoop(LOOP);
+  player.play();
+  await phone.wait(6_000);
+  expect([phone.isLocked(), phone.sounding().length]).toEqual([false, 1]);
 });
 
 test('the position moves on between reports, without asking the player', async () => {

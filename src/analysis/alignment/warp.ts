@@ -1,0 +1,45 @@
+import { frameAt } from '@/analysis/framing';
+import type { Steps } from '@/analysis/steps';
+import type { Traces } from '@/analysis/types';
+import type { Alignment } from './align';
+import { otherSide, type Pair, type Side } from './timeMap';
+
+/** A stretch this much longer in one take, and more than twice as long, is one that the other leaves out. */
+const LEFT_OUT_FRAMES = 200;
+/** Drawn beyond the first and last matched notes, for their scoops and falls. */
+const MARGIN_FRAMES = 50;
+const STRETCHES_PER_STEP = 64;
+
+/** The other take's pitch at each frame of take `onto`, moved into its key. NaN where the other has none. */
+export function* warpPitch(
+  { path, semitones }: Alignment,
+  traces: Pair<Traces>,
+  onto: Side,
+): Steps<Float32Array> {
+  const from = otherSide(onto);
+  const source = traces[from].midi;
+  const shift = onto === 0 ? -semitones : semitones;
+  const warped = new Float32Array(traces[onto].midi.length).fill(NaN);
+
+  function cornerAt(index: number, side: Side): number {
+    if (index < 0) return frameAt(path[0][side]) - MARGIN_FRAMES;
+    if (index === path.length) return frameAt(path[index - 1][side]) + MARGIN_FRAMES;
+    return frameAt(path[index][side]);
+  }
+
+  function copyStretchTo(index: number): void {
+    const first = cornerAt(index - 1, onto);
+    const count = cornerAt(index, onto) - first;
+    const sourceFirst = cornerAt(index - 1, from);
+    const sourceCount = cornerAt(index, from) - sourceFirst;
+    if (Math.abs(count - sourceCount) > Math.max(LEFT_OUT_FRAMES, Math.min(count, sourceCount))) return;
+    for (let i = 0; i < count; i++)
+      warped[first + i] = source[sourceFirst + ((((i + 0.5) * sourceCount) / count) | 0)] + shift;
+  }
+
+  for (let index = 0; index <= path.length; index++) {
+    if (index % STRETCHES_PER_STEP === 0) yield;
+    copyStretchTo(index);
+  }
+  return warped;
+}

@@ -1,4 +1,7 @@
 /** The rest of the app comes in here. */
+export { align, type Alignment } from './alignment/align';
+export { otherSide, type Pair, type Path, type Side, startTogether, timeInOther } from './alignment/timeMap';
+export { warpPitch } from './alignment/warp';
 export { analyze } from './analyze';
 export { createEngine } from './engine';
 export { ANALYSIS_RATE_HZ, frameAt, frameTimeMs, HOP_MS, MAX_HZ, MIN_HZ } from './framing';

@@ -23,14 +23,21 @@ import { type ScreenProps, useStack } from '@/context/routes';
 import { useArchive } from '@/context/takes';
 import type { Take } from '@/db/takes';
 import { Pencil, Trash } from '@/lib/icons';
+import type { Playback } from '@/services/playback/playback';
 import type { TakeLabel } from '@/services/takes/label';
 
 /** Neither is filled: the screen's main action is Play. */
-function NextSteps({ take }: { take: Take }): ReactNode {
+function NextSteps({ take, playback }: { take: Take; playback: Playback }): ReactNode {
   const analyzable = take.analysisStatus === 'none' || take.analysisStatus === 'failed';
   return (
     <View className="flex-row flex-wrap items-start gap-2">
-      <RecordAgainButton songId={take.songId} kind={take.kind} variant="secondary" className="grow px-2" />
+      <RecordAgainButton
+        songId={take.songId}
+        kind={take.kind}
+        silence={playback.pause}
+        variant="secondary"
+        className="grow px-2"
+      />
       {analyzable && (
         <AnalyzeButton take={take} variant="outline" size="regular" icon={undefined} className="grow" />
       )}
@@ -64,7 +71,7 @@ function TakeDetail({ take }: { take: Take }): ReactNode {
     </>
   );
   return (
-    <Screen title="Take" actions={actions} footer={<NextSteps take={take} />}>
+    <Screen title="Take" actions={actions} footer={<NextSteps take={take} playback={playback} />}>
       <Card>
         <TakeStepper take={take} onStep={(takeId) => stack.setParams({ takeId })} />
         <Scrubber take={take} playback={playback} label="Position" height={96} />

@@ -20,7 +20,7 @@ export interface Playback extends Transport {
 }
 
 /** A timer and a seek both come a little late, so a stretch is ended this much before its time. */
-const EARLY_MS = 20;
+const EARLY_MS = 16;
 
 /** A player reports every 100 ms, too seldom to end a stretch by. A timer closes in on its end, by halves. */
 function watchStretchEnd(state: StoreApi<PlaybackState>, transport: Transport, onReached: () => void): void {

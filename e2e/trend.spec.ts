@@ -28,7 +28,7 @@ test('a song’s remaining takes are analyzed in one go and charted, and a point
   await openSong(page, 'Aria');
 
   await button(page, 'Analyze 2 remaining takes').click();
-  const summary = text(page, /^2 takes: from/);
+  const summary = text(page, /^From .* over 2 takes/);
   for (const range of ['A3–E4', 'A3–G4']) await expect(summary).toContainText(range);
   await expect(button(page, /remaining/)).toBeHidden();
   await expectAccessible(page);
@@ -43,7 +43,7 @@ test('a song’s remaining takes are analyzed in one go and charted, and a point
   await tab(page, 'Sustain').click();
   const chart = page.getByRole('slider', { name: /^Longest sustain/ });
   // Recovered takes are dated by their files, so either may come first.
-  const x = (await summary.innerText()).includes('from 3.0 s') ? 50 : 300;
+  const x = (await summary.innerText()).includes('From 3.0 s') ? 50 : 300;
   await chart.click({ position: { x, y: 20 } });
   await expect(chart).toHaveAttribute('aria-valuetext', /3\.0 s on G4$/);
   await expect

@@ -10,14 +10,17 @@ import { useLive } from './liveQuery';
 /** While the screen is in view, an older engine's results are brought up to date and join the rest. */
 export function useSongAnalyses(songId: string): UseQueryResult<SongAnalyses> {
   const { songs } = useStudio();
+  const query = useLive(['songAnalyses', songId], () => songs.analyses(songId));
+  const someOutdated = Boolean(query.data?.outdatedIds.length);
   useFocusEffect(
     useCallback(() => {
+      if (!someOutdated) return;
       const controller = new AbortController();
       songs.update(songId, controller.signal).catch(warnAndCarryOn('updating a song’s analyses'));
       return () => controller.abort();
-    }, [songs, songId]),
+    }, [songs, songId, someOutdated]),
   );
-  return useLive(['songAnalyses', songId], () => songs.analyses(songId));
+  return query;
 }
 
 /** While the song's remaining takes are being analyzed. `share` is of them all, from 0 to 1. */

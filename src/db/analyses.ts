@@ -1,15 +1,17 @@
-import { and, desc, eq, getTableColumns, gte, inArray, ne, type SQL } from 'drizzle-orm';
-import { ENGINE_VERSION } from '@/analysis';
-import { MIN_ANALYSIS_MS } from '@/constants/limits';
+import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Sql } from './database';
 import { analyses, takes, traceBlocks } from './schema';
 import { ofSong, type Take } from './takes';
 
 export type StoredAnalysis = typeof analyses.$inferSelect;
 export type AnalysisSummary = Omit<StoredAnalysis, 'notes'>;
-/** What a song's chart needs of one take. */
-export type MeasuredTake = Pick<Take, 'id' | 'filePath' | 'localDay' | 'recordedAtMs' | 'number'> &
-  Pick<StoredAnalysis, 'summary' | 'spelling' | 'longestPhrase'>;
+export interface TakeWithMeasures {
+  take: Pick<
+    Take,
+    'id' | 'filePath' | 'durationMs' | 'localDay' | 'recordedAtMs' | 'number' | 'analysisStatus'
+  >;
+  measures: Pick<StoredAnalysis, 'engineVersion' | 'summary' | 'spelling' | 'longestPhrase'> | null;
+}
 
 const ofTake = (takeId: string): SQL => eq(analyses.takeId, takeId);
 
@@ -46,42 +48,27 @@ export async function resetRunningAnalyses(db: Sql): Promise<void> {
   await db.update(takes).set({ analysisStatus: 'none' }).where(eq(takes.analysisStatus, 'running'));
 }
 
-/** The song's takes that this engine has analyzed, oldest first. Another engine's results aren't comparable. */
-export const measuredTakes = (db: Sql, songId: string): Promise<MeasuredTake[]> =>
+/** All of a song's takes, oldest first. It is one query because their rows lie all over the file. */
+export const takesWithMeasures = (db: Sql, songId: string): Promise<TakeWithMeasures[]> =>
   db
     .select({
-      id: takes.id,
-      filePath: takes.filePath,
-      localDay: takes.localDay,
-      recordedAtMs: takes.recordedAtMs,
-      number: takes.number,
-      summary: analyses.summary,
-      spelling: analyses.spelling,
-      longestPhrase: analyses.longestPhrase,
+      take: {
+        id: takes.id,
+        filePath: takes.filePath,
+        durationMs: takes.durationMs,
+        localDay: takes.localDay,
+        recordedAtMs: takes.recordedAtMs,
+        number: takes.number,
+        analysisStatus: takes.analysisStatus,
+      },
+      measures: {
+        engineVersion: analyses.engineVersion,
+        summary: analyses.summary,
+        spelling: analyses.spelling,
+        longestPhrase: analyses.longestPhrase,
+      },
     })
     .from(takes)
-    .innerJoin(analyses, eq(analyses.takeId, takes.id))
-    .where(and(ofSong(songId), eq(analyses.engineVersion, ENGINE_VERSION)))
-    .orderBy(takes.localDay, takes.recordedAtMs);
-
-async function newestTakeIds(db: Sql, ...conditions: SQL[]): Promise<string[]> {
-  const rows = await db
-    .select({ id: takes.id })
-    .from(takes)
     .leftJoin(analyses, eq(analyses.takeId, takes.id))
-    .where(and(...conditions))
-    .orderBy(desc(takes.localDay), desc(takes.recordedAtMs));
-  return rows.map(({ id }) => id);
-}
-
-export const outdatedTakeIds = (db: Sql, songId: string): Promise<string[]> =>
-  newestTakeIds(db, ofSong(songId), ne(analyses.engineVersion, ENGINE_VERSION));
-
-/** Leaves out takes that are too short, and those already found to hold no singing. */
-export const unanalyzedTakeIds = (db: Sql, songId: string): Promise<string[]> =>
-  newestTakeIds(
-    db,
-    ofSong(songId),
-    inArray(takes.analysisStatus, ['none', 'running']),
-    gte(takes.durationMs, MIN_ANALYSIS_MS),
-  );
+    .where(ofSong(songId))
+    .orderBy(takes.localDay, takes.recordedAtMs);

@@ -1,10 +1,11 @@
 import { voicedRuns } from '@/analysis/runs';
 import type { Steps } from '@/analysis/steps';
-import type { HeldNote, Phrase, Span, SungNote, VoiceAnalysis } from '@/analysis/types';
+import type { Phrase, Span, SungNote, VoiceAnalysis } from '@/analysis/types';
 import { greatest } from '@/utils/numbers';
 import { type Drift, driftOf } from './drift';
 import { type Dynamics, findDynamics } from './dynamics';
 import { noteAt } from './lookup';
+import { findHeldNotes } from './sustain';
 import { voicedMean } from './voicedMean';
 
 export interface Sustain extends SungNote {
@@ -24,8 +25,11 @@ export interface Highlights extends Dynamics {
 }
 
 const SUSTAIN_COUNT = 3;
+/** Not all of a note need be held, so more than that many of the longest are measured. */
+const CANDIDATE_COUNT = 12;
 
 const lengthOf = ({ startMs, endMs }: Span): number => endMs - startMs;
+const longestFirst = (a: Span, b: Span): number => lengthOf(b) - lengthOf(a);
 
 function timeOnNotes(notes: SungNote[]): Highlights['timeOnNotes'] {
   const times = new Map<number, number>();
@@ -36,13 +40,14 @@ function timeOnNotes(notes: SungNote[]): Highlights['timeOnNotes'] {
   return times;
 }
 
-function longestSustains({ traces, summary, notes }: VoiceAnalysis, held: HeldNote[]): Sustain[] {
+function* longestSustains({ traces, summary, notes }: VoiceAnalysis): Steps<Sustain[]> {
   // The summary's own leads the list, so that the two agree even for an analysis that has no notes.
   const longest = summary.longestSustain;
   if (!longest) return [];
-  const others = held
+  const candidates = [...notes].sort(longestFirst).slice(0, CANDIDATE_COUNT);
+  const others = (yield* findHeldNotes(traces.midi, candidates))
     .filter(({ startMs, endMs }) => endMs <= longest.startMs || startMs >= longest.endMs)
-    .sort((a, b) => lengthOf(b) - lengthOf(a));
+    .sort(longestFirst);
   return [longest, ...others.slice(0, SUSTAIN_COUNT - 1)].map((sustain) => {
     const note = { ...sustain, vibrato: noteAt(notes, sustain.startMs)?.vibrato ?? null };
     return { ...note, drift: driftOf(traces, note) };
@@ -70,7 +75,7 @@ export function* findHighlights(analysis: VoiceAnalysis): Steps<Highlights> {
   return {
     ...(yield* findDynamics(traces.dbfs, yield* voicedRuns(traces.midi))),
     timeOnNotes: timeOnNotes(notes),
-    sustains: longestSustains(analysis, notes),
+    sustains: yield* longestSustains(analysis),
     phraseTags: yield* tagPhrases(analysis),
   };
 }

@@ -41,19 +41,19 @@ export function SongTrend({ songId }: { songId: string }): ReactNode {
     return <Failure text="The song’s analyses could not be loaded." error={error} onRetry={refetch} />;
   if (!data) return null;
 
-  const { measured, outdatedCount, unanalyzedCount } = data;
-  const analyzedEnough = measured.length + outdatedCount >= 2;
-  const offered = subscribed && unanalyzedCount > 0;
+  const { measured, outdatedIds, unanalyzedIds } = data;
+  const analyzedEnough = measured.length + outdatedIds.length >= 2;
+  const offered = subscribed && unanalyzedIds.length > 0;
   if (!analyzedEnough && !offered) return null;
   return (
     <View className="gap-3">
       {measured.length >= 2 && <TrendCard takes={measured} />}
-      {analyzedEnough && outdatedCount > 0 && (
+      {analyzedEnough && outdatedIds.length > 0 && (
         <Text kind="caption">
-          {`${countOf(outdatedCount, 'take')} analyzed by an earlier version will be charted once brought up to date.`}
+          {`${countOf(outdatedIds.length, 'take')} analyzed by an earlier version will be charted once brought up to date.`}
         </Text>
       )}
-      {offered && <RemainingTakes songId={songId} count={unanalyzedCount} />}
+      {offered && <RemainingTakes songId={songId} count={unanalyzedIds.length} />}
     </View>
   );
 }

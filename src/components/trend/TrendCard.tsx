@@ -6,7 +6,7 @@ import { Segments } from '@/components/ui/choices';
 import { Banner } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
 import { useTakePlayback } from '@/context/playback';
-import type { MeasuredTake } from '@/db/analyses';
+import type { MeasuredTake } from '@/services/studio/songStudio';
 import {
   describePoint,
   describeSeries,

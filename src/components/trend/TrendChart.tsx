@@ -70,6 +70,7 @@ export function TrendChart({ series, measure, chosen, onChoose }: Props): ReactN
   const [width, onLayout] = useWidth();
   const layout = useMemo(() => layOut(series, measure, width, HEIGHT), [series, measure, width]);
   const { dots } = layout;
+  const endLabels = endLabelsOf(series);
   const index = dots.findIndex(
     ({ point }) => point.take.id === chosen?.take.id && point.value === chosen.value,
   );
@@ -79,7 +80,7 @@ export function TrendChart({ series, measure, chosen, onChoose }: Props): ReactN
     onActivate: ({ x, y }) => onChoose(nearestDot(dots, x, y).point),
   });
   const slider = adjustable({
-    label: `${MEASURE_TITLES[measure]}, take by take`,
+    label: `${MEASURE_TITLES[measure]}, from ${endLabels.join(' to ')}`,
     now: index + 1,
     max: dots.length,
     text: chosen ? describePoint(chosen, measure) : 'No take chosen',
@@ -97,9 +98,7 @@ export function TrendChart({ series, measure, chosen, onChoose }: Props): ReactN
           onLayout={onLayout}
           style={{ height: HEIGHT + DATES_HEIGHT }}
         >
-          {width > 0 && (
-            <Drawing layout={layout} width={width} endLabels={endLabelsOf(series)} chosen={dots[index]} />
-          )}
+          {width > 0 && <Drawing layout={layout} width={width} endLabels={endLabels} chosen={dots[index]} />}
         </View>
       </GestureDetector>
     </View>

@@ -2,7 +2,7 @@
 import type { Span } from '@/analysis';
 import { spellNote, spellSpan } from '@/audio/noteNames';
 import { formatHeld, formatLength } from '@/components/studio/wording';
-import type { MeasuredTake } from '@/db/analyses';
+import type { MeasuredTake } from '@/services/studio/songStudio';
 import { takeName } from '@/rules/takeNumber';
 import { countOf, formatDate } from '@/utils/format';
 import { greatest } from '@/utils/numbers';
@@ -69,8 +69,11 @@ function isOneDay(series: TrendColumn[]): boolean {
   return first.localDay === latest.localDay;
 }
 
+const labelOf = (take: MeasuredTake, series: TrendColumn[]): string =>
+  isOneDay(series) ? takeName(take) : formatDate(take.localDay);
+
 export const endLabelsOf = (series: TrendColumn[]): string[] =>
-  endTakesOf(series).map((take) => (isOneDay(series) ? takeName(take) : formatDate(take.localDay)));
+  endTakesOf(series).map((take) => labelOf(take, series));
 
 /** The first take, the latest, and the greatest value if it lies between them. It passes no judgement. */
 export function describeSeries(series: TrendColumn[], measure: Measure): string {
@@ -79,12 +82,11 @@ export function describeSeries(series: TrendColumn[], measure: Measure): string 
       ? spellSpan({ lowMidi: low.value, highMidi: high.value }, high.take.spelling)
       : formatLength(high.span);
   const [first, latest] = [series[0], series[series.length - 1]];
-  const when = ({ high: { take } }: TrendColumn): string =>
-    isOneDay(series) ? `in ${takeName(take)}` : `on ${formatDate(take.localDay)}`;
+  const change = `From ${words(first)} to ${words(latest)} over ${countOf(series.length, 'take')}.`;
 
-  const change = `${countOf(series.length, 'take')}: from ${words(first)} ${when(first)} to ${words(latest)} ${when(latest)}.`;
   const peak = greatest(series, ({ high }) => high.value)!;
   const topOf = ({ high }: TrendColumn): string => words({ low: high, high });
   if ([first, latest].map(topOf).includes(topOf(peak))) return change;
-  return `${change} The ${measure === 'range' ? 'highest' : 'longest'} was ${topOf(peak)}, ${when(peak)}.`;
+  const when = `${isOneDay(series) ? 'in' : 'on'} ${labelOf(peak.high.take, series)}`;
+  return `${change}\nThe ${measure === 'range' ? 'highest' : 'longest'} was ${topOf(peak)}, ${when}.`;
 }

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type MeasuredTake, measuredTakes, outdatedTakeIds, unanalyzedTakeIds } from '@/db/analyses';
+import { ENGINE_VERSION } from '@/analysis';
+import { MIN_ANALYSIS_MS } from '@/constants/limits';
+import { takesWithMeasures, type TakeWithMeasures } from '@/db/analyses';
 import type { Database } from '@/db/database';
 import { findTake } from '@/db/takes';
 import type { Subscription } from '@/services/billing/subscription';
@@ -8,11 +10,26 @@ import { countOf } from '@/utils/format';
 import { NEEDS_SUBSCRIPTION } from './firstAnalysis';
 import type { Studio } from './studio';
 
+export type MeasuredTake = TakeWithMeasures['take'] & NonNullable<TakeWithMeasures['measures']>;
+
 export interface SongAnalyses {
-  /** Oldest first, and all by this engine. */
+  /** Oldest first, and all by this engine: another's results aren't comparable. */
   measured: MeasuredTake[];
-  outdatedCount: number;
-  unanalyzedCount: number;
+  /** Newest first. */
+  outdatedIds: string[];
+  /** Newest first, without takes that are too short or already found to hold no singing. */
+  unanalyzedIds: string[];
+}
+
+function sortOut(rows: TakeWithMeasures[]): SongAnalyses {
+  const song: SongAnalyses = { measured: [], outdatedIds: [], unanalyzedIds: [] };
+  for (const { take, measures } of rows) {
+    if (measures?.engineVersion === ENGINE_VERSION) song.measured.push({ ...take, ...measures });
+    else if (measures) song.outdatedIds.unshift(take.id);
+    else if (take.analysisStatus !== 'failed' && take.durationMs >= MIN_ANALYSIS_MS)
+      song.unanalyzedIds.unshift(take.id);
+  }
+  return song;
 }
 
 /** How far the analysis of a song's remaining takes has come. */
@@ -42,9 +59,11 @@ export function createSongStudio(
 ): SongStudio {
   const runs: SongStudio['runs'] = createStore(() => ({}));
   const controllers = new Map<string, AbortController>();
+  const analyses: SongStudio['analyses'] = async (songId) =>
+    sortOut(await db.read((sql) => takesWithMeasures(sql, songId)));
 
   async function analyzeEach(songId: string, signal: AbortSignal): Promise<void> {
-    const takeIds = await db.read((sql) => unanalyzedTakeIds(sql, songId));
+    const takeIds = (await analyses(songId)).unanalyzedIds;
     const errors: unknown[] = [];
     for (const [index, takeId] of takeIds.entries()) {
       runs.setState({ [songId]: { takeId, index, count: takeIds.length } });
@@ -63,12 +82,7 @@ export function createSongStudio(
 
   return {
     runs,
-    analyses: (songId) =>
-      db.read(async (sql) => ({
-        measured: await measuredTakes(sql, songId),
-        outdatedCount: (await outdatedTakeIds(sql, songId)).length,
-        unanalyzedCount: (await unanalyzedTakeIds(sql, songId)).length,
-      })),
+    analyses,
     async analyzeRemaining(songId) {
       if (controllers.has(songId)) return;
       const controller = new AbortController();
@@ -86,7 +100,7 @@ export function createSongStudio(
       if (run) studio.cancel(run.takeId);
     },
     async update(songId, signal) {
-      for (const takeId of await db.read((sql) => outdatedTakeIds(sql, songId))) {
+      for (const takeId of (await analyses(songId)).outdatedIds) {
         if (signal.aborted) return;
         await studio.update(takeId);
       }

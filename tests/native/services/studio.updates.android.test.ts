@@ -49,7 +49,7 @@ describe('a song’s remaining takes', () => {
       measured: takes
         .slice(0, 3)
         .map(({ id }) => ({ id, longestPhrase: { endMs: expect.closeTo(3_000, -2) } })),
-      unanalyzedCount: 0,
+      unanalyzedIds: [],
     });
   });
 
@@ -133,9 +133,9 @@ describe('an older engine’s analysis', () => {
     await update(takes[0]);
     expect(await studio.songs.analyses(songId)).toMatchObject({
       measured: [{ id: takes[0].id }],
-      outdatedCount: 2,
+      outdatedIds: [takes[2].id, takes[1].id],
     });
     await phone.until(studio.songs.update(songId, new AbortController().signal));
-    expect(await studio.songs.analyses(songId)).toMatchObject({ measured: { length: 3 }, outdatedCount: 0 });
+    expect(await studio.songs.analyses(songId)).toMatchObject({ measured: { length: 3 }, outdatedIds: [] });
   });
 });

@@ -29,9 +29,9 @@ describe('the words', () => {
 
   test('give the first take, the latest and a peak between them, each in its own spelling', () => {
     expect(describeBy('range')).toBe(
-      '3 takes: from A3–E4 on Jan 1, 2027 to A3–G4 on Jan 21, 2027. The highest was B♭4, on Jan 8, 2027.',
+      'From A3–E4 to A3–G4 over 3 takes.\nThe highest was B♭4, on Jan 8, 2027.',
     );
-    expect(describeBy('sustain')).toBe('3 takes: from 2.0 s on Jan 1, 2027 to 3.4 s on Jan 21, 2027.');
+    expect(describeBy('sustain')).toBe('From 2.0 s to 3.4 s over 3 takes.');
     expect(describePoint(seriesOf(takes, 'sustain')[2].high, 'sustain')).toBe(
       'Jan 21, 2027 · Take 1 · 3.4 s on C4',
     );
@@ -39,7 +39,7 @@ describe('the words', () => {
 
   test('tell one day’s takes apart by number, and give one note one name', () => {
     const sitting = [takeOn(1, { high: 57.2 }), takeOn(1, { number: 2 })];
-    expect(describeBy('range', sitting)).toBe('2 takes: from A3 in Take 1 to A3–E4 in Take 2.');
+    expect(describeBy('range', sitting)).toBe('From A3 to A3–E4 over 2 takes.');
     expect(endLabelsOf(seriesOf(sitting, 'phrase'))).toEqual(['Take 1', 'Take 2']);
   });
 });

@@ -6,6 +6,7 @@
 /** The worker of a page that was just reloaded can keep its lock for a moment. */
 const LOCK_WAIT_MS = 5000;
 const LOCK_POLL_MS = 25;
+const COPY_BYTES = 8_388_608;
 
 async function onceUnlocked(attempt) {
   for (const deadline = performance.now() + LOCK_WAIT_MS; ;) {
@@ -23,6 +24,15 @@ async function lock(directory, name, create) {
   return onceUnlocked(() => file.createSyncAccessHandle());
 }
 
+async function withLock(directory, name, create, work) {
+  const access = await lock(directory, name, create);
+  try {
+    await work(access);
+  } finally {
+    access.close();
+  }
+}
+
 function store(access, bytes, at) {
   // Chromium reports a full disk through the count as well as by throwing.
   if (access.write(bytes, { at }) !== bytes.byteLength) throw new Error('The browser is out of space.');
@@ -33,24 +43,27 @@ const describe = (error) =>
   error.name === 'QuotaExceededError' ? 'The browser is out of space.' : error.message;
 
 const actions = {
-  async put(directory, { name, bytes }) {
-    const access = await lock(directory, name, true);
-    try {
+  put: (directory, { name, bytes }) =>
+    withLock(directory, name, true, (access) => {
       access.truncate(0);
       store(access, bytes, 0);
-    } finally {
-      access.close();
-    }
-  },
+    }),
 
-  async write(directory, { name, offset, bytes }) {
-    const access = await lock(directory, name, false);
-    try {
-      store(access, bytes, offset);
-    } finally {
-      access.close();
-    }
-  },
+  write: (directory, { name, offset, bytes }) =>
+    withLock(directory, name, false, (access) => store(access, bytes, offset)),
+
+  /** Several times quicker than passing the bytes through the page. */
+  copy: (directory, { name, offset, part }) =>
+    withLock(directory, part.name, false, (source) =>
+      withLock(directory, name, false, (access) => {
+        const buffer = new Uint8Array(Math.min(COPY_BYTES, part.length));
+        for (let done = 0; done < part.length; done += buffer.length) {
+          const bytes = buffer.subarray(0, part.length - done);
+          source.read(bytes, { at: part.offset + done });
+          store(access, bytes, offset + done);
+        }
+      }),
+    ),
 
   async remove(directory, { name }) {
     try {

@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { Files, Folder, OpenFile } from './types';
+
+const COPY_BYTES = 2_097_152;
 
 /** Found anew for each use, and made again if the system has removed it. */
 type Place = () => Directory;
@@ -20,7 +22,8 @@ const scratchPlace: Place = () => ensured(Paths.cache, 'scratch');
 export const audioFile = (name: string): File => new File(audioPlace(), name);
 export const scratchFile = (name: string): File => new File(scratchPlace(), name);
 
-function openFile(handle: FileHandle, size: number): OpenFile {
+function openFile(place: Place, file: File, mode: FileMode): OpenFile {
+  const handle = file.open(mode);
   // A handle has one cursor, and reads and writes move it on another thread.
   const cursor = new Mutex();
   const at = <T>(offset: number, transfer: () => Promise<T>): Promise<T> =>
@@ -28,10 +31,22 @@ function openFile(handle: FileHandle, size: number): OpenFile {
       handle.offset = offset;
       return transfer();
     });
+  const write: OpenFile['write'] = (offset, bytes) => at(offset, () => handle.writeBytes(bytes));
   return {
-    size,
+    size: file.size,
     read: (offset, length) => at(offset, () => handle.readBytes(length)),
-    write: (offset, bytes) => at(offset, () => handle.writeBytes(bytes)),
+    write,
+    async copyIn(offset, part) {
+      const source = openFile(place, new File(place(), part.name), FileMode.ReadOnly);
+      try {
+        for (let done = 0; done < part.length; done += COPY_BYTES) {
+          const length = Math.min(COPY_BYTES, part.length - done);
+          await write(offset + done, await source.read(part.offset + done, length));
+        }
+      } finally {
+        await source.close();
+      }
+    },
     close: () => cursor.runExclusive(() => handle.close()),
   };
 }
@@ -47,7 +62,7 @@ function folder(place: Place): Folder {
     async open(name, access) {
       const file = new File(place(), name);
       if (!file.exists) return null;
-      return openFile(file.open(access === 'read' ? FileMode.ReadOnly : FileMode.ReadWrite), file.size);
+      return openFile(place, file, access === 'read' ? FileMode.ReadOnly : FileMode.ReadWrite);
     },
     put: async (name, bytes) => new File(place(), name).write(bytes),
     async remove(name) {

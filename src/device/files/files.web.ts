@@ -41,6 +41,7 @@ export function opfsFolder(folder: string): Folder {
           if (access === 'read') throw new Error(`${name} is open for reading only.`);
           await askWorker({ action: 'write', folder, name, offset, bytes: compact(bytes) });
         },
+        copyIn: (offset, part) => askWorker({ action: 'copy', folder, name, offset, part }),
         async close() {},
       };
     },

@@ -1,10 +1,12 @@
 /** The page's end of public/storage-worker.js, which makes every change to the browser's private files. */
+import type { FilePart } from './types';
 
 export const AUDIO_FOLDER = 'audio';
 
 type Request = { folder: string; name: string } & (
   | { action: 'put'; bytes: Uint8Array }
   | { action: 'write'; offset: number; bytes: Uint8Array }
+  | { action: 'copy'; offset: number; part: FilePart }
   | { action: 'remove' }
   | { action: 'append'; blocks: MessagePort; events: MessagePort }
 );

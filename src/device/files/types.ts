@@ -1,3 +1,10 @@
+/** A run of bytes in a file. */
+export interface FilePart {
+  name: string;
+  offset: number;
+  length: number;
+}
+
 export interface OpenFile {
   /** Length in bytes when the file was opened. */
   readonly size: number;
@@ -5,6 +12,8 @@ export interface OpenFile {
   read(offset: number, length: number): Promise<Uint8Array>;
   /** Overwrites or extends. The bytes survive a kill once this resolves. */
   write(offset: number, bytes: Uint8Array): Promise<void>;
+  /** Like `write`, with bytes from another file of the same folder. */
+  copyIn(offset: number, part: FilePart): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -7,20 +7,20 @@ import { warnAndCarryOn } from '@/utils/errors';
 import { useStudio } from './analysis';
 import { useLive } from './liveQuery';
 
-/** While the screen is in view, an older engine's results are brought up to date and join the rest. */
-export function useSongAnalyses(songId: string): UseQueryResult<SongAnalyses> {
+export const useSongAnalyses = (songId: string): UseQueryResult<SongAnalyses> =>
+  useLive(['songAnalyses', songId], ({ studio }) => studio.songs.analyses(songId));
+
+/** Brings an older engine's results up to date, one after another, while the screen is in view. */
+export function useSongUpdate(songId: string, needed: boolean): void {
   const { songs } = useStudio();
-  const query = useLive(['songAnalyses', songId], () => songs.analyses(songId));
-  const someOutdated = Boolean(query.data?.outdatedIds.length);
   useFocusEffect(
     useCallback(() => {
-      if (!someOutdated) return;
+      if (!needed) return;
       const controller = new AbortController();
       songs.update(songId, controller.signal).catch(warnAndCarryOn('updating a song’s analyses'));
       return () => controller.abort();
-    }, [songs, songId, someOutdated]),
+    }, [songs, songId, needed]),
   );
-  return query;
 }
 
 /** While the song's remaining takes are being analyzed. `share` is of them all, from 0 to 1. */

@@ -6,7 +6,7 @@ import { Failure } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useReport } from '@/context/action';
 import { useStudio } from '@/context/analysis';
-import { useSongAnalyses, useSongRun } from '@/context/songAnalyses';
+import { useSongAnalyses, useSongRun, useSongUpdate } from '@/context/songAnalyses';
 import { useActiveEntitlement } from '@/context/subscription';
 import { Chart } from '@/lib/icons';
 import { countOf } from '@/utils/format';
@@ -36,6 +36,7 @@ function RemainingTakes({ songId, count }: { songId: string; count: number }): R
 /** How a song's takes have changed, once two are analyzed. Until there is something to show, it takes no room. */
 export function SongTrend({ songId }: { songId: string }): ReactNode {
   const { data, error, refetch } = useSongAnalyses(songId);
+  useSongUpdate(songId, Boolean(data?.outdatedIds.length));
   const subscribed = useActiveEntitlement() !== null;
   if (error)
     return <Failure text="The song’s analyses could not be loaded." error={error} onRetry={refetch} />;

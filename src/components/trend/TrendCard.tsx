@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '@/components/ui/card';
@@ -27,7 +27,7 @@ function MomentPlayer({ point }: { point: TrendPoint }): ReactNode {
 }
 
 /** One measure of a song's takes by date, with a switch between the measures. */
-export function TrendCard({ takes }: { takes: MeasuredTake[] }): ReactNode {
+export const TrendCard = memo(function TrendCard({ takes }: { takes: MeasuredTake[] }): ReactNode {
   const [{ measure, point }, choose] = useState<{ measure: Measure; point?: TrendPoint }>({
     measure: 'range',
   });
@@ -64,4 +64,4 @@ export function TrendCard({ takes }: { takes: MeasuredTake[] }): ReactNode {
       {chosen && <MomentPlayer point={chosen} />}
     </Card>
   );
-}
+});

@@ -2,7 +2,7 @@ import { frameAt } from '@/analysis/framing';
 import { percentilesOf, PITCH_BINS } from '@/analysis/percentiles';
 import type { Steps } from '@/analysis/steps';
 import type { Phrase, SungNote } from '@/analysis/types';
-import { greatest } from '@/utils/numbers';
+import { clamp, greatest } from '@/utils/numbers';
 import { lastStarted } from './lookup';
 
 /** Pitches this close beyond the outermost notes are only those notes wavering. Further out, they are slides. */
@@ -16,12 +16,14 @@ export function* rangeOf(
   notes: SungNote[],
 ): Steps<{ lowMidi: number; highMidi: number }> {
   const pitch = yield* percentilesOf(centre, PITCH_BINS, (frame) => (centre[frame] > 0 ? 1 : 0));
-  const endAt = (midi: number, outward: 1 | -1): number => {
-    const outermost = greatest(notes, (note) => outward * note.midi)?.midi ?? midi;
-    const beyond = outward * (midi - outermost);
-    return beyond > 0 && beyond < WAVER_SEMITONES ? outermost : midi;
+  const lowest = greatest(notes, ({ midi }) => -midi)?.midi ?? -Infinity;
+  const highest = greatest(notes, ({ midi }) => midi)?.midi ?? Infinity;
+  const endAt = (share: number): number => {
+    const midi = pitch(share);
+    const among = clamp(midi, lowest, highest);
+    return Math.abs(midi - among) < WAVER_SEMITONES ? among : midi;
   };
-  return { lowMidi: endAt(pitch(0.05), -1), highMidi: endAt(pitch(0.95), 1) };
+  return { lowMidi: endAt(0.05), highMidi: endAt(0.95) };
 }
 
 /** The centre line with each note drawn level, so that only slides still move. */

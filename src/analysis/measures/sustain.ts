@@ -7,8 +7,8 @@ import { inSlicesOf } from './frames';
 /** ±50 cents. */
 const BAND = 0.5;
 const MIN_HELD_MS = 300;
-/** The pitch is averaged over a cycle of the note's vibrato, or of this one. */
-const USUAL_VIBRATO_HZ = 5;
+/** The pitch is averaged over a cycle of the note's vibrato, or else of a quick one. */
+const QUICK_VIBRATO_HZ = 8;
 
 /**
  * The longest stretch of a note whose averaged pitch stays within the band. Near the note's ends the window
@@ -16,7 +16,7 @@ const USUAL_VIBRATO_HZ = 5;
  */
 function* longestInBand(midi: Float32Array, note: SungNote): Steps<Run> {
   const run = { from: frameAt(note.startMs), to: frameAt(note.endMs) };
-  const width = Math.round(1000 / HOP_MS / (note.vibrato?.rateHz ?? USUAL_VIBRATO_HZ));
+  const width = Math.round(1000 / HOP_MS / (note.vibrato?.rateHz ?? QUICK_VIBRATO_HZ));
   const low = (note.midi - BAND) * width;
   const high = (note.midi + BAND) * width;
   let end = run.from;

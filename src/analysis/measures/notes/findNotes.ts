@@ -37,8 +37,7 @@ export function* findNotes(
   trebleDbfs: Float32Array,
   runs: Run[],
 ): Steps<{ notes: SungNote[]; centre: Float32Array }> {
-  const centre = new Float32Array(midi.length);
-  centre.set(midi);
+  const centre = midi.slice();
   const vowelDb = yield* vowelLevels(dbfs, trebleDbfs);
   const cues: Cues = { centre, period: new Uint8Array(midi.length), dbfs, vowelDb };
   const notes: SungNote[] = [];
@@ -46,7 +45,7 @@ export function* findNotes(
     const cycles = yield* findCycles(midi, run);
     yield* removeVibrato(cues, midi, run, cycles);
     const cyclesWithin = createCycleReader(cycles);
-    for (const part of withoutSlides(centre, run)) {
+    for (const part of yield* withoutSlides(centre, run)) {
       for (const syllable of yield* findSyllables(cues, part)) {
         for (const note of yield* splitLegato(centre, syllable)) {
           notes.push(measureNote(centre, note, cyclesWithin(note)));

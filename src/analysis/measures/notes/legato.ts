@@ -7,9 +7,12 @@ export interface NoteRun extends Run {
   body: Run;
 }
 
-/** Two notes lie the first of these semitones apart, plus the spread of each, or the second at any spread. */
-const MIN_STEP = 0.5;
-const SURE_STEP = 0.9;
+/** Two notes lie this many semitones apart, and this many times their spreads. A drift's halves reach 1.7 times. */
+const MIN_STEP = 0.6;
+const MIN_SPREADS = 3;
+/** These are steps at any spread. At either end of a syllable it takes more, as scoops and falls lie there. */
+const SURE_STEP = 0.7;
+const SURE_OUTER_STEP = 0.9;
 
 const MIN_NOTE_FRAMES = 9;
 /** The weight that makes a plateau a note and not the way to one. A scoop into a syllable takes longest. */
@@ -28,8 +31,9 @@ const meanOf = ({ sum, weight }: Plateau): number => sum / weight;
 const spreadOf = (plateau: Plateau): number =>
   Math.sqrt(Math.max(0, plateau.squares / plateau.weight - meanOf(plateau) ** 2));
 
-const isStep = (a: Plateau, b: Plateau): boolean =>
-  Math.abs(meanOf(a) - meanOf(b)) >= Math.min(SURE_STEP, MIN_STEP + spreadOf(a) + spreadOf(b));
+const isStep = (a: Plateau, b: Plateau, sureStep: number): boolean =>
+  Math.abs(meanOf(a) - meanOf(b)) >=
+  Math.min(sureStep, Math.max(MIN_STEP, MIN_SPREADS * (spreadOf(a) + spreadOf(b))));
 
 const join = (a: Plateau, b: Plateau): Plateau => ({
   from: a.from,
@@ -43,7 +47,9 @@ const join = (a: Plateau, b: Plateau): Plateau => ({
 function joinDrifts(plateaus: Plateau[]): Plateau[] {
   const joined: Plateau[] = [];
   plateaus.forEach((next, i) => {
-    const drifts = i > 0 && !isStep(plateaus[i - 1], next) && !isStep(joined[joined.length - 1], next);
+    const sureStep = i > 1 && i < plateaus.length - 1 ? SURE_STEP : SURE_OUTER_STEP;
+    const drifts =
+      i > 0 && !isStep(plateaus[i - 1], next, sureStep) && !isStep(joined[joined.length - 1], next, sureStep);
     joined.push(drifts ? join(joined.pop()!, next) : next);
   });
   return joined;

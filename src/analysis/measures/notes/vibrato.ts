@@ -41,13 +41,14 @@ export function measureVibrato(note: Run, cycles: Cycle[]): { midi: number; vibr
   const inner = cycles.filter(
     ({ from, to }) => from >= note.from + EDGE_FRAMES && to < note.to - EDGE_FRAMES,
   );
-  const { periodFrames, extent } = typicalCycle(inner.length > 0 ? inner : cycles);
+  const measured = inner.length > 0 ? inner : cycles;
+  const { periodFrames, extent } = typicalCycle(measured);
   const extentCents = (100 * extent) / frameGain(periodFrames);
   const share = ((cycles.length + 1) * periodFrames) / 2 / (note.to - note.from);
   if (extentCents < MIN_EXTENT_CENTS || share < (cycles.length > 2 ? MIN_SHARE : MIN_SHORT_SHARE))
     return null;
   return {
-    midi: midmean(inner.length > 0 ? inner : cycles, ({ midi }) => midi),
+    midi: midmean(measured, ({ midi }) => midi),
     vibrato: { rateHz: 1000 / (periodFrames * HOP_MS), extentCents },
   };
 }

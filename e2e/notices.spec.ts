@@ -1,6 +1,6 @@
 import { expect, type Locator, test } from '@playwright/test';
 
-import { button, field, sendFeedback, text } from './support/app';
+import { button, field, install, openRecorder, sendFeedback, tab, text } from './support/app';
 
 const bottomOf = (target: Locator) => target.evaluate((view) => view.getBoundingClientRect().bottom);
 const topOf = (target: Locator) => target.evaluate((view) => view.getBoundingClientRect().top);
@@ -24,6 +24,20 @@ test('a revoked reminder goes off, and its toast has room of its own under the b
     expect(await topOf(toast)).toBeGreaterThanOrEqual(await bottomOf(body));
     expect(await bottomOf(toast)).toBeLessThanOrEqual(await topOf(page.getByRole('tablist')));
   }).toPass({ intervals: [100], timeout: 5_000 });
+});
+
+test('a toast moves no control', async ({ page, context }) => {
+  await install(page);
+  await tab(page, 'Settings').click();
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await tab(page, 'Home').click();
+  await openRecorder(page);
+  const places = () => Promise.all([page.getByRole('timer'), button(page, 'Record')].map(topOf));
+  const before = await places();
+  await context.clearPermissions();
+  await expect(page.getByRole('status')).toBeInViewport({ ratio: 1 });
+  expect(await places()).toEqual(before);
 });
 
 test('feedback’s error is brought into view', async ({ page }) => {

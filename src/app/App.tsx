@@ -24,9 +24,6 @@ function Crash({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-/** After a crash, neither the address nor the open screens may lead back to the one that failed. */
-const HOME = { routes: [{ name: 'Tabs' }] };
-
 function Launched({ launch }: { launch: Launch }): ReactNode {
   const { journal, error } = useOutcome(launch);
   if (!journal) {
@@ -39,11 +36,7 @@ function Launched({ launch }: { launch: Launch }): ReactNode {
   }
   return (
     <JournalProvider journal={journal}>
-      <ErrorBoundary
-        FallbackComponent={Crash}
-        onError={() => void journal.recorder.leave()}
-        onReset={() => launch.screens.setState(HOME, true)}
-      >
+      <ErrorBoundary FallbackComponent={Crash} onError={launch.afterCrash}>
         <Navigator screens={launch.screens} />
       </ErrorBoundary>
     </JournalProvider>

@@ -76,6 +76,7 @@ export function Navigator({ screens }: Pick<Launch, 'screens'>): ReactNode {
     <NavigationContainer
       ref={navigation}
       linking={LINKING}
+      direction="ltr"
       initialState={screens.getState()}
       onStateChange={(state) => screens.setState(state, true)}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}

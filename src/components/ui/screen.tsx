@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/context/leaving';
@@ -31,16 +31,27 @@ export interface ScreenFrameProps {
   children: ReactNode;
 }
 
-export function Screen({
-  title,
-  subtitle,
-  tab,
-  actions,
-  footer,
-  list,
-  centred,
-  children,
-}: ScreenFrameProps): ReactNode {
+function Body({ list, centred, children }: ScreenFrameProps): ReactNode {
+  // The content keeps its height while a toast takes some of it, so that nothing centred moves.
+  const [height, setHeight] = useState(0);
+  return (
+    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {list ? (
+        children
+      ) : (
+        <Scroller
+          minHeight={height}
+          className={classes(COLUMN, 'grow gap-5 px-4 pb-6 pt-2', centred && 'justify-center')}
+        >
+          {children}
+        </Scroller>
+      )}
+      <ScreenToast />
+    </View>
+  );
+}
+
+export function Screen({ title, subtitle, tab, actions, footer, ...body }: ScreenFrameProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -62,14 +73,7 @@ export function Screen({
             {actions}
           </View>
         )}
-        {list ? (
-          children
-        ) : (
-          <Scroller className={classes(COLUMN, 'grow gap-5 px-4 pb-6 pt-2', centred && 'justify-center')}>
-            {children}
-          </Scroller>
-        )}
-        <ScreenToast />
+        <Body {...body} />
         {footer && (
           <View className="border-t border-border">
             <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>

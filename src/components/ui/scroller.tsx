@@ -11,8 +11,15 @@ const KeepInViewContext = createContext<KeepInView>(() => {});
 
 export const useKeepInView = (): KeepInView => use(KeepInViewContext);
 
+interface Props {
+  /** Both are for the content. */
+  className: string;
+  minHeight?: number;
+  children: ReactNode;
+}
+
 /** The scrolling body of a screen or a sheet. Left alone, iOS lets the keyboard cover a multiline field. */
-export function Scroller({ className, children }: { className: string; children: ReactNode }): ReactNode {
+export function Scroller({ className, minHeight, children }: Props): ReactNode {
   const scroll = useRef<ScrollViewInstance>(null);
   const kept = useRef<HostInstance>(null);
   const shown = useRef({ top: 0, height: 0 });
@@ -33,6 +40,7 @@ export function Scroller({ className, children }: { className: string; children:
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerClassName={className}
+      contentContainerStyle={{ minHeight }}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => void (shown.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => {

@@ -12,6 +12,8 @@ const COVER_MS = 800;
 const DRIFT_PX = 40;
 /** Android's gestures pass through a view with no background, and 'transparent' counts as none. */
 const CLEAR = { backgroundColor: '#FFFFFF00' };
+/** On an Arabic or Hebrew phone, Android would mirror every view, but not touches or drawings. */
+const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
 
 type Point = { pageX: number; pageY: number };
 
@@ -67,7 +69,7 @@ function isCovered({ nativeEvent }: GestureResponderEvent): boolean {
 export function TapGuard({ children }: { children: ReactNode }): ReactNode {
   const spot = useStore(covered);
   return (
-    <View className="flex-1" onStartShouldSetResponderCapture={isCovered}>
+    <View className="flex-1" style={LEFT_TO_RIGHT} onStartShouldSetResponderCapture={isCovered}>
       {children}
       {spot && <View collapsable={false} className="absolute web:cursor-pointer" style={[CLEAR, spot]} />}
     </View>

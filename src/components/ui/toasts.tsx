@@ -13,7 +13,7 @@ import { Text } from './text';
 
 const SHOWN_MS: Record<Notice['kind'], number> = { done: 2_200, news: 6_000, problem: 6_000 };
 
-const LOOK: ToastConfig = {
+const TOAST_CONFIG: ToastConfig = {
   notice: ({ props: { text, kind, onLayout } }) => (
     <View className="max-w-full px-4 py-2" onLayout={onLayout}>
       <View role="status" className="max-w-md flex-row items-center gap-3 rounded-lg bg-primary px-4 py-3">
@@ -40,7 +40,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return <CurrentNotice value={notice}>{children}</CurrentNotice>;
 }
 
-function Room({ notice }: { notice: Notice }): ReactNode {
+function ToastSlot({ notice }: { notice: Notice }): ReactNode {
   const [height, setHeight] = useState(0);
   useEffect(() => {
     const onLayout = ({ nativeEvent }: LayoutChangeEvent): void => setHeight(nativeEvent.layout.height);
@@ -48,7 +48,13 @@ function Room({ notice }: { notice: Notice }): ReactNode {
   }, [notice]);
   return (
     <View className="overflow-hidden" pointerEvents="none" style={{ height }}>
-      <Toast config={LOOK} position="bottom" bottomOffset={0} avoidKeyboard={false} swipeable={false} />
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        swipeable={false}
+      />
     </View>
   );
 }
@@ -61,16 +67,17 @@ export function ScreenToast(): ReactNode {
   if (!notice || underSheet) return null;
   return (
     <WhileFocused>
-      <Room notice={notice} />
+      <ToastSlot notice={notice} />
     </WhileFocused>
   );
 }
 
+/** A toast can push a tall sheet's fields down, which a mere success is not worth. */
 export function SheetToast(): ReactNode {
   const notice = use(CurrentNotice);
   useEffect(() => {
     openSheets.setState((count) => count + 1);
     return () => openSheets.setState((count) => count - 1);
   }, []);
-  return notice && <Room notice={notice} />;
+  return notice && notice.kind !== 'done' && <ToastSlot notice={notice} />;
 }

@@ -1,6 +1,6 @@
 /** What a phone does around the app: flights, remounts, reminders and their permission. */
 import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { I18nManager, Platform, StyleSheet } from 'react-native';
 
 import { device } from '@/device';
 
@@ -100,6 +100,18 @@ test('a reminder’s tap calls off a question, and keeps an edit for the way bac
   expect(modals()).toEqual([]);
   await press('Back');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Breathe earlier');
+});
+
+test('on an Arabic phone, screens and sheets still run left to right', async () => {
+  jest.spyOn(I18nManager, 'getConstants').mockReturnValue({ isRTL: true, doLeftAndRightSwapInRTL: true });
+  // As in Yoga, a view has the direction of the nearest one that sets it, or else the phone's.
+  const directionOf = (view) =>
+    view ? (StyleSheet.flatten(view.props.style)?.direction ?? directionOf(view.parent)) : 'rtl';
+  await remount();
+  await press(/^Aria/);
+  expect(directionOf(screen.getByLabelText('Position'))).toBe('ltr');
+  await press('Edit');
+  expect(directionOf(screen.getByLabelText('Note'))).toBe('ltr');
 });
 
 const revocations = {

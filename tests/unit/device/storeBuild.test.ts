@@ -76,12 +76,6 @@ test('Android drops the install-referrer permission that expo-application’s Pl
   );
 });
 
-test('an Arabic or Hebrew phone does not mirror the app', () => {
-  expect(generated(`${ANDROID}/AndroidManifest.xml`)).toContain('android:supportsRtl="false"');
-  expect(generated(`${IOS}.xcodeproj/project.pbxproj`)).toMatch(/knownRegions = \(\s+en,\s+Base,\s+\)/);
-  expect(generated(`${IOS}/Info.plist`)).not.toMatch(/CFBundleLocalizations|CFBundleAllowMixedLocalizations/);
-});
-
 test.each(['cloud-backup', 'device-transfer'])('Android excludes the journal from %s', (section) => {
   const manifest = generated(`${ANDROID}/AndroidManifest.xml`);
   expect(manifest).toContain('android:allowBackup="false"');

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { classes } from '@/lib/classes';
 
-const typeScale = cva('text-foreground', {
+const typeScale = cva('min-w-0 text-foreground', {
   variants: {
     kind: {
       hero: 'font-heavy text-4xl tracking-tight',

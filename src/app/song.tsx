@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Panel, Pending } from '@/components/ui/states';
 import { type ScreenProps, UNLABELED_ID } from '@/context/routes';
+import { useSongAnalyses } from '@/context/songAnalyses';
 import { useSong } from '@/context/songs';
 import { useTakePages } from '@/context/takes';
 import type { TakeSearch } from '@/db/search';
@@ -21,6 +22,8 @@ export function SongScreen({ route: { params } }: ScreenProps<'Song'>): ReactNod
     starredOnly: Boolean(params.only),
   });
   const song = useSong(params.songId);
+  // Read ahead of the takes, so that the chart doesn't arrive late and push them down.
+  useSongAnalyses(params.songId);
   const pages = useTakePages({ ...search, songId });
   const [picked, setPicked] = useState<string[]>([]);
   // From the rows, so that a take which was deleted, moved or filtered out is not selected unseen.

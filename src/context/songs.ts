@@ -7,9 +7,6 @@ import { useLive } from './liveQuery';
 export const useSong = (id: string): UseQueryResult<Song | null> =>
   useLive(['song', id], ({ archive }) => archive.song(id));
 
-export const useSongByTitle = (title: string): UseQueryResult<Song | null> =>
-  useLive(['song titled', title], ({ archive }) => archive.songByTitle(title));
-
 export const useSongs = ({ query = '', starredOnly }: TakeSearch): UseQueryResult<SongCount[]> =>
   useLive(['songs', query, starredOnly], ({ archive }) => archive.songs(query, starredOnly));
 

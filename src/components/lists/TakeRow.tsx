@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Waveform } from '@/components/player/Waveform';
 import { RowCard } from '@/components/ui/card';
@@ -44,7 +44,7 @@ interface Props {
   className?: string;
 }
 
-export function TakeRow({ take, title, when, query = '', className }: Props): ReactNode {
+export const TakeRow = memo(function TakeRow({ take, title, when, query = '', className }: Props): ReactNode {
   const stack = useStack();
   return (
     <RowCard
@@ -61,4 +61,4 @@ export function TakeRow({ take, title, when, query = '', className }: Props): Re
       onPress={() => stack.navigate('Take', { takeId: take.id })}
     />
   );
-}
+});

@@ -8,6 +8,9 @@ import type { Take } from '@/db/takes';
 import { formatDay } from '@/utils/format';
 import { JournalList } from './JournalList';
 
+/** As many as fit on the first screen. */
+const ROWS_UNDER_HEADER = 5;
+
 interface Props {
   pages: TakePages;
   search: TakeSearch;
@@ -24,7 +27,7 @@ export function TakesByDay({ pages: { takes, readOn }, search, header, empty, ro
       query={takes}
       search={search}
       empty={empty}
-      ListHeaderComponent={header}
+      {...(header && { ListHeaderComponent: header, initialNumToRender: ROWS_UNDER_HEADER })}
       keyExtractor={({ id }) => id}
       onEndReached={readOn}
       onEndReachedThreshold={2}

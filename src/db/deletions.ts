@@ -4,15 +4,17 @@ import { listOf } from './list';
 import { deletions, drafts, feedback, milestones, songs, takes, tallies, unreadableFiles } from './schema';
 import { dropEmptySongs } from './songs';
 
-export async function markFiles(db: Sql, names: string[]): Promise<void> {
+export async function trashFiles(db: Sql, names: string[]): Promise<void> {
   await db.run(sql`insert or ignore into ${deletions} select * from ${listOf(names)}`);
 }
 
+export const markFiles = trashFiles;
+
 const pathsOf = (rows: { filePath: string }[]): string[] => rows.map(({ filePath }) => filePath);
 
-export const markedFiles = (db: Sql): Promise<string[]> => db.select().from(deletions).then(pathsOf);
+export const filesInTrash = (db: Sql): Promise<string[]> => db.select().from(deletions).then(pathsOf);
 
-export async function unmarkFiles(db: Sql, names: string[]): Promise<void> {
+export async function forgetFiles(db: Sql, names: string[]): Promise<void> {
   await db.delete(deletions).where(inArray(deletions.filePath, listOf(names)));
 }
 
@@ -23,14 +25,14 @@ export const filesOfTakes = (db: Sql, ids: string[]): Promise<string[]> =>
     .where(inArray(takes.id, listOf(ids)))
     .then(pathsOf);
 
-/** Deletes takes with their analyses, their marks and any song left empty, and marks their files for removal. */
+/** Deletes takes with their analyses, their marks and any song left empty, and puts their files in the trash. */
 export async function deleteTakes(db: Sql, ids: string[]): Promise<void> {
-  await markFiles(db, await filesOfTakes(db, ids));
+  await trashFiles(db, await filesOfTakes(db, ids));
   await db.delete(takes).where(inArray(takes.id, listOf(ids)));
   await dropEmptySongs(db);
 }
 
-/** Empties every table but the list of files to remove. */
+/** Empties every table but the trash. */
 export async function deleteAllRows(db: Sql): Promise<void> {
   for (const table of [takes, songs, drafts, milestones, feedback, tallies, unreadableFiles])
     await db.delete(table);

@@ -25,9 +25,9 @@ export const deletesText = (statement: string): boolean =>
   TABLES.some((table) => statement.startsWith(`delete from "${table}"`));
 
 export interface Scrubber {
-  /** Call inside the transaction that deletes, so that a scrub which a kill prevents is made up for. */
+  /** Call inside the transaction that deletes, so that the need for a scrub survives a kill. */
   markDue(): Promise<void>;
-  /** Never rejects. */
+  /** Starts a scrub that is due, from this launch or an earlier one. Never rejects. */
   afterCommit(): Promise<void>;
 }
 

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { deleteAllRows, markFiles } from '@/db/deletions';
+import { deleteAllRows, trashFiles } from '@/db/deletions';
 import { clearTally, raiseTally, readTally, type Tally } from '@/db/tallies';
 import { countOf } from '@/utils/format';
 import type { ServiceDeps } from './deps';
@@ -14,7 +14,7 @@ export interface Wipe {
 }
 
 /**
- * One transaction empties the tables and marks the files that exist at that moment, so finishing the
+ * One transaction empties the tables and trashes the files that exist at that moment, so finishing the
  * job later can't touch a take recorded since. `stores` are the parts kept outside the database.
  */
 export function createWipe(deps: ServiceDeps, stores: { reset(): Promise<void> }[]): Wipe {
@@ -46,7 +46,7 @@ export function createWipe(deps: ServiceDeps, stores: { reset(): Promise<void> }
     const names = await device.files.audio.names();
     await writeDeletion(deps, names, async (sql) => {
       await deleteAllRows(sql);
-      await markFiles(sql, names);
+      await trashFiles(sql, names);
       await raiseTally(sql, 'unfinishedWipes');
       await raiseTally(sql, 'vacuumsDue');
     });

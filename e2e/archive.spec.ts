@@ -1,13 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { voice } from '../tests/support/signals';
-import { goBack, heading, takeRows } from './support/app';
+import { field, goBack, heading, takeRows } from './support/app';
 import { leaveRecordings } from './support/storage';
 
 const TAKES = 90;
 /** Two heights in the middle of the screen. A gap between rows may lie at one, but not at both. */
 const MIDDLE = [400, 440];
 
-test('the Archive scrolls on during writes, and keeps its place under a take opened at once', async ({
+test('the Archive scrolls on during writes, keeps its place under a take, and starts a search from the top', async ({
   page,
 }) => {
   const sung = voice({ hz: 220, seconds: 1.1 });
@@ -36,4 +36,8 @@ test('the Archive scrolls on during writes, and keeps its place under a take ope
   const rowsAt = (heights: number[]) =>
     heights.map((y) => document.elementFromPoint(195, y)?.closest('button')?.innerText).join();
   await expect.poll(() => page.evaluate(rowsAt, MIDDLE)).toContain('Unlabeled');
+
+  await field(page, 'Search').fill('unlabeled');
+  await expect.poll(scrolled).toBe(0);
+  await expect(takeRows(page).first()).toContainText(`Take ${TAKES}`);
 });

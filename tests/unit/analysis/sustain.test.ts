@@ -61,6 +61,21 @@ test('a note that sags by less than the band is one sustain', () => {
   );
 });
 
+test.each([
+  [0.4, -60],
+  [0.6, -80],
+  [0.6, 90],
+  [2, -95],
+])('a %d s note that drifts by %d cents is held from end to end', (seconds, cents) => {
+  const hz = (t) => hzOfMidi(64 + (cents / 100) * (t / seconds - 0.5));
+  const { notes, summary, longestSustainMs } = analyzeSinging(
+    join(silence(0.2), voice({ hz, seconds }), silence(0.2)),
+  );
+  expect(notes).toMatchObject([summary.longestSustain]);
+  expectWithin(notes[0].midi, 64, 0.05);
+  expectWithin(longestSustainMs, 1000 * seconds, 30);
+});
+
 test('a breath ends a sustain', () => {
   const take = join(voice({ hz: 262, seconds: 1 }), silence(0.15), voice({ hz: 262, seconds: 1.5 }));
   expectWithin(analyzeSinging(take).longestSustainMs, 1500, 40);

@@ -34,6 +34,8 @@ const CONSONANT_REACH: Reach = { fall: 20, rise: 6 };
 /** A notch is a break so brief that the frames show little of its depth, and none in the treble if it clicks. */
 const NOTCH_REACH: Reach = { fall: 4, rise: 4 };
 const NOTCH_WEIGHT = 1.5;
+/** A rise counts for what is left of it after this long. A click leaves nothing. */
+const LASTING_FRAMES = 7;
 /** No syllable begins this close to the end of a run. */
 const TAIL_FRAMES = 12;
 
@@ -75,8 +77,9 @@ function dipBefore({ dbfs, vowelDb }: Levels, run: Run, steepest: number): Dip {
   let to = foot;
   while (vowelDb[from] < vowelDb[foot] + fallDb / 2) from--;
   while (vowelDb[to] < vowelDb[foot] + riseDb / 2) to++;
+  const lastingDb = Math.min(riseDb, vowelDb[to + LASTING_FRAMES] - vowelDb[foot]);
   // A deep fall with little rise after it is a note dying away.
-  const vowelDepthDb = (riseDb + Math.min(fallDb, 2 * riseDb)) / 2;
+  const vowelDepthDb = (lastingDb + Math.min(fallDb, 2 * lastingDb)) / 2;
   const notch = valleyAt(dbfs, run, steepest, NOTCH_REACH);
   const depthDb = Math.max(vowelDepthDb, NOTCH_WEIGHT * Math.min(notch.fallDb, notch.riseDb));
   return { from, to, depthDb };

@@ -16,6 +16,7 @@ export function createPositionClock(): PositionClock {
   return {
     report(positionMs, speed) {
       last = { positionMs, speed, at: performance.now() };
+      // So far back, it is a jump: a report from before a seek can arrive after it.
       if (toldMs - positionMs > MAX_CARRY_MS) toldMs = positionMs;
     },
     jumpTo(positionMs) {

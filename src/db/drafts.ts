@@ -5,7 +5,7 @@ import { deletions, drafts, takes, unreadableFiles } from './schema';
 
 export type Draft = typeof drafts.$inferInsert;
 
-export type Annotations = Pick<Draft, 'label' | 'marks'>;
+type Annotations = Pick<Draft, 'label' | 'marks'>;
 
 export const allDrafts = (db: Sql): Promise<Draft[]> => db.select().from(drafts);
 
@@ -16,7 +16,7 @@ export async function insertDraft(db: Sql, draft: Draft): Promise<void> {
   await db.insert(drafts).values(draft);
 }
 
-export async function annotateDraft(db: Sql, { id, label, marks }: Draft): Promise<void> {
+export async function annotateDraft(db: Sql, id: string, { label, marks }: Annotations): Promise<void> {
   await db.update(drafts).set({ label, marks }).where(eq(drafts.id, id));
 }
 

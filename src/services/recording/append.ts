@@ -4,30 +4,45 @@ import { type ByteSource, bytesOf, readSamples, type WavLayout } from '@/audio/w
 import type { OpenFile } from '@/device/files/types';
 import { createPacer } from '@/utils/pacer';
 
-const COPY_SAMPLES = 1_048_576;
 const RESAMPLE_SAMPLES = 2_048;
 
-/** Writes a segment's audio after the last sample of `into`, at its rate. Returns the grown layout. */
-export async function appendAudio(
-  into: { file: Pick<OpenFile, 'write'>; layout: WavLayout },
-  from: { file: ByteSource; layout: WavLayout },
-): Promise<WavLayout> {
+interface Target {
+  file: Pick<OpenFile, 'write' | 'copyIn'>;
+  layout: WavLayout;
+}
+
+interface Segment {
+  name: string;
+  file: ByteSource;
+  layout: WavLayout;
+}
+
+const endOf = ({ dataOffset, sampleCount }: WavLayout): number => dataOffset + sampleCount * BYTES_PER_SAMPLE;
+
+async function appendCopy(into: Target, { name, layout }: Segment): Promise<WavLayout> {
+  const length = layout.sampleCount * BYTES_PER_SAMPLE;
+  await into.file.copyIn(endOf(into.layout), { name, offset: layout.dataOffset, length });
+  return { ...into.layout, sampleCount: into.layout.sampleCount + layout.sampleCount };
+}
+
+async function appendResampled(into: Target, from: Segment): Promise<WavLayout> {
   const grown = { ...into.layout };
-  const resampler =
-    from.layout.rateHz === grown.rateHz ? null : createResampler(from.layout.rateHz, grown.rateHz);
-  const step = resampler ? RESAMPLE_SAMPLES : COPY_SAMPLES;
+  const resampler = createResampler(from.layout.rateHz, grown.rateHz);
   const pace = createPacer();
 
-  async function write(samples: Int16Array): Promise<void> {
-    await into.file.write(grown.dataOffset + grown.sampleCount * BYTES_PER_SAMPLE, bytesOf(samples));
+  async function write(samples: Float32Array): Promise<void> {
+    await into.file.write(endOf(grown), bytesOf(toPcm(samples)));
     grown.sampleCount += samples.length;
   }
 
-  for (let first = 0; first < from.layout.sampleCount; first += step) {
-    const samples = await readSamples(from.file, from.layout, first, step);
-    await write(resampler ? toPcm(resampler.push(samples)) : samples);
+  for (let first = 0; first < from.layout.sampleCount; first += RESAMPLE_SAMPLES) {
+    await write(resampler.push(await readSamples(from.file, from.layout, first, RESAMPLE_SAMPLES)));
     await pace();
   }
-  if (resampler) await write(toPcm(resampler.flush()));
+  await write(resampler.flush());
   return grown;
 }
+
+/** Writes a segment's audio after the last sample of `into`, at its rate. Returns the grown layout. */
+export const appendAudio = (into: Target, from: Segment): Promise<WavLayout> =>
+  from.layout.rateHz === into.layout.rateHz ? appendCopy(into, from) : appendResampled(into, from);

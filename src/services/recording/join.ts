@@ -48,7 +48,7 @@ export async function joinSegments(
       if (draft?.joiningName === name) layout.sampleCount = draft.joiningAt!;
       await db.write((sql) => markJoining(sql, draftId, name, layout.sampleCount));
       layout = await withAudioFile(audio, name, 'write', async (segment) =>
-        appendAudio({ file, layout }, { file: segment, layout: await mendedLayout(segment) }),
+        appendAudio({ file, layout }, { name, file: segment, layout: await mendedLayout(segment) }),
       );
       await writeSizes(file, layout);
       await audio.remove(name);

@@ -1,5 +1,4 @@
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@/constants/limits';
-import type { Draft } from '@/db/drafts';
 import type { SongSuggestion } from '@/db/songs';
 import { NO_LABEL, type TakeLabel } from '@/services/takes/label';
 import { clip, tidyLine, tidyParagraphs } from '@/utils/text';
@@ -14,11 +13,8 @@ export const labelForSong = (song?: SongSuggestion | null, kind = NO_LABEL.kind)
 export const labelForWarmUp = (name: string): TakeLabel => ({ title: name, kind: 'warmup', note: '' });
 
 /** What was typed, cut to its limits, for a take that is saved with nobody there to shorten it. */
-export function keptLabel(draft: Draft): TakeLabel {
-  const label = draft.label ?? NO_LABEL;
-  return {
-    ...label,
-    title: clip(tidyLine(label.title), MAX_TITLE_LENGTH),
-    note: clip(tidyParagraphs(label.note), MAX_NOTE_LENGTH),
-  };
-}
+export const withinLimits = (label: TakeLabel): TakeLabel => ({
+  ...label,
+  title: clip(tidyLine(label.title), MAX_TITLE_LENGTH),
+  note: clip(tidyParagraphs(label.note), MAX_NOTE_LENGTH),
+});

@@ -6,13 +6,14 @@ import { canContinueTake, canStartTake } from '@/rules/space';
 import type { ServiceDeps } from '@/services/deps';
 import { NO_LABEL, type TakeLabel } from '@/services/takes/label';
 import { localDayOf } from '@/utils/days';
-import { messageOf, warnAndCarryOn } from '@/utils/errors';
+import { explain, warnAndCarryOn } from '@/utils/errors';
+import { createAnnotator } from './annotations';
 import { alertWhenAway } from './awayAlert';
 import type { Interruption } from './capture';
 import { EXPLANATIONS, type RecorderCause } from './causes';
 import { beginDraft, saveDraft } from './drafts';
 import type { JoinedAudio } from './join';
-import { keptLabel } from './labels';
+import { withinLimits } from './labels';
 import { IDLE, QUIET, type RecorderPhase, type RecorderState } from './recorderState';
 import { createSession, type Session } from './session';
 import type { Recorder, SavedTake, TakeOptions } from './types';
@@ -111,10 +112,10 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
     return audio.filePath;
   }
 
-  async function save(label = keptLabel(session.draft)): Promise<SavedTake | undefined> {
+  async function save(label = withinLimits(state.getState().label)): Promise<SavedTake | undefined> {
     const audio = await joined();
     if (!audio) return;
-    const { draft } = session;
+    const draft = { ...session.draft, marks: state.getState().marks };
     await saveDraft(deps, draft, { ...audio, savedDay: localDayOf(new Date()) }, label);
     await afterSave(draft.id);
     state.setState(IDLE);
@@ -126,19 +127,9 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
       if (isIn('recording', 'paused')) await finish(null);
       if (isIn('review') && (await save(label))) say('Your take was kept. It is in the archive.', 'news');
     } catch (cause) {
-      report(
-        new Error(`Your take is safe, and will be saved at the next launch. ${messageOf(cause)}`, { cause }),
-      );
+      say(`Your take is safe, and will be saved at the next launch. ${explain(cause)}`, 'problem');
     }
     state.setState(IDLE);
-  }
-
-  /** Waits for no turn: a mark belongs to the moment of its tap, and its text is shown as it is typed. */
-  async function annotate(change: (now: RecorderState) => Partial<RecorderState>): Promise<void> {
-    if (isIn('idle')) return;
-    state.setState(change);
-    const { label, marks } = state.getState();
-    await session.annotate({ label, marks });
   }
 
   const pause = (cause: RecorderCause | null) =>
@@ -147,19 +138,14 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
 
   return {
     state,
+    ...createAnnotator(deps.db, state, () => session.draft.id),
     check: () =>
       during(['idle'], async () => void (await canRecord((await microphone.permission()) === 'denied'))),
     record: (options) => during(['idle'], () => record(options)),
     pause: () => pause(null),
     resume: () => during(['paused'], async () => ((await hasSpace()) ? startSegment() : undefined)),
-    mark: () => annotate(({ marks, elapsedMs }) => ({ marks: [...marks, { atMs: elapsedMs, text: '' }] })),
-    setMarkText: (index, text) =>
-      annotate(({ marks }) => ({
-        marks: marks.map((mark, at) => (at === index ? { ...mark, text } : mark)),
-      })),
     stop: () => stop(null),
     joinedFile,
-    keepLabel: (label) => annotate(() => ({ label })),
     save: (label) => during(['review'], () => save(label)),
     discard: () => during(['review'], () => session.discard().then(() => state.setState(IDLE))),
     leave: (label) => turns.runExclusive(() => leave(label)),

@@ -3,11 +3,12 @@ import { allDrafts, type Draft, markUnreadable, unclaimedFiles } from '@/db/draf
 import { namesNoSong } from '@/rules/validation';
 import type { ServiceDeps } from '@/services/deps';
 import { withAudioFile } from '@/services/takes/audioFile';
+import { NO_LABEL } from '@/services/takes/label';
 import { explain } from '@/utils/errors';
 import { formatClock, formatWhenSung } from '@/utils/format';
 import { beginDraft, finishDraft, saveDraft } from './drafts';
 import { mendedLayout } from './header';
-import { keptLabel } from './labels';
+import { withinLimits } from './labels';
 import { segmentsByTake } from './segments';
 
 /** Leaves out each file that is in another format. It stays as it is, and is named to the singer once. */
@@ -33,7 +34,7 @@ async function recover(deps: ServiceDeps, draft: Draft, segments: string[]): Pro
   try {
     const audio = await finishDraft(deps, draft, await readableSegments(deps, segments));
     if (!audio) return [];
-    const label = keptLabel(draft);
+    const label = withinLimits(draft.label ?? NO_LABEL);
     await saveDraft(deps, draft, audio, label);
     const what = `${formatClock(audio.durationMs)} from ${formatWhenSung(draft)}`;
     const where = namesNoSong(label.title) ? 'without a song' : `under “${label.title}”`;

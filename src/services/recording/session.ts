@@ -1,5 +1,5 @@
 import { MAX_TAKE_MS } from '@/constants/limits';
-import { annotateDraft, type Annotations, type Draft } from '@/db/drafts';
+import type { Draft } from '@/db/drafts';
 import type { ServiceDeps } from '@/services/deps';
 import { warnAndCarryOn } from '@/utils/errors';
 import { recordSegment, type SegmentListener } from './capture';
@@ -17,19 +17,16 @@ export interface Session {
   endSegment(): Promise<void>;
   /** Takes the length from the files, which is far quicker than joining them. Never rejects. */
   measureAll(): Promise<unknown>;
-  /** Stores the label or marks with the draft, so that they survive a kill. */
-  annotate(change: Annotations): Promise<void>;
   /** Joins the segments once, or again after a failure. A take that is too short is discarded, and gives null. */
   join(): Promise<JoinedAudio | null>;
   discard(): Promise<void>;
 }
 
 export function createSession(deps: ServiceDeps, draft: Draft, withTones: boolean): Session {
-  const { db, device } = deps;
+  const { device } = deps;
   const segmentsMs: number[] = [];
   let stopSegment: (() => Promise<void>) | undefined;
   let joining: Promise<JoinedAudio | null> | undefined;
-  let waitingWrite: Promise<void> | undefined;
 
   const segments = (): string[] => segmentsMs.map((_, index) => segmentName(draft.id, index));
 
@@ -60,18 +57,6 @@ export function createSession(deps: ServiceDeps, draft: Draft, withTones: boolea
     await measure(segmentsMs.length - 1);
   }
 
-  /** Keystrokes that come while a write waits for its turn share that write. */
-  function annotate(change: Annotations): Promise<void> {
-    Object.assign(draft, change);
-    waitingWrite ??= db
-      .write((sql) => {
-        waitingWrite = undefined;
-        return annotateDraft(sql, draft);
-      })
-      .finally(() => (waitingWrite = undefined));
-    return waitingWrite;
-  }
-
   function join(): Promise<JoinedAudio | null> {
     joining ??= finishDraft(deps, draft, segments());
     joining.catch(() => (joining = undefined));
@@ -89,7 +74,6 @@ export function createSession(deps: ServiceDeps, draft: Draft, withTones: boolea
     startSegment,
     endSegment,
     measureAll: () => Promise.all(segmentsMs.map((_, index) => measure(index))),
-    annotate,
     join,
     async discard() {
       await Promise.allSettled([joining]);

@@ -20,12 +20,7 @@ export async function annotateDraft(db: Sql, id: string, { label, marks }: Annot
   await db.update(drafts).set({ label, marks }).where(eq(drafts.id, id));
 }
 
-export async function markJoining(
-  db: Sql,
-  id: string,
-  joiningName: string,
-  joiningAt: number,
-): Promise<void> {
+export async function setJoining(db: Sql, id: string, joiningName: string, joiningAt: number): Promise<void> {
   await db.update(drafts).set({ joiningName, joiningAt }).where(eq(drafts.id, id));
 }
 
@@ -33,7 +28,7 @@ export async function deleteDraft(db: Sql, id: string): Promise<void> {
   await db.delete(drafts).where(eq(drafts.id, id));
 }
 
-export async function markUnreadable(db: Sql, filePath: string): Promise<void> {
+export async function insertUnreadableFile(db: Sql, filePath: string): Promise<void> {
   await db.insert(unreadableFiles).values({ filePath }).onConflictDoNothing();
 }
 

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { MAX_MARK_LENGTH, MIN_TAKE_MS } from '@/constants/limits';
-import { markFiles } from '@/db/deletions';
+import { trashFiles } from '@/db/deletions';
 import { deleteDraft, type Draft, insertDraft } from '@/db/drafts';
 import { insertMarks } from '@/db/marks';
 import { insertTake } from '@/db/takes';
@@ -23,7 +23,7 @@ export async function beginDraft({ db }: ServiceDeps, id: string, label = NO_LAB
 
 export async function discardDraft(deps: ServiceDeps, draft: Draft, segments: string[]): Promise<void> {
   await deps.db.write(async (sql) => {
-    await markFiles(sql, segments);
+    await trashFiles(sql, segments);
     await deleteDraft(sql, draft.id);
   });
   await emptyTrash(deps).catch(warnAndCarryOn('removing deleted files'));

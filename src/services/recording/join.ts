@@ -1,6 +1,6 @@
 import { durationMsOf, readUnfinishedLayout, writeSizes } from '@/audio/wav';
 import { MAX_TAKE_MS } from '@/constants/limits';
-import { findDraft, markJoining } from '@/db/drafts';
+import { findDraft, setJoining } from '@/db/drafts';
 import type { Folder } from '@/device/files/types';
 import type { ServiceDeps } from '@/services/deps';
 import { withAudioFile } from '@/services/takes/audioFile';
@@ -46,7 +46,7 @@ export async function joinSegments(
     let layout = await mendedLayout(file);
     for (const name of later) {
       if (draft?.joiningName === name) layout.sampleCount = draft.joiningAt!;
-      await db.write((sql) => markJoining(sql, draftId, name, layout.sampleCount));
+      await db.write((sql) => setJoining(sql, draftId, name, layout.sampleCount));
       layout = await withAudioFile(audio, name, 'write', async (segment) =>
         appendAudio({ file, layout }, { name, file: segment, layout: await mendedLayout(segment) }),
       );

@@ -1,5 +1,5 @@
 import { WavError } from '@/audio/wav';
-import { allDrafts, type Draft, markUnreadable, unclaimedFiles } from '@/db/drafts';
+import { allDrafts, type Draft, insertUnreadableFile, unclaimedFiles } from '@/db/drafts';
 import { namesNoSong } from '@/rules/validation';
 import type { ServiceDeps } from '@/services/deps';
 import { withAudioFile } from '@/services/takes/audioFile';
@@ -20,7 +20,7 @@ async function readableSegments({ db, device, notices }: ServiceDeps, names: str
       readable.push(name);
     } catch (error) {
       if (!(error instanceof WavError)) throw error;
-      await db.write((sql) => markUnreadable(sql, name));
+      await db.write((sql) => insertUnreadableFile(sql, name));
       notices.say(
         `The file “${name}” can’t become a take, and was left as it is. ${error.message}`,
         'problem',

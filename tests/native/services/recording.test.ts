@@ -284,6 +284,7 @@ test('a Save that fails names the cause, and can be tried again', async () => {
 });
 
 test('a take that can’t be saved on leaving is saved at the next launch', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   await startTake(journal, 1_000);
   await phone.until(recorder.stop());
   phone.faultAtStep(1, 'failure');

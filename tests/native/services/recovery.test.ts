@@ -89,6 +89,7 @@ test.each([
   ['The sample rate of 4000 Hz', headerWith(24, 4_000)],
   ['This is not a WAV file', Buffer.from('fLaC')],
 ])('a file in another format is left as it is, and named once: %s', async (cause, header) => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const bytes = Buffer.concat([header, pcm(2)]);
   phone.audio.write('found.wav', bytes);
   expect(noticesOf(await launch())).toEqual([expect.stringMatching(`“found.wav”.*${cause}`)]);
@@ -99,6 +100,7 @@ test.each([
 });
 
 test('a segment in another format costs only itself', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const stereo = Buffer.concat([headerWith(22, 2), pcm(2)]);
   phone.audio.write('found.wav', Buffer.concat([emptyHeader(32_000, 44), pcm(2)]));
   phone.audio.write('found.1.wav', stereo);
@@ -125,7 +127,8 @@ test.each([
   ['a migration fails', 'PRAGMA user_version = 0', 'already exists'],
   ['a newer app wrote the journal', 'PRAGMA user_version = 99', 'newer version of the app'],
 ])('when %s, the launch says so and wipes nothing', async (_, damage, message) => {
-  const take = await saveTake(await launch(), 1_000, { title: 'Kept' });
+  await saveTake(await launch(), 1_000, { title: 'Kept' });
+  const [take] = await allTakes(await relaunch());
   const [[version]] = phone.database.rows('PRAGMA user_version');
   phone.database.rows(damage);
   await phone.kill();

@@ -8,8 +8,6 @@ export async function trashFiles(db: Sql, names: string[]): Promise<void> {
   await db.run(sql`insert or ignore into ${deletions} select * from ${listOf(names)}`);
 }
 
-export const markFiles = trashFiles;
-
 const pathsOf = (rows: { filePath: string }[]): string[] => rows.map(({ filePath }) => filePath);
 
 export const filesInTrash = (db: Sql): Promise<string[]> => db.select().from(deletions).then(pathsOf);

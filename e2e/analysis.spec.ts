@@ -104,12 +104,14 @@ test.describe('a finished analysis', () => {
     await expect.poll(async () => (await view(page)).span).toBeCloseTo(8, 0);
   });
 
-  test('the buttons zoom from the whole take down to half a second', async ({ page }) => {
+  test('the buttons zoom from the whole take down to half a second of the first note', async ({ page }) => {
     await button(page, 'Zoom out').click();
     expect(await view(page)).toMatchObject({ start: 0, end: 16 });
     await expect(button(page, 'Zoom out')).toBeDisabled();
     for (let press = 0; press < 5; press++) await button(page, 'Zoom in').click();
-    expect(await view(page)).toMatchObject({ span: 0.5 });
+    const { span, end } = await view(page);
+    expect(span).toBeCloseTo(0.5);
+    expect(end).toBeGreaterThan(0.8);
     await expect(button(page, 'Zoom in')).toBeDisabled();
   });
 

@@ -10,6 +10,8 @@ import { TracePath } from './TracePath';
 
 /** The wash around the current note's bar, in points. */
 const HALO_WEIGHT = 16;
+/** With more than this in view, a heavier trace would run together. */
+const CROWDED_MS = 5_000;
 
 interface Props {
   canvas: Canvas;
@@ -37,7 +39,11 @@ export function SungLine({ canvas, axis, pitches, notes, current }: Props): Reac
           />
         </>
       )}
-      <TracePath path={ribbonPath(pitches, canvas, axis)} ink={muted} weight={1} />
+      <TracePath
+        path={ribbonPath(pitches, canvas, axis)}
+        ink={muted}
+        weight={canvas.view.spanMs > CROWDED_MS ? 1 : 1.5}
+      />
       <TracePath path={barsPath(notes, canvas, axis)} ink={foreground} weight={2 * BAR_RADIUS} />
     </>
   );

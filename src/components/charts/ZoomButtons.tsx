@@ -8,7 +8,12 @@ import { ZoomIn, ZoomOut } from '@/lib/icons';
 
 const ZOOM_STEP = 2;
 
-export function ZoomButtons({ timeline }: { timeline: Timeline }): ReactNode {
+interface Props {
+  timeline: Timeline;
+  onZoom?(factor: number): void;
+}
+
+export function ZoomButtons({ timeline, onZoom = timeline.zoom }: Props): ReactNode {
   const widest = useStore(timeline.view, (view) => view.spanMs >= view.takeMs);
   const closest = useStore(timeline.view, (view) => view.spanMs <= MIN_SPAN_MS);
   return (
@@ -19,7 +24,7 @@ export function ZoomButtons({ timeline }: { timeline: Timeline }): ReactNode {
         icon={ZoomOut}
         className="h-11 w-11"
         disabled={widest}
-        onPress={() => timeline.zoom(1 / ZOOM_STEP)}
+        onPress={() => onZoom(1 / ZOOM_STEP)}
       />
       <IconButton
         repeats
@@ -27,7 +32,7 @@ export function ZoomButtons({ timeline }: { timeline: Timeline }): ReactNode {
         icon={ZoomIn}
         className="h-11 w-11"
         disabled={closest}
-        onPress={() => timeline.zoom(ZOOM_STEP)}
+        onPress={() => onZoom(ZOOM_STEP)}
       />
     </View>
   );

@@ -31,7 +31,6 @@ export function AnalysisRunning({ take, share }: { take: Take; share: number }):
         <Text kind="caption" className="text-center">
           It all happens on this device.
         </Text>
-        {/* Not in the footer, where the second half of a double tap on Analyze would land on it. */}
         <Button label="Cancel" variant="outline" className="mt-3 self-stretch" onPress={cancel} />
       </View>
     </AnalysisFrame>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
 
-/** The lines never wrap, so that what is under them holds still from note to note. */
 const ONE_LINE = {
   numberOfLines: 1,
   adjustsFontSizeToFit: true,

@@ -1,18 +1,21 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { SungNote } from '@/analysis';
 import { spellNote } from '@/audio/noteNames';
 import { LiveText } from '@/components/ui/announcement';
 import { IconButton } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
 import { Chevron, ChevronLeft, type Glyph } from '@/lib/icons';
 import { formatFineClock } from '@/utils/format';
+import { clamp } from '@/utils/numbers';
 import { NoteWords } from './NoteWords';
 import { neighbourNotes, noteInReadout, pitchInReadout } from './reading';
 import type { Study } from './study';
 import { describeNote, formatTuning, noteWords } from './wording';
 
+/** With or without a line for vibrato, so that the trace under it holds still. */
+const HEIGHT = 56;
 const NO_PITCH = 'No pitch';
 
 /** Where no note is held, as in a glide, the pitch of the moment. Null in silence. */
@@ -28,6 +31,7 @@ export function Readout({ study }: { study: Study }): ReactNode {
   const positionMs = useStore(study.timeline.playback.state, (state) => state.positionMs);
   // Only steps are spoken: a screen reader that named every note would talk over the singing.
   const [spoken, setSpoken] = useState('');
+  const height = HEIGHT * clamp(useWindowDimensions().fontScale, 1, FIXED_BOX_FONT_SCALE);
   const { previous, next } = neighbourNotes(study, positionMs);
   const words = wordsAt(study, positionMs);
 
@@ -47,7 +51,7 @@ export function Readout({ study }: { study: Study }): ReactNode {
     />
   );
   return (
-    <View className="h-14 flex-row items-center rounded-lg bg-secondary">
+    <View className="flex-row items-center rounded-lg bg-secondary" style={{ height }}>
       {arrow('Previous note', ChevronLeft, previous)}
       <View
         accessible

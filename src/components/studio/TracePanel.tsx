@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ZoomButtons } from '@/components/charts/ZoomButtons';
+import { shareOf, shows, zoomed } from '@/components/timeline/viewport';
 import { FIXED_BOX_FONT_SCALE, Heading, Text } from '@/components/ui/text';
 import { formatFineClock } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
 import { PitchChart } from './PitchChart';
+import { firstSungMs } from './reading';
 import { Readout } from './Readout';
 import type { Study } from './study';
 
@@ -23,6 +25,15 @@ function Clock({ study }: { study: Study }): ReactNode {
   );
 }
 
+/** While the playhead is in the opening silence, this zooms around the first note instead. */
+function zoom(study: Study, factor: number): void {
+  const { timeline } = study;
+  const sungMs = firstSungMs(study);
+  if (timeline.playhead.getState() >= sungMs || !shows(timeline.view.getState(), sungMs))
+    timeline.zoom(factor);
+  else timeline.steer((view) => zoomed(view, factor, shareOf(view, sungMs)));
+}
+
 /** The pitch trace, with its readout and zoom. */
 export function TracePanel({ study }: { study: Study }): ReactNode {
   const room = useWindowDimensions().height - CONTROLS_HEIGHT;
@@ -33,7 +44,7 @@ export function TracePanel({ study }: { study: Study }): ReactNode {
           <Heading maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}>Pitch trace</Heading>
           <Clock study={study} />
         </View>
-        <ZoomButtons timeline={study.timeline} />
+        <ZoomButtons timeline={study.timeline} onZoom={(factor) => zoom(study, factor)} />
       </View>
       <View className="gap-2">
         <Readout study={study} />

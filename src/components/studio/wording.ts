@@ -46,8 +46,6 @@ export function formatDrift(drift: Drift): string {
   const decibels = Math.round(drift.decibels);
   if (cents === 0 && decibels === 0) return 'ends at the same pitch and level';
   const pitch = cents ? `${Math.abs(cents)} cents ${cents > 0 ? 'higher' : 'lower'}` : 'at the same pitch';
-  const level = decibels
-    ? `${Math.abs(decibels)} dB ${decibels > 0 ? 'louder' : 'softer'}`
-    : 'at the same level';
+  const level = decibels ? `${Math.abs(decibels)} dB ${decibels > 0 ? 'louder' : 'softer'}` : 'just as loud';
   return `ends ${pitch}, ${level}`;
 }

@@ -1,11 +1,13 @@
 import { memo, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Segments } from '@/components/ui/choices';
-import { Banner } from '@/components/ui/states';
 import { Heading, Text } from '@/components/ui/text';
+import { useNotices } from '@/context/notices';
 import { useTakePlayback } from '@/context/playback';
+import { Play, Stop } from '@/lib/icons';
 import type { MeasuredTake } from '@/services/studio/songStudio';
 import {
   describePoint,
@@ -18,12 +20,27 @@ import {
 } from './series';
 import { TrendChart } from './TrendChart';
 
-/** Plays a point's moment each time that it is given a new object, and says so if it can't. */
-function MomentPlayer({ point }: { point: TrendPoint }): ReactNode {
+/** Plays a point's moment whenever it is given a new object, and can stop it or play it again. */
+function MomentButton({ point }: { point: TrendPoint }): ReactNode {
   const playback = useTakePlayback(point.take);
+  const notices = useNotices();
+  const playing = useStore(playback.state, (state) => state.playing);
   const error = useStore(playback.state, (state) => state.error);
   useEffect(() => void playback.playPassage(point.span), [playback, point]);
-  return error && <Banner alert text={`This take can’t be played. ${error}`} />;
+  useEffect(() => {
+    if (error) notices.say(error, 'problem');
+  }, [notices, error]);
+  return (
+    <IconButton
+      label={playing ? 'Stop' : 'Hear it again'}
+      icon={playing ? Stop : Play}
+      solid
+      variant="secondary"
+      className="h-11 w-11"
+      disabled={error !== null}
+      onPress={playing ? playback.pause : () => void playback.playPassage(point.span)}
+    />
+  );
 }
 
 /** One measure of a song's takes by date, with a switch between the measures. */
@@ -46,11 +63,16 @@ export const TrendCard = memo(function TrendCard({ takes }: { takes: MeasuredTak
         <Text kind="caption">Fewer than two of these takes have a held note.</Text>
       ) : (
         <>
-          <View>
-            <Heading kind="label">{MEASURE_TITLES[measure]}</Heading>
-            <Text kind="caption" className={chosen && 'text-foreground'}>
-              {chosen ? describePoint(chosen, measure) : 'Tap a point to hear it.'}
-            </Text>
+          <View className="min-h-11 flex-row items-center gap-2">
+            <View className="flex-1">
+              <Heading kind="label" className="text-sm min-[360px]:text-base">
+                {MEASURE_TITLES[measure]}
+              </Heading>
+              <Text kind="caption" className={chosen && 'text-foreground'}>
+                {chosen ? describePoint(chosen, measure) : 'Tap a point to hear it.'}
+              </Text>
+            </View>
+            {chosen && <MomentButton point={chosen} />}
           </View>
           <TrendChart
             series={series}
@@ -61,7 +83,6 @@ export const TrendCard = memo(function TrendCard({ takes }: { takes: MeasuredTak
           <Text kind="caption">{describeSeries(series, measure)}</Text>
         </>
       )}
-      {chosen && <MomentPlayer point={chosen} />}
     </Card>
   );
 });

@@ -62,7 +62,7 @@ describe('the wording', () => {
 
   test.each([
     [-24, -6.2, 'ends 25 cents lower, 6 dB softer'],
-    [11, 0.3, 'ends 10 cents higher, at the same level'],
+    [11, 0.3, 'ends 10 cents higher, just as loud'],
     [-2, 3, 'ends at the same pitch, 3 dB louder'],
     [1, -0.4, 'ends at the same pitch and level'],
   ])('of a drift by %d cents and %d dB', (cents, decibels, words) => {

@@ -94,7 +94,7 @@ function TakeDetail({ take }: { take: Take }): ReactNode {
       {open === 'delete' && (
         <Confirmation
           title="Delete this take?"
-          text="Its audio and analysis will be gone for good. Your streak stays as it is."
+          text="Its audio, marks and analysis will be gone for good. Your streak stays as it is."
           choices={[{ label: 'Delete', act: remove }]}
           onCancel={close}
         />

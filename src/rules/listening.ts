@@ -1,10 +1,10 @@
 import { clamp } from '@/utils/numbers';
 
-export const SPEEDS = [1, 0.75, 0.5] as const;
+const SPEEDS = [1, 0.75, 0.5] as const;
 export type Speed = (typeof SPEEDS)[number];
 
 export const SKIP_MS = 5_000;
-export const MIN_LOOP_MS = 500;
+const MIN_LOOP_MS = 500;
 /** A mark is tapped after the moment has been heard, so playing starts this long before it. */
 const MARK_LEAD_IN_MS = 2_000;
 

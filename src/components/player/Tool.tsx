@@ -29,7 +29,7 @@ export function Tool({ label, text, icon, on, size, ...props }: Props): ReactNod
       role="button"
       aria-label={label}
       className={classes(
-        'h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border-2 active:opacity-70',
+        'h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full border-2 active:opacity-70',
         large && 'flex-1 bg-secondary',
         on ? 'border-foreground bg-secondary' : 'border-transparent',
       )}

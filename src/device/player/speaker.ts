@@ -114,6 +114,7 @@ function control(player: AudioPlayer, onStatus: (status: PlayerStatus) => void):
 export const speaker: Speaker = {
   async load(uri, onStatus) {
     await allowPlayback();
+    // Without `keepAudioSessionActive`, a pause gives up the audio focus, and other apps' music comes back.
     const player = createAudioPlayer({ uri }, { updateInterval: UPDATE_MS });
     try {
       await whenLoaded(player);

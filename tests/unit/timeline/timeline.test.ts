@@ -66,6 +66,16 @@ test('a skip while paused brings the playhead into view', async () => {
   expect(playheadShows()).toBe(true);
 });
 
+test('the playhead stays under a finger while the audio plays on, and returns if the drag is cancelled', async () => {
+  playback.play();
+  timeline.scrub(30_000);
+  await pass(2_000);
+  expect([timeline.playhead.getState(), playback.exactPositionMs()]).toEqual([30_000, 2_000]);
+  timeline.scrub(null);
+  await pass(16);
+  expect(timeline.playhead.getState()).toBeCloseTo(2_000, -2);
+});
+
 test('no frames are asked for once paused or closed', async () => {
   playback.play();
   playback.pause();

@@ -24,6 +24,8 @@ export interface WavLayout {
 }
 
 export class WavError extends Error {}
+/** A valid header, for audio in a format that the journal doesn't read. */
+export class UnsupportedWavError extends WavError {}
 
 const tagAt = (bytes: Uint8Array, at: number): string => String.fromCharCode(...bytes.subarray(at, at + 4));
 
@@ -34,10 +36,12 @@ function readRate(view: DataView, at: number, size: number): number {
   const channels = view.getUint16(at + 2, true);
   const rateHz = view.getUint32(at + 4, true);
   const bits = view.getUint16(at + 14, true);
-  if (encoding !== PCM || bits !== 16) throw new WavError('The audio is not 16-bit PCM.');
-  if (channels !== 1) throw new WavError(`The audio has ${channels} channels, not 1.`);
+  if (encoding !== PCM || bits !== 16) throw new UnsupportedWavError('The audio is not 16-bit PCM.');
+  if (channels !== 1) throw new UnsupportedWavError(`The audio has ${channels} channels, not 1.`);
   if (rateHz < MIN_RATE_HZ || rateHz > MAX_RATE_HZ) {
-    throw new WavError(`The sample rate of ${rateHz} Hz is outside ${MIN_RATE_HZ}–${MAX_RATE_HZ} Hz.`);
+    throw new UnsupportedWavError(
+      `The sample rate of ${rateHz} Hz is outside ${MIN_RATE_HZ}–${MAX_RATE_HZ} Hz.`,
+    );
   }
   return rateHz;
 }

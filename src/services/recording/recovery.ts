@@ -1,38 +1,37 @@
-import { WavError } from '@/audio/wav';
 import { allDrafts, type Draft, insertUnreadableFile, unclaimedFiles } from '@/db/drafts';
 import { namesNoSong } from '@/rules/validation';
 import type { ServiceDeps } from '@/services/deps';
-import { withAudioFile } from '@/services/takes/audioFile';
 import { NO_LABEL } from '@/services/takes/label';
 import { explain } from '@/utils/errors';
 import { formatClock, formatWhenSung } from '@/utils/format';
 import { beginDraft, finishDraft, saveDraft } from './drafts';
-import { mendedLayout } from './header';
+import { formatProblem } from './header';
 import { withinLimits } from './labels';
 import { segmentsByTake } from './segments';
 
 /** Leaves out each file that is in another format. It stays as it is, and is named to the singer once. */
-async function readableSegments({ db, device, notices }: ServiceDeps, names: string[]): Promise<string[]> {
+async function readableSegments(
+  { db, device, notices }: ServiceDeps,
+  names: string[],
+  { hasDraft }: { hasDraft: boolean },
+): Promise<string[]> {
   const readable: string[] = [];
   for (const name of names) {
-    try {
-      await withAudioFile(device.files.audio, name, 'write', mendedLayout);
-      readable.push(name);
-    } catch (error) {
-      if (!(error instanceof WavError)) throw error;
+    const file = await device.files.audio.open(name, 'read');
+    const problem = file && (await formatProblem(file, hasDraft).finally(file.close));
+    if (problem) {
       await db.write((sql) => insertUnreadableFile(sql, name));
-      notices.say(
-        `The file “${name}” can’t become a take, and was left as it is. ${error.message}`,
-        'problem',
-      );
-    }
+      notices.say(`The file “${name}” can’t become a take, and was left as it is. ${problem}`, 'problem');
+    } else readable.push(name);
   }
   return readable;
 }
 
-async function recover(deps: ServiceDeps, draft: Draft, segments: string[]): Promise<string[]> {
+async function recover(deps: ServiceDeps, id: string, names: string[], stored?: Draft): Promise<string[]> {
   try {
-    const audio = await finishDraft(deps, draft, await readableSegments(deps, segments));
+    const segments = await readableSegments(deps, names, { hasDraft: Boolean(stored) });
+    const draft = stored ?? (await beginDraft(deps, id));
+    const audio = await finishDraft(deps, draft, segments);
     if (!audio) return [];
     const label = withinLimits(draft.label ?? NO_LABEL);
     await saveDraft(deps, draft, audio, label);
@@ -51,9 +50,11 @@ async function recover(deps: ServiceDeps, draft: Draft, segments: string[]): Pro
 export async function recoverDrafts(deps: ServiceDeps): Promise<string[]> {
   const drafts = await deps.db.read(allDrafts);
   if (drafts.length === 0) return [];
-  const segments = segmentsByTake(await deps.device.files.audio.names());
+  const names = await deps.device.files.audio.names();
+  const segments = segmentsByTake(await deps.db.read((sql) => unclaimedFiles(sql, names)));
   const saved: string[] = [];
-  for (const draft of drafts) saved.push(...(await recover(deps, draft, segments.get(draft.id) ?? [])));
+  for (const draft of drafts)
+    saved.push(...(await recover(deps, draft.id, segments.get(draft.id) ?? [], draft)));
   return saved;
 }
 
@@ -66,7 +67,6 @@ export async function recoverStrayAudio(deps: ServiceDeps): Promise<string[]> {
     return byTake;
   });
   const saved: string[] = [];
-  for (const [id, segments] of strays)
-    saved.push(...(await recover(deps, await beginDraft(deps, id), segments)));
+  for (const [id, segments] of strays) saved.push(...(await recover(deps, id, segments)));
   return saved;
 }

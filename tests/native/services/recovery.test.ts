@@ -89,7 +89,6 @@ test.each([
   ['The sample rate of 4000 Hz', headerWith(24, 4_000)],
   ['This is not a WAV file', Buffer.from('fLaC')],
 ])('a file in another format is left as it is, and named once: %s', async (cause, header) => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const bytes = Buffer.concat([header, pcm(2)]);
   phone.audio.write('found.wav', bytes);
   expect(noticesOf(await launch())).toEqual([expect.stringMatching(`“found.wav”.*${cause}`)]);
@@ -99,9 +98,15 @@ test.each([
   expect(bytes.equals(phone.audio.read('found.wav'))).toBe(true);
 });
 
-test('a segment in another format costs only itself', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const stereo = Buffer.concat([headerWith(22, 2), pcm(2)]);
+test('a take whose own header is garbage is recovered', async () => {
+  await startTake(await launch(), 2_000);
+  await phone.kill();
+  phone.audio.read(phone.audio.names()[0]).fill(0xab, 0, 44);
+  expect((await allTakes(await launch())).map((take) => hzBySecond(take).at(-1))).toEqual([220]);
+});
+
+test('a segment in another format, however short, is kept and costs only itself', async () => {
+  const stereo = Buffer.concat([headerWith(22, 2), pcm(0.01)]);
   phone.audio.write('found.wav', Buffer.concat([emptyHeader(32_000, 44), pcm(2)]));
   phone.audio.write('found.1.wav', stereo);
   await launch();

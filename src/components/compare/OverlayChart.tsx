@@ -1,0 +1,58 @@
+import { type ReactNode, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { otherSide, type Side } from '@/analysis';
+import { sungPitches } from '@/components/charts/geometry/axes';
+import { ribbonPath } from '@/components/charts/geometry/paths';
+import { extremesOf } from '@/components/charts/geometry/pyramid';
+import { PitchPlot } from '@/components/charts/PitchPlot';
+import { Shading } from '@/components/charts/Shading';
+import { TracePath } from '@/components/charts/TracePath';
+import type { Timeline } from '@/components/timeline/timeline';
+import { usePalette } from '@/lib/theme';
+import type { LinedUp } from '@/services/compare/lineUp';
+import { countOf } from '@/utils/format';
+import { STROKES } from './strokes';
+import type { Layers } from './useLayers';
+import { SIDE_NAMES } from './wording';
+
+interface Props {
+  linedUp: LinedUp;
+  /** The take in front. The times and the note names are its own. */
+  side: Side;
+  timeline: Timeline;
+  layers: Layers;
+  height: number;
+  onTap(tMs: number): void;
+}
+
+/** Both takes' pitch traces, over the phrases that they share. */
+export function OverlayChart({ linedUp, side, layers, ...plot }: Props): ReactNode {
+  const palette = usePalette();
+  const analysis = linedUp.analyses[side];
+  const phrases = useMemo(() => linedUp.phrases.map((pair) => pair[side]), [linedUp, side]);
+  const stretch = useStore(plot.timeline.playback.state, ({ loop, passage }) => loop ?? passage);
+  return (
+    <PitchPlot
+      {...plot}
+      summary={`Pitch traces: ${SIDE_NAMES[side]} in front of ${SIDE_NAMES[otherSide(side)]}, lined up over ${countOf(phrases.length, 'phrase')}`}
+      pitches={[layers.front, layers.behind]}
+      floorMidi={sungPitches(extremesOf(layers.front), analysis).low - 3}
+      spelling={analysis.spelling}
+    >
+      {(canvas, axis) => (
+        <>
+          <Shading spans={phrases} height={plot.height} {...canvas} />
+          {stretch && <Shading spans={[stretch]} height={plot.height} {...canvas} />}
+          {(['behind', 'front'] as const).map((layer) => (
+            <TracePath
+              key={layer}
+              path={ribbonPath(layers[layer], canvas, axis)}
+              ink={palette[STROKES[layer].color]}
+              weight={STROKES[layer].weight}
+            />
+          ))}
+        </>
+      )}
+    </PitchPlot>
+  );
+}

@@ -1,17 +1,17 @@
 import type { Run } from '@/analysis/runs';
 import type { Steps } from '@/analysis/steps';
 import type { Cycle } from './cycles';
-import { typicalCycle } from './vibrato';
+import { MIN_EXTENT_CENTS, typicalCycle } from './vibrato';
 
 /** One entry a frame. */
 export interface CentreLine {
   /** The pitch with its vibrato taken out. Steps and scoops keep their shape. NaN where unvoiced. */
   centre: Float32Array;
-  /** The frames in a cycle of that vibrato, or 0. */
+  /** The frames in a cycle of that vibrato, or 0 for a mere waver. */
   period: Uint8Array;
 }
 
-/** Two whole periods, as cycles overlap by half. */
+/** A period and a half, as cycles overlap by half. */
 const MIN_TRAIN_CYCLES = 2;
 /** A longer vibrato is taken a part at a time, so its rate may change. */
 const MAX_TRAIN_CYCLES = 40;
@@ -73,7 +73,7 @@ export function* removeVibrato(line: CentreLine, midi: Float32Array, run: Run, c
       const swing = repeatingSwing(swings, frame - first, period);
       centre[frame] = midi[frame] - (swing > limit ? limit : swing < -limit ? -limit : swing);
     }
-    line.period.fill(period, from, to);
+    if (100 * extent >= MIN_EXTENT_CENTS) line.period.fill(period, from, to);
     yield;
   }
 }

@@ -24,11 +24,9 @@ function createCycleReader(cycles: Cycle[]): (note: Run) => Cycle[] {
 
 function measureNote(centre: Float32Array, note: NoteRun, cycles: Cycle[]): SungNote {
   const { startMs, endMs } = spanOf(note);
-  const { midi, vibrato } = measureVibrato(note, cycles) ?? {
-    midi: sampledPercentiles(centre, note.body.from, note.body.to)(0.5),
-    vibrato: null,
-  };
-  return { startMs, endMs, midi, vibrato };
+  const swing = measureVibrato(note, cycles);
+  const midi = swing?.midi ?? sampledPercentiles(centre, note.body.from, note.body.to)(0.5);
+  return { startMs, endMs, midi, vibrato: swing?.vibrato ?? null };
 }
 
 /** The sung notes of the voiced runs, and the centre line that they were found on. */

@@ -4,11 +4,10 @@ import type { Vibrato } from '@/analysis/types';
 import type { Cycle } from './cycles';
 
 /** Less than this is the waver of a straight tone. */
-const MIN_EXTENT_CENTS = 20;
+export const MIN_EXTENT_CENTS = 20;
 /** The share of a note that has to swing. Singers often begin a note straight. */
 const MIN_SHARE = 0.25;
-/** With only a period and a half to go by, most of the note has to. */
-const MIN_SHORT_SHARE = 0.55;
+const MOST_SHARE = 0.55;
 /** A turn this close to a note's edge may be where the note cut a cycle short. */
 const EDGE_FRAMES = 3;
 const MAX_SAMPLED = 100;
@@ -35,8 +34,17 @@ function frameGain(periodFrames: number): number {
   return Math.sin(angle) / angle;
 }
 
-/** A note's vibrato and the pitch that it swings around, from the cycles that lie within the note. */
-export function measureVibrato(note: Run, cycles: Cycle[]): { midi: number; vibrato: Vibrato } | null {
+interface Swing {
+  vibrato: Vibrato;
+  /**
+   * The note's centre, if most of it swings. Frames lean towards their louder end, which tilts the slopes
+   * of a vibrato, but not its crests and troughs.
+   */
+  midi: number | null;
+}
+
+/** From the cycles that lie within a note. Null for a straight tone. */
+export function measureVibrato(note: Run, cycles: Cycle[]): Swing | null {
   if (cycles.length < 2) return null;
   const inner = cycles.filter(
     ({ from, to }) => from >= note.from + EDGE_FRAMES && to < note.to - EDGE_FRAMES,
@@ -45,10 +53,11 @@ export function measureVibrato(note: Run, cycles: Cycle[]): { midi: number; vibr
   const { periodFrames, extent } = typicalCycle(measured);
   const extentCents = (100 * extent) / frameGain(periodFrames);
   const share = ((cycles.length + 1) * periodFrames) / 2 / (note.to - note.from);
-  if (extentCents < MIN_EXTENT_CENTS || share < (cycles.length > 2 ? MIN_SHARE : MIN_SHORT_SHARE))
-    return null;
+  // Two cycles are only a period and a half, which a long note may show by chance.
+  const minShare = cycles.length > 2 ? MIN_SHARE : MOST_SHARE;
+  if (extentCents < MIN_EXTENT_CENTS || share < minShare) return null;
   return {
-    midi: midmean(measured, ({ midi }) => midi),
+    midi: share < MOST_SHARE ? null : midmean(measured, ({ midi }) => midi),
     vibrato: { rateHz: 1000 / (periodFrames * HOP_MS), extentCents },
   };
 }

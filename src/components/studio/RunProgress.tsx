@@ -5,7 +5,7 @@ import { Meter } from '@/components/ui/meter';
 import { Text } from '@/components/ui/text';
 
 interface Props {
-  /** What is being done, as in "Analyzing take 2 of 9". */
+  /** What is being done, as in "Analyzing 2 of 9". */
   label: string;
   share: number;
   onCancel(): void;

@@ -19,7 +19,7 @@ function RemainingTakes({ songId, count }: { songId: string; count: number }): R
   const run = useSongRun(songId);
   return run ? (
     <RunProgress
-      label={`Analyzing take ${run.index + 1} of ${run.count}`}
+      label={`Analyzing ${run.index + 1} of ${run.count}`}
       share={run.share}
       onCancel={() => songs.cancel(songId)}
     />

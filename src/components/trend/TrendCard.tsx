@@ -7,6 +7,7 @@ import { Segments } from '@/components/ui/choices';
 import { Heading, Text } from '@/components/ui/text';
 import { useNotices } from '@/context/notices';
 import { useTakePlayback } from '@/context/playback';
+import { classes } from '@/lib/classes';
 import { Play, Stop } from '@/lib/icons';
 import type { MeasuredTake } from '@/services/studio/songStudio';
 import {
@@ -68,7 +69,10 @@ export const TrendCard = memo(function TrendCard({ takes }: { takes: MeasuredTak
               <Heading kind="label" className="text-sm min-[360px]:text-base">
                 {MEASURE_TITLES[measure]}
               </Heading>
-              <Text kind="caption" className={chosen && 'text-foreground'}>
+              <Text
+                kind="caption"
+                className={classes('text-xs min-[360px]:text-sm', chosen && 'text-foreground')}
+              >
                 {chosen ? describePoint(chosen, measure) : 'Tap a point to hear it.'}
               </Text>
             </View>

@@ -14,9 +14,9 @@ export function placeByDate(timesMs: number[], width: number): number[] {
   const last = timesMs.length - 1;
   const gap = Math.min(GAP, (GAPS_SHARE * width) / last);
   // A clock that was set back, or a flight west, counts as no time passing.
-  let elapsedMs = 0;
-  const elapsed = timesMs.map((tMs, index) => (elapsedMs += index && Math.max(1, tMs - timesMs[index - 1])));
-  return elapsed.map((ms, index) => index * gap + ((width - last * gap) * ms) / elapsedMs);
+  const elapsedMs = [0];
+  for (let i = 1; i <= last; i++) elapsedMs.push(elapsedMs[i - 1] + Math.max(1, timesMs[i] - timesMs[i - 1]));
+  return elapsedMs.map((ms, index) => index * gap + ((width - last * gap) * ms) / elapsedMs[last]);
 }
 
 const SECOND_STEPS = [0.5, 1, 2, 5, 10, 20, 60, 120];
@@ -42,15 +42,17 @@ function scaleOf(
   return { axis: { low: 0, high: top, height }, ticks };
 }
 
-/** Up to this many values are joined as they are. */
-const VALUES_PER_NEIGHBOUR = 25;
+const MAX_CORNERS = 25;
 
-/** Each value's median with its neighbours, of which a longer series has more, so that its drift shows. */
-export function runningMedian(values: number[]): number[] {
-  const reach = Math.floor((values.length - 1) / VALUES_PER_NEIGHBOUR);
-  return values.map((_, index) => {
-    const near = values.slice(Math.max(0, index - reach), index + reach + 1).sort((a, b) => a - b);
-    return near[near.length >> 1];
+/** Where a line through the values turns: at each of a few, and at the medians of groups of many. */
+export function cornersOf(values: number[]): { index: number; value: number }[] {
+  // Odd, so that a group has a middle.
+  const size = Math.ceil(values.length / MAX_CORNERS) | 1;
+  const lastGroup = Math.ceil(values.length / size) - 1;
+  return multiplesOf(1, 0, lastGroup).map((group) => {
+    const first = Math.round(((values.length - size) * group) / lastGroup);
+    const sorted = values.slice(first, first + size).sort((a, b) => a - b);
+    return { index: first + (size >> 1), value: sorted[size >> 1] };
   });
 }
 
@@ -66,7 +68,7 @@ export interface TrendLayout {
   /** By date, and a take's low point before its high one. */
   dots: Dot[];
   dotSize: number;
-  /** The lines are running medians, and the dots only their backdrop. */
+  /** The lines follow medians, and the dots are only their backdrop. */
   crowded: boolean;
   /** To be stroked with round ends. Each is one path, however many takes there are. */
   paths: Record<'columns' | 'dots' | 'lines', string>;
@@ -81,10 +83,10 @@ export function layOut(series: TrendColumn[], measure: Measure, width: number, h
   const xs = placeByDate(timesMs, width - 2 * INSET).map((x) => INSET + x);
   const at = (index: number, value: number): string =>
     `${xs[index].toFixed(1)} ${yOf(axis, value).toFixed(1)}`;
-  const lineAlong = (end: keyof TrendColumn): string =>
-    `M${runningMedian(series.map((column) => column[end].value))
-      .map((value, index) => at(index, value))
-      .join(' ')}`;
+  function lineAlong(end: keyof TrendColumn): string {
+    const corners = cornersOf(series.map((column) => column[end].value));
+    return `M${corners.map(({ index, value }) => at(index, value)).join(' ')}`;
+  }
   const dots = series.flatMap((column, index) =>
     pointsOf(column).map((point) => ({ point, x: xs[index], y: yOf(axis, point.value) })),
   );
@@ -93,7 +95,7 @@ export function layOut(series: TrendColumn[], measure: Measure, width: number, h
     ticks,
     dots,
     dotSize: clamp((0.5 * width) / series.length, 2.5, 9),
-    crowded: series.length > VALUES_PER_NEIGHBOUR,
+    crowded: series.length > MAX_CORNERS,
     paths: {
       columns: series
         .map(({ low, high }, index) => `M${at(index, low.value)} ${at(index, high.value)}`)

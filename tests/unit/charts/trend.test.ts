@@ -1,4 +1,4 @@
-import { layOut, nearestDot, placeByDate, runningMedian } from '@/components/trend/layout';
+import { cornersOf, layOut, nearestDot, placeByDate } from '@/components/trend/layout';
 import { describePoint, describeSeries, endLabelsOf, seriesOf } from '@/components/trend/series';
 import { DAY_MS } from '@/utils/days';
 
@@ -78,6 +78,7 @@ test.each([2, 500])(
 );
 
 test('a few takes are joined as they are, and the line through many passes over an odd one', () => {
-  expect(runningMedian([2, 9, 3])).toEqual([2, 9, 3]);
-  expect(runningMedian(Array(100).fill(2).with(50, 9))).toEqual(Array(100).fill(2));
+  const heightsOf = (values) => cornersOf(values).map(({ value }) => value);
+  expect(heightsOf([2, 9, 3])).toEqual([2, 9, 3]);
+  expect(heightsOf(Array(100).fill(2).with(50, 9))).toEqual(Array(20).fill(2));
 });

@@ -1,9 +1,9 @@
 import type { Steps } from '@/analysis/steps';
 import type { Span, SungNote, VoiceAnalysis } from '@/analysis/types';
+import { findBestChain } from './bestChain';
 import { linksOf } from './chains';
 import { findCorridor } from './corridor';
 import { isSameMelody } from './evidence';
-import { matchNotes } from './matching';
 import { melodyOf } from './melody';
 import { pathThrough } from './path';
 import { pairPhrases } from './phrasePairs';
@@ -24,7 +24,7 @@ type Sung = Pick<VoiceAnalysis, 'notes' | 'phrases'>;
 function* matchMelodies(shorter: SungNote[], longer: SungNote[]): Steps<Pair<number>[]> {
   if (shorter.length > longer.length) return (yield* matchMelodies(longer, shorter)).map(([b, a]) => [a, b]);
   const corridor = yield* findCorridor(shorter, longer);
-  const best = yield* matchNotes(yield* melodyOf(shorter), yield* melodyOf(longer), corridor);
+  const best = yield* findBestChain(yield* melodyOf(shorter), yield* melodyOf(longer), corridor);
   if (!best || !isSameMelody(best.score, shorter.length, longer.length)) return [];
   return linksOf(best).map(({ a, b }) => [a, b]);
 }
@@ -41,7 +41,9 @@ export function* align(a: Sung, b: Sung): Steps<Alignment | null> {
   if (matches.length === 0) return null;
   yield;
   const path = pathThrough(matches, [a.notes, b.notes]);
-  const notes = matches.map(([inA, inB]): Pair<SungNote> => [a.notes[inA], b.notes[inB]]);
   yield;
-  return { path, semitones: keyChangeOf(notes), notes, phrases: pairPhrases(notes, [a.phrases, b.phrases]) };
+  const notes = matches.map((match): Pair<SungNote> => [a.notes[match[0]], b.notes[match[1]]]);
+  const semitones = keyChangeOf(notes);
+  yield;
+  return { path, semitones, notes, phrases: pairPhrases(notes, [a.phrases, b.phrases]) };
 }

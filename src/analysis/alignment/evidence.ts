@@ -5,7 +5,7 @@
 const PITCH_PEAK = 1.6;
 const PITCH_FLOOR = -1.6;
 const PITCH_WIDTH_SEMITONES = 1.3;
-const TIMING_PEAK = 1.4;
+export const TIMING_PEAK = 1.4;
 const TIMING_FLOOR = -1.8;
 /** A singer may take any time over a breath. */
 const PAUSE_FLOOR = -0.5;

@@ -19,6 +19,7 @@ const MOVES = 8;
 const LOSS_PER_SEMITONE = 0.5;
 /** How many places with a like contour are tried, which keeps the search linear. */
 const PLACES_TRIED = 12;
+const PLACES_PER_STEP = 400;
 
 /** A change of pitch, on to the note at `index`. */
 interface Move {
@@ -88,8 +89,9 @@ export function* findLandmarks(
     return found;
   };
 
+  const movesPerStep = Math.ceil(PLACES_PER_STEP / tried);
   for (let a = 0; a < first.length; a++) {
     onFound(landmarksAt(a));
-    yield;
+    if (a % movesPerStep === 0) yield;
   }
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Segments } from '@/components/ui/choices';
-import { Heading, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { useNotices } from '@/context/notices';
 import { useTakePlayback } from '@/context/playback';
 import { classes } from '@/lib/classes';
@@ -53,7 +53,7 @@ export const TrendCard = memo(function TrendCard({ takes }: { takes: MeasuredTak
   // Its take may since have been deleted, or moved to another song.
   const chosen = takes.some(({ id }) => id === point?.take.id) ? point : undefined;
   return (
-    <Card className="p-3">
+    <Card className="gap-2 p-1.5">
       <Segments
         label="Measure"
         options={MEASURES}
@@ -63,29 +63,25 @@ export const TrendCard = memo(function TrendCard({ takes }: { takes: MeasuredTak
       {series.length < 2 ? (
         <Text kind="caption">Fewer than two of these takes have a held note.</Text>
       ) : (
-        <>
-          <View className="min-h-11 flex-row items-center gap-2">
-            <View className="flex-1">
-              <Heading kind="label" className="text-sm min-[360px]:text-base">
-                {MEASURE_TITLES[measure]}
-              </Heading>
-              <Text
-                kind="caption"
-                className={classes('text-xs min-[360px]:text-sm', chosen && 'text-foreground')}
-              >
-                {chosen ? describePoint(chosen, measure) : 'Tap a point to hear it.'}
-              </Text>
-            </View>
-            {chosen && <MomentButton point={chosen} />}
-          </View>
+        <View className="px-1">
           <TrendChart
             series={series}
             measure={measure}
             chosen={chosen}
             onChoose={(next) => choose({ measure, point: { ...next } })}
           />
-          <Text kind="caption">{describeSeries(series, measure)}</Text>
-        </>
+          <View className="min-h-11 flex-row items-center gap-2">
+            <View className="flex-1">
+              <Text kind="label" className="text-xs">
+                {chosen ? describePoint(chosen, measure) : `${MEASURE_TITLES[measure]} · tap to hear`}
+              </Text>
+              <Text kind="caption" className="text-xs">
+                {describeSeries(series, measure)}
+              </Text>
+            </View>
+            {chosen && <MomentButton point={chosen} />}
+          </View>
+        </View>
       )}
     </Card>
   );

@@ -19,8 +19,8 @@ import {
   type TrendPoint,
 } from './series';
 
-const HEIGHT = 112;
-const DATES_HEIGHT = 20;
+const HEIGHT = 80;
+const DATES_HEIGHT = 22;
 /** A finger that moves further is scrolling the page. */
 const TAP_SLOP = 8;
 

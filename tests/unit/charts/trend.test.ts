@@ -68,8 +68,8 @@ test.each([2, 500])(
       ['sustain', [8_000]],
       ['phrase', [7_000]],
     ]) {
-      const { dots, ticks } = layOut(seriesOf(takes, measure), measure, 300, 112);
-      expect(dots.every(({ x, y }) => x > 0 && x < 300 && y > 0 && y < 112)).toBe(true);
+      const { dots, ticks } = layOut(seriesOf(takes, measure), measure, 300, 80);
+      expect(dots.every(({ x, y }) => x > 0 && x < 300 && y > 0 && y < 80)).toBe(true);
       expect(ticks.length).toBeGreaterThanOrEqual(2);
       const tapped = dots.slice(-startsMs.length).map(({ x, y }) => nearestDot(dots, x, y).point);
       expect(tapped).toMatchObject(startsMs.map((startMs) => ({ take: takes.at(-1), span: { startMs } })));

@@ -75,6 +75,7 @@ const NAMINGS = [
   { semitoneHeight: 10, degrees: C_MAJOR },
   { semitoneHeight: 6, degrees: [0, 2, 4, 7, 9] },
   { semitoneHeight: 4, degrees: [0, 4, 7] },
+  { semitoneHeight: 2.4, degrees: [0, 7] },
   { semitoneHeight: 0, degrees: [0] },
 ];
 

@@ -7,7 +7,6 @@ import { Segments } from '@/components/ui/choices';
 import { Text } from '@/components/ui/text';
 import { useNotices } from '@/context/notices';
 import { useTakePlayback } from '@/context/playback';
-import { classes } from '@/lib/classes';
 import { Play, Stop } from '@/lib/icons';
 import type { MeasuredTake } from '@/services/studio/songStudio';
 import {

@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import { LatestMark } from '@/components/recorder/LatestMark';
 import { LevelMeter, LevelStrip } from '@/components/recorder/LevelMeter';
+import { LatestMark } from '@/components/recorder/MarkFields';
 import { RecorderAlert, MicrophoneOff } from '@/components/recorder/RecorderAlerts';
 import { RecorderControls } from '@/components/recorder/RecorderControls';
 import { SaveSheet } from '@/components/recorder/SaveSheet';

@@ -1,8 +1,10 @@
 import { StackActions } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { TakeKind } from '@/constants/vocabulary';
 import type { Song } from '@/db/songs';
+import { readStretchPeaks } from '@/services/playback/takePlayback';
 import { labelForSong } from '@/services/recording/labels';
 import type { RecorderState } from '@/services/recording/recorderState';
 import type { Recorder } from '@/services/recording/types';
@@ -58,6 +60,18 @@ export function useRecordAgain(): (songId: string | null, kind?: TakeKind) => Pr
     await recorder.record({ withTones: false, label: labelForSong(song, kind) });
     stack.navigate('Recorder', song ? { songId: song.id } : kind && { kind });
   };
+}
+
+/** The stopped take's outline. Null until it has been read. */
+export function useDraftPeaks(): string | null {
+  const journal = useJournal();
+  const whole = { startMs: 0, spanMs: useRecorderState('elapsedMs') };
+  const { data } = useQuery({
+    queryKey: ['draft peaks'],
+    queryFn: async ({ signal }) =>
+      readStretchPeaks(journal, await journal.recorder.joinedFile(), whole, signal),
+  });
+  return data ?? null;
 }
 
 /** Leaves the Recorder, for the saved take if one is given. */

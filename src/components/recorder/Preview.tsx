@@ -10,12 +10,13 @@ import { wholeTake } from '@/components/timeline/viewport';
 import { ProblemText } from '@/components/ui/field';
 import { useWidth } from '@/components/ui/useWidth';
 import { useDraftPlayback } from '@/context/playback';
-import { useRecorder, useRecorderState } from '@/context/recorder';
+import { useDraftPeaks, useRecorder, useRecorderState } from '@/context/recorder';
 
 /** Plays the take in hand, before Save or Discard. */
 export function Preview(): ReactNode {
   const playback = useDraftPlayback(useRecorder().joinedFile);
   const error = useStore(playback.state, (state) => state.error);
+  const peaks = useDraftPeaks();
   const marks = useRecorderState('marks');
   const view = wholeTake(useRecorderState('elapsedMs'));
   const timeline = useTimeline(playback, view);
@@ -25,7 +26,7 @@ export function Preview(): ReactNode {
     <View className="flex-row items-center gap-3">
       <PlayButton playback={playback} variant="secondary" />
       <View className="flex-1" onLayout={onLayout}>
-        <Track timeline={timeline} peaks={null} label="Position" height={44} view={view} width={width} />
+        <Track timeline={timeline} peaks={peaks} label="Position" height={44} view={view} width={width} />
         <MarkFlags marks={marks} view={view} width={width} />
       </View>
       <Clock timeline={timeline} />

@@ -13,6 +13,7 @@ import { useRecorder, useRecorderState } from '@/context/recorder';
 import type { TakeLabel } from '@/services/takes/label';
 import { warnAndCarryOn } from '@/utils/errors';
 import { formatClock } from '@/utils/format';
+import { OverlongMarks } from './MarkFields';
 import { Preview } from './Preview';
 import { RecorderAlert } from './RecorderAlerts';
 
@@ -89,6 +90,7 @@ export function SaveSheet({ kindFollowsSong, onExit }: Props): ReactNode {
         </View>
         <StarButton starred={star.value ?? false} onChange={star.onChange} />
       </View>
+      <OverlongMarks />
       <LabelFields control={control} kindFollowsSong={kindFollowsSong} />
       <AutoSave control={control} />
     </Overlay>

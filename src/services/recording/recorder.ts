@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { MAX_TAKE_MS, MIN_TAKE_MS } from '@/constants/limits';
 import type { CaptureProgress } from '@/device/microphone/types';
 import { canContinueTake, canStartTake } from '@/rules/space';
+import { markProblem, refuse } from '@/rules/validation';
 import type { ServiceDeps } from '@/services/deps';
 import { NO_LABEL, type TakeLabel } from '@/services/takes/label';
 import { localDayOf } from '@/utils/days';
@@ -146,7 +147,11 @@ export function createRecorder(deps: ServiceDeps, afterSave: (takeId: string) =>
     resume: () => during(['paused'], async () => ((await hasSpace()) ? startSegment() : undefined)),
     stop: () => stop(null),
     joinedFile,
-    save: (label) => during(['review'], () => save(label)),
+    save: (label) =>
+      during(['review'], () => {
+        for (const { text } of state.getState().marks) refuse(markProblem(text));
+        return save(label);
+      }),
     discard: () => during(['review'], () => session.discard().then(() => state.setState(IDLE))),
     leave: (label) => turns.runExclusive(() => leave(label)),
   };

@@ -65,8 +65,6 @@ test('a mark, the star and what was typed survive a kill on the sheet', async ()
   await press('Record');
   await sing(1_000);
   await press('Mark');
-  await type('Mark at 0:01', 'x'.repeat(201));
-  expectText(/A mark can have up to 200 characters/);
   await type('Mark at 0:01', 'Breath');
   await press('Stop');
   await type('Song', 'Blue Mo');
@@ -78,6 +76,22 @@ test('a mark, the star and what was typed survive a kill on the sheet', async ()
   const [take] = await allTakes(await launch());
   expect(take).toMatchObject({ title: 'Blue Mo', kind: 'cover', note: 'Tired', starred: true });
   expect(phone.database.rows('select takeId, text from marks')).toEqual([[take.id, 'Breath']]);
+});
+
+test('a mark’s text past its limit is kept in its field, and Save waits for it', async () => {
+  await press('Record');
+  await press('Record');
+  await sing(1_000);
+  await press('Mark');
+  await type('Mark at 0:01', 'x'.repeat(201));
+  expectText(/A mark can have up to 200 characters/);
+  await press('Stop');
+  await press('Save');
+  expect(screen.getByLabelText('Mark at 0:01')).toHaveDisplayValue('x'.repeat(201));
+
+  await type('Mark at 0:01', 'Breath');
+  await press('Save');
+  expect(phone.database.rows('select text from marks')).toEqual([['Breath']]);
 });
 
 test('a screen reader hears each change of the recorder', async () => {

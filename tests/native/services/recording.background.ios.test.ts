@@ -1,4 +1,7 @@
 /** On iOS a take records on behind another app. */
+import { planWarmUp } from '@/rules/warmUp';
+import { createWarmUpPlayback } from '@/services/playback/warmUpPlayback';
+
 import { hardware } from '../../doubles/audio/hardware';
 import { phone, tone } from '../../doubles/phone';
 import { finishTake, hzBySecond, launch, seconds, startTake } from '../../support/journal';
@@ -23,6 +26,17 @@ test('nothing is missing, and the other app’s backing track plays on', async (
   expect(state()).toMatchObject({ phase: 'recording', elapsedMs: 8_000 });
   expect([hardware.backingTrack, alerts()]).toEqual([true, [0, []]]);
   expect(hzBySecond(await finishTake(journal))).toEqual([220, 220, ...seconds(5, 330), 440]);
+});
+
+test('a warm-up’s tones sound on too', async () => {
+  await phone.foreground();
+  const tones = createWarmUpPlayback(journal, planWarmUp(journal.warmUps.choiceFor('arpeggio')));
+  tones.open();
+  tones.play();
+  await phone.sing(1_000);
+  await phone.background();
+  await phone.sing(2_000);
+  expect(phone.sounding()).toHaveLength(1);
 });
 
 test.each([

@@ -79,6 +79,7 @@ test('a mark, the star and what was typed survive a kill on the sheet', async ()
 });
 
 test('a mark’s text past its limit is kept in its field, and Save waits for it', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   await press('Record');
   await press('Record');
   await sing(1_000);

@@ -1,4 +1,5 @@
 /** On iOS a take records on behind another app. */
+import { EXERCISES } from '@/constants/exercises';
 import { planWarmUp } from '@/rules/warmUp';
 import { createWarmUpPlayback } from '@/services/playback/warmUpPlayback';
 
@@ -30,7 +31,8 @@ test('nothing is missing, and the other app’s backing track plays on', async (
 
 test('a warm-up’s tones sound on too', async () => {
   await phone.foreground();
-  const tones = createWarmUpPlayback(journal, planWarmUp(journal.warmUps.choiceFor('arpeggio')));
+  const plan = planWarmUp({ exercise: EXERCISES[0], startMidi: 72, topMidi: 84, bpm: 100 });
+  const tones = createWarmUpPlayback(journal, plan);
   tones.open();
   tones.play();
   await phone.sing(1_000);

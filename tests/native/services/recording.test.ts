@@ -209,6 +209,8 @@ describe('limits', () => {
       phone.setFreeBytes(0);
       await phone.sing(500);
       expect(state()).toMatchObject({ phase: 'review', cause: 'write-failed' });
+      await expect(recorder.save(NO_LABEL)).rejects.toThrow('full');
+      phone.setFreeBytes(1_000_000);
       expect((await finishTake(journal)).durationMs).toBe(2_500);
     });
   }

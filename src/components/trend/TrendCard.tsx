@@ -62,7 +62,7 @@ export const TrendCard = memo(function TrendCard({ takes }: { takes: MeasuredTak
       {series.length < 2 ? (
         <Text kind="caption">Fewer than two of these takes have a held note.</Text>
       ) : (
-        <View className="px-1">
+        <View className="gap-1 px-1.5 py-1">
           <TrendChart
             series={series}
             measure={measure}

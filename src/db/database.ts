@@ -2,8 +2,9 @@ import { Mutex } from 'async-mutex';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection } from '@/device/sqlite/types';
+import { warnAndCarryOn } from '@/utils/errors';
 import { migrate } from './migrate';
-import { deletesText, loadScrubber } from './scrub';
+import { askForPurge, dropsText, purgeIfDue, purgeIfQuick } from './purge';
 import { inTransaction } from './transaction';
 
 export type Sql = SqliteRemoteDatabase;
@@ -11,8 +12,10 @@ export type Sql = SqliteRemoteDatabase;
 /** There is one connection, so work takes turns: a read never sees half of a transaction. */
 export interface Database {
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
-  /** Runs `work` as one transaction. Text that it deletes is also wiped from the file. */
+  /** Runs `work` as one transaction. If that drops typed text, a small journal is purged at once. */
   write<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** Wipes the last copies of dropped text from the file. A big journal makes other work wait for this. */
+  purge(): Promise<void>;
   /** Writes the whole file afresh, with only what is in use. Slow for a big journal. */
   vacuum(): Promise<void>;
   /** Called after every commit, whichever tables it touched. */
@@ -28,10 +31,14 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await migrate(connection);
   const turns = new Mutex();
   const inTurn = <T>(work: () => Promise<T>): Promise<T> => turns.runExclusive(work).catch(throwCause);
-  const scrubber = await loadScrubber(connection, inTurn);
+  // An earlier launch may have been killed before its purge.
+  let mayNeedPurge = true;
   const sql = drizzle(async (text, params, method) => {
     const rows = await connection.query(text, params);
-    if (deletesText(text)) await scrubber.markDue();
+    if (dropsText(text)) {
+      mayNeedPurge = true;
+      await askForPurge(connection);
+    }
     return { rows: method === 'get' ? rows[0] : rows };
   });
   const listeners = new Set<() => void>();
@@ -41,9 +48,13 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     async write(work) {
       const result = await inTurn(() => inTransaction(connection, () => work(sql)));
       listeners.forEach((listener) => listener());
-      await scrubber.afterCommit();
+      if (mayNeedPurge) {
+        mayNeedPurge = false;
+        await inTurn(() => purgeIfQuick(connection)).catch(warnAndCarryOn('purging deleted text'));
+      }
       return result;
     },
+    purge: () => inTurn(() => purgeIfDue(connection)),
     vacuum: () => inTurn(() => connection.script('VACUUM')),
     onChange(listener) {
       listeners.add(listener);

@@ -2,7 +2,7 @@ import { inArray, sql } from 'drizzle-orm';
 import type { Sql } from './database';
 import { listOf } from './list';
 import { deletions, drafts, feedback, milestones, songs, takes, tallies, unreadableFiles } from './schema';
-import { dropEmptySongs } from './songs';
+import { dropIfEmpty } from './songs';
 
 export async function trashFiles(db: Sql, names: string[]): Promise<void> {
   await db.run(sql`insert or ignore into ${deletions} select * from ${listOf(names)}`);
@@ -26,8 +26,14 @@ export const filesOfTakes = (db: Sql, ids: string[]): Promise<string[]> =>
 /** Deletes takes with their analyses, their marks and any song left empty, and puts their files in the trash. */
 export async function deleteTakes(db: Sql, ids: string[]): Promise<void> {
   await trashFiles(db, await filesOfTakes(db, ids));
-  await db.delete(takes).where(inArray(takes.id, listOf(ids)));
-  await dropEmptySongs(db);
+  const gone = await db
+    .delete(takes)
+    .where(inArray(takes.id, listOf(ids)))
+    .returning({ songId: takes.songId });
+  await dropIfEmpty(
+    db,
+    gone.map(({ songId }) => songId),
+  );
 }
 
 /** Empties every table but the trash. */

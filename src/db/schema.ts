@@ -132,7 +132,7 @@ export const traceBlocks = sqliteTable(
 /** Facts that outlive the takes they came from, and must change in the same transaction as them. */
 export const tallies = sqliteTable('tallies', {
   name: text({
-    enum: ['takesSaved', 'freeAnalyses', 'unfinishedWipes', 'scrubsDue', 'vacuumsDue'],
+    enum: ['takesSaved', 'freeAnalyses', 'unfinishedWipes', 'purgesDue', 'vacuumsDue'],
   }).primaryKey(),
   count: integer().notNull(),
 });

@@ -9,31 +9,26 @@ type Row = string[];
 const forEach = (connection: SqlConnection, rows: unknown[], statement: string): Promise<unknown> =>
   connection.query(statement, [JSON.stringify(rows)]);
 
-/** Songs whose titles now count as the same become the oldest of them. A title with nothing to see is no song. */
+/** The first format took titles that now mean "no song". */
+function usableTitle(title: string): string {
+  if (isBlank(title)) return 'Untitled';
+  return sameTextKey(title) === sameTextKey(UNLABELED) ? `${title} (song)` : title;
+}
+
+/** Songs whose titles now count as the same all stay. The oldest gets the key, and the others one that no title has. */
 async function rekeySongs(connection: SqlConnection): Promise<void> {
-  const kept = new Map<string, Row>();
-  const merged: [string, string | null][] = [];
-  for (const [id, old] of (await connection.query(
-    'SELECT id, title FROM songs WHERE id IN (SELECT songId FROM takes) ORDER BY createdAt',
-    [],
-  )) as Row[]) {
-    const title = sameTextKey(old) === sameTextKey(UNLABELED) ? `${old} (song)` : old;
-    const key = sameTextKey(title);
-    if (isBlank(title) || kept.has(key)) merged.push([id, kept.get(key)?.[0] ?? null]);
-    else kept.set(key, [id, title, key, searchKey(title)]);
+  const songs = (await connection.query('SELECT id, title FROM songs ORDER BY createdAt', [])) as Row[];
+  const byKey = new Map<string, Row>();
+  for (const [id, old] of songs) {
+    const title = usableTitle(old);
+    const key = byKey.has(sameTextKey(title)) ? ` ${id}` : sameTextKey(title);
+    byKey.set(key, [id, title, key, searchKey(title)]);
   }
-  await forEach(
-    connection,
-    merged,
-    'UPDATE takes SET songId = value ->> 1 FROM json_each(?) WHERE songId = value ->> 0',
-  );
   // A new key may be another song's old one, so the old ones go first.
-  await connection.script(`
-    DELETE FROM songs WHERE NOT EXISTS (SELECT 1 FROM takes WHERE songId = songs.id);
-    UPDATE songs SET titleKey = ' ' || id`);
+  await connection.script("UPDATE songs SET titleKey = ' ' || id");
   await forEach(
     connection,
-    [...kept.values()],
+    [...byKey.values()],
     `UPDATE songs SET title = value ->> 1, titleKey = value ->> 2, titleSearch = value ->> 3
      FROM json_each(?) WHERE songs.id = value ->> 0`,
   );

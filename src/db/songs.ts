@@ -1,7 +1,8 @@
-import { and, count, desc, eq, isNull, max, notExists, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, max, ne, notExists, or, sql } from 'drizzle-orm';
 import type { TakeKind } from '@/constants/vocabulary';
 import { sameTextKey, searchKey, tidyLine, tidyParagraphs } from '@/utils/text';
 import type { Sql } from './database';
+import { listOf } from './list';
 import { songs, takes } from './schema';
 import { takeMatches, type TakeSearch, titleMatches } from './search';
 
@@ -46,19 +47,26 @@ const titleColumns = (title: string) => ({
 export const findSong = (db: Sql, id: string): Promise<Song | undefined> =>
   db.select(SONG).from(songs).where(eq(songs.id, id)).get();
 
-export const findSongByTitle = (db: Sql, title: string): Promise<Song | undefined> =>
-  db
+/** The very same spelling comes first, because an older journal may hold two songs that now count as one. */
+export function findSongByTitle(db: Sql, title: string): Promise<Song | undefined> {
+  const exact = eq(songs.title, tidyLine(title));
+  return db
     .select(SONG)
     .from(songs)
-    .where(eq(songs.titleKey, sameTextKey(title)))
+    .where(or(exact, eq(songs.titleKey, sameTextKey(title))))
+    .orderBy(desc(exact))
     .get();
+}
 
 export async function insertSong(db: Sql, { id, title }: SongTitle): Promise<void> {
   await db.insert(songs).values({ id, ...titleColumns(title), createdAt: new Date().toISOString() });
 }
 
 export async function retitleSong(db: Sql, { id, title }: SongTitle): Promise<void> {
-  await db.update(songs).set(titleColumns(title)).where(eq(songs.id, id));
+  await db
+    .update(songs)
+    .set(titleColumns(title))
+    .where(and(eq(songs.id, id), ne(songs.title, tidyLine(title))));
 }
 
 export async function setLyrics(db: Sql, id: string, lyrics: string): Promise<void> {
@@ -72,14 +80,10 @@ export async function deleteSong(db: Sql, id: string): Promise<void> {
   await db.delete(songs).where(eq(songs.id, id));
 }
 
-/** A song lasts while it has takes or lyrics. */
-export async function dropEmptySongs(db: Sql): Promise<void> {
+/** Deletes those of the songs that are left with neither takes nor lyrics. */
+export async function dropIfEmpty(db: Sql, ids: (string | null)[]): Promise<void> {
   const unsung = notExists(db.select({ id: takes.id }).from(takes).where(eq(takes.songId, songs.id)));
-  const empty = await db
-    .select(TITLE)
-    .from(songs)
-    .where(and(unsung, eq(songs.lyrics, '')));
-  for (const { id } of empty) await deleteSong(db, id);
+  await db.delete(songs).where(and(inArray(songs.id, listOf(ids)), unsung, eq(songs.lyrics, '')));
 }
 
 /** The songs whose title or takes match, then the unlabeled takes if any do. */

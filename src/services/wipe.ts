@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { deleteAllRows, trashFiles } from '@/db/deletions';
 import { clearTally, raiseTally, readTally, type Tally } from '@/db/tallies';
+import { warnAndCarryOn } from '@/utils/errors';
 import { countOf } from '@/utils/format';
 import type { ServiceDeps } from './deps';
 import { emptyTrash, writeDeletion } from './takes/trash';
@@ -20,6 +21,8 @@ export interface Wipe {
 export function createWipe(deps: ServiceDeps, stores: { reset(): Promise<void> }[]): Wipe {
   const { db, device, notices } = deps;
   const turns = new Mutex();
+  // Nobody is waiting for the database then.
+  device.system.onBackground(() => void db.purge().catch(warnAndCarryOn('purging deleted text')));
 
   async function ifDue(tally: Tally, step: () => Promise<void>): Promise<void> {
     if (!(await db.read((sql) => readTally(sql, tally)))) return;

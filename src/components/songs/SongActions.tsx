@@ -17,7 +17,7 @@ function deleteQuestion(
 ): Pick<Question, 'text' | 'choices'> {
   if (takeCount === 0)
     return {
-      text: 'Its lyrics will be gone for good.',
+      text: `It has no takes.${lyrics && ' Its lyrics will be gone for good.'}`,
       choices: [{ label: 'Delete', act: () => remove('keep') }],
     };
   return {

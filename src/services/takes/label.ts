@@ -1,6 +1,6 @@
 import type { Sql } from '@/db/database';
 import type { TakeLabel } from '@/db/schema';
-import { dropEmptySongs, findSongByTitle, insertSong, retitleSong } from '@/db/songs';
+import { dropIfEmpty, findSongByTitle, insertSong, retitleSong } from '@/db/songs';
 import { findTake, relabelTake, type StoredLabel } from '@/db/takes';
 import { namesNoSong, noteProblem, optionalTitleProblem, refuse } from '@/rules/validation';
 
@@ -31,6 +31,6 @@ export async function relabel(
   if (!take) return;
   const stored = await storedLabel(sql, label, newId);
   await relabelTake(sql, take, stored);
-  if (stored.songId !== take.songId) await dropEmptySongs(sql);
+  if (stored.songId !== take.songId) await dropIfEmpty(sql, [take.songId]);
   else if (take.songId) await retitleSong(sql, { id: take.songId, title: label.title });
 }

@@ -36,7 +36,7 @@ export function createSongs({ db }: ServiceDeps): Songs {
       db.write(async (sql) => {
         refuse(lyricsProblem(lyrics));
         await songs.setLyrics(sql, id, lyrics);
-        await songs.dropEmptySongs(sql);
+        await songs.dropIfEmpty(sql, [id]);
       }),
   };
 }

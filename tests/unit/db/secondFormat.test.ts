@@ -3,6 +3,7 @@ import { openDatabase } from '@/db/database';
 import { migrate } from '@/db/migrate';
 import { countTakesBySong, findSongByTitle } from '@/db/songs';
 import { pageOfTakes } from '@/db/takes';
+import { NO_LABEL, relabel } from '@/services/takes/label';
 
 import { memorySql } from '../../support/memorySql';
 
@@ -34,19 +35,31 @@ async function firstFormat() {
   return openDatabase(connection);
 }
 
-test('songs that now count as one are joined, and no take is lost', async () => {
+test('every song and take stays, also those whose titles now count as one or as none', async () => {
   const db = await firstFormat();
   const takes = await db.read((sql) => pageOfTakes(sql, {}, 99));
   expect(takes.reverse().map(({ title, number }) => [title, number])).toEqual([
     ['İstanbul', 1],
     ['İstanbul', 2],
-    ['İstanbul', 3],
+    ['istanbul', 1],
     ['Kır', 1],
     ['Don’t Stop', 1],
     ['Unlabeled (song)', 1],
-    [null, 1],
+    ['Untitled', 1],
   ]);
-  expect(await db.read((sql) => countTakesBySong(sql, {}))).toHaveLength(5);
+  expect(await db.read((sql) => countTakesBySong(sql, {}))).toHaveLength(SONGS.length);
+});
+
+test('an edit leaves a take in its own song, and a move drops only the song that it empties', async () => {
+  const db = await firstFormat();
+  const titlesAfterTyping = (title: string) =>
+    db.write(async (sql) => {
+      await relabel(sql, '2', { ...NO_LABEL, title }, () => 'new');
+      return (await countTakesBySong(sql, {})).map((song) => song.title);
+    });
+  const all = await titlesAfterTyping('istanbul');
+  expect(all).toHaveLength(SONGS.length);
+  expect(await titlesAfterTyping('İstanbul')).toEqual(all.filter((title) => title !== 'istanbul'));
 });
 
 test('old titles and notes are found by today’s rules', async () => {

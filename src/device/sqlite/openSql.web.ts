@@ -9,15 +9,27 @@ const RETRY_MS = 50;
 
 let claim: Promise<void> | undefined;
 
-/** Takes a lock that this tab keeps until it closes. It guards the recordings as well as the database. */
-function claimJournal(): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const hold = (): Promise<never> => new Promise(() => resolve());
-    navigator.locks.request('journal', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, hold).catch(() => {
-      claim = undefined;
-      reject(new Error('Your journal is open in another tab. Close that tab, then try again.'));
-    });
+const pause = (): Promise<void> => new Promise((resume) => setTimeout(resume, RETRY_MS));
+
+/** Whether this tab got the lock, which it then keeps until it closes. */
+const tryLock = (): Promise<boolean> =>
+  new Promise((resolve, reject) => {
+    navigator.locks
+      .request('journal', { ifAvailable: true }, (lock) => {
+        resolve(lock !== null);
+        return lock && new Promise(() => {});
+      })
+      .catch(reject);
   });
+
+/** The lock guards the recordings as well as the database. Tries are counted, since a busy page runs a clock down. */
+async function claimJournal(): Promise<void> {
+  for (let tries = 0; tries < LOCK_WAIT_MS / RETRY_MS; tries++) {
+    if (await tryLock()) return;
+    await pause();
+  }
+  claim = undefined;
+  throw new Error('Your journal is open in another tab. Close that tab, then try again.');
 }
 
 export async function openSql(): Promise<SqlConnection> {
@@ -33,7 +45,7 @@ export async function openSql(): Promise<SqlConnection> {
           cause,
         });
       }
-      await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+      await pause();
     }
   }
 }

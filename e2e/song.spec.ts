@@ -56,7 +56,7 @@ test('a search and the star filter show what they found, by date and inside a so
 test('a song keeps its lyrics while its takes are selected and deleted', async ({ page }) => {
   await singAria(page);
   await openSong(page, 'Aria');
-  await button(page, /^Add lyrics/).click();
+  await button(page, 'Add lyrics').click();
   await field(page, 'Lyrics').fill('x'.repeat(10_001));
   await button(page, 'Save').click();
   await expect(dialog(page)).toContainText('These have 10001.');
@@ -80,6 +80,7 @@ test('a song keeps its lyrics while its takes are selected and deleted', async (
   await expect(dialog(page)).toContainText('1 of them is starred. This frees 129 KB');
   await button(dialog(page), 'Delete').click();
   await expect(text(page, 'There are no takes here.')).toBeVisible();
-  await expect(text(page, 'Caro mio ben…')).toBeVisible();
+  await button(page, 'Lyrics').click();
+  await expect(field(page, 'Lyrics')).toHaveValue('Caro mio ben\ncredimi almen');
   await expect(async () => expect(await storedAudio(page)).toEqual([])).toPass();
 });

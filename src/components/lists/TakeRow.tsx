@@ -20,43 +20,54 @@ function Badge({ label, icon, solid }: { label: string; icon: Glyph; solid?: boo
   );
 }
 
-/** What tells one attempt from the next. */
-function NumberAndBadges({ take }: { take: Take }): ReactNode {
+function Badges({ take, children }: { take: Take; children: ReactNode }): ReactNode {
   return (
     <View className="min-h-6 flex-row items-center gap-1.5">
       {take.analysisStatus === 'done' && <Badge label="Analyzed" icon={Chart} />}
       {take.starred && <Badge label="Starred" icon={Star} solid />}
-      <Text kind="label" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE} className="text-sm">
-        {takeName(take)}
-      </Text>
+      {children}
     </View>
   );
 }
 
 interface Props {
   take: Take;
-  /** Its song's, unless given. */
-  title?: string;
+  /** In a list of one song's takes, the row leads with its number rather than its song. */
+  inSong?: boolean;
   /** The part of its date that the list doesn't already show. */
-  when?: string;
+  when: string;
   /** The search that found it. The row shows the part of its note or mark that matches. */
   query?: string;
   className?: string;
 }
 
-export const TakeRow = memo(function TakeRow({ take, title, when, query = '', className }: Props): ReactNode {
+export const TakeRow = memo(function TakeRow({
+  take,
+  inSong,
+  when,
+  query = '',
+  className,
+}: Props): ReactNode {
   const stack = useStack();
   return (
     <RowCard
-      title={title ?? take.title ?? UNLABELED}
-      detail={[when, formatClock(take.durationMs), TAKE_KINDS[take.kind]].filter(Boolean).join(' · ')}
+      title={inSong ? takeName(take) : (take.title ?? UNLABELED)}
+      detail={[when, formatClock(take.durationMs), TAKE_KINDS[take.kind]].join(' · ')}
       extra={excerptOf([take.note, take.foundMark ?? ''], query) ?? take.note}
       leading={
         <View className="h-14 w-14 items-center justify-center rounded-md bg-secondary">
           <Waveform peaks={take.peaks} width={41} height={30} />
         </View>
       }
-      aside={<NumberAndBadges take={take} />}
+      aside={
+        <Badges take={take}>
+          {!inSong && (
+            <Text kind="label" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE} className="text-sm">
+              {takeName(take)}
+            </Text>
+          )}
+        </Badges>
+      }
       className={className}
       onPress={() => stack.navigate('Take', { takeId: take.id })}
     />

@@ -25,7 +25,7 @@ export function SelectableTake({ take, query, selected, onToggle }: Props): Reac
       >
         <Checkmark on={selected} />
       </Touchable>
-      <TakeRow take={take} title={formatTime(take.recordedAt)} query={query} className="flex-1" />
+      <TakeRow take={take} inSong when={formatTime(take.recordedAt)} query={query} className="flex-1" />
     </View>
   );
 }

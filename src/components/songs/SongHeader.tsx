@@ -7,7 +7,7 @@ import { Heading, Text } from '@/components/ui/text';
 import { UNLABELED } from '@/constants/vocabulary';
 import type { TakeSearch } from '@/db/search';
 import type { Song } from '@/db/songs';
-import { LyricsCard } from './LyricsCard';
+import { LyricsButton } from './LyricsButton';
 
 interface Props {
   /** Null for the unlabeled takes. */
@@ -16,17 +16,17 @@ interface Props {
   onSearch(search: TakeSearch): void;
 }
 
-/** What stands above a song's takes. A search leaves out the lyrics and the chart, to keep its matches in sight. */
+/** What stands above a song's takes. A search leaves out the chart, to keep its matches in sight. */
 export function SongHeader({ song, search: { query, starredOnly = false }, onSearch }: Props): ReactNode {
   return (
     <View className="gap-3">
-      <Heading kind="title">{song?.title ?? UNLABELED}</Heading>
-      {song && !query && (
-        <>
-          <LyricsCard song={song} />
-          <SongTrend songId={song.id} />
-        </>
-      )}
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Heading kind="title" className="shrink">
+          {song?.title ?? UNLABELED}
+        </Heading>
+        {song && <LyricsButton song={song} />}
+      </View>
+      {song && !query && <SongTrend songId={song.id} />}
       <View className="flex-row items-center gap-3">
         <Text kind="caption" className="flex-1">
           Select two takes to hear them side by side.

@@ -47,7 +47,7 @@ test('a song goes with its last take unless it has lyrics, and then with those',
   expect(countRows('songs')).toBe(0);
 });
 
-/** Adds takes without audio. Take "0" has a secret note, and a stray copy such as a row that moved can leave. */
+/** Adds takes without audio. Take "0" has a secret note, and another page a stray copy of it. */
 async function addTakes(count: number) {
   const take = {
     songId: null,
@@ -61,8 +61,9 @@ async function addTakes(count: number) {
       await insertTake(sql, { ...take, id: `${i}`, filePath: `${i}.wav`, note: i ? '' : 'Secret' });
   });
   phone.database.rows('update takes set peaks = ?', ['p'.repeat(320)]);
+  phone.database.rows("update takes set note = 'Secret' where id = '15'");
   phone.database.rows('PRAGMA secure_delete = OFF');
-  phone.database.rows("update takes set peaks = 'p' where id = '0'");
+  phone.database.rows("update takes set note = '', peaks = 'p' where id = '15'");
   phone.database.rows('PRAGMA secure_delete = ON');
 }
 

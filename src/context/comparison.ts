@@ -6,6 +6,7 @@ import type { Take } from '@/db/takes';
 import { type Comparison, createComparison } from '@/services/compare/comparison';
 import { countWhenHeard } from '@/services/compare/firstCompare';
 import { type LinedUp, lineUp } from '@/services/compare/lineUp';
+import { runPaced } from '@/utils/pacer';
 import { useSavedAnalysis } from './analysis';
 import { useJournal } from './journal';
 import { useTakePlayback } from './playback';
@@ -39,7 +40,7 @@ export function useLineUp([a, b]: Pair<Take>): LiningUp {
   const [ofA, ofB] = [first, second].map(({ analysis, updating }) => (updating ? undefined : analysis));
   const query = useQuery({
     queryKey: ['lineUp', a.id, b.id],
-    queryFn: ofA && ofB ? ({ signal }) => lineUp([ofA, ofB], signal) : skipToken,
+    queryFn: ofA && ofB ? ({ signal }) => runPaced(lineUp(ofA, ofB), signal) : skipToken,
   });
   return { linedUp: query.data, query: [first.query, second.query].find(({ error }) => error) ?? query };
 }

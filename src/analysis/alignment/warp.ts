@@ -1,8 +1,6 @@
 import { frameAt } from '@/analysis/framing';
 import type { Steps } from '@/analysis/steps';
-import type { Traces } from '@/analysis/types';
-import type { Alignment } from './align';
-import { otherSide, type Pair, type Side } from './timeMap';
+import { otherSide, type Pair, type Path, type Side } from './timeMap';
 
 /** A stretch this much longer in one take, and more than twice as long, is one that the other leaves out. */
 const LEFT_OUT_FRAMES = 200;
@@ -10,16 +8,11 @@ const LEFT_OUT_FRAMES = 200;
 const MARGIN_FRAMES = 50;
 const STRETCHES_PER_STEP = 64;
 
-/** The other take's pitch at each frame of take `onto`, moved into its key. NaN where the other has none. */
-export function* warpPitch(
-  { path, semitones }: Alignment,
-  traces: Pair<Traces>,
-  onto: Side,
-): Steps<Float32Array> {
+/** The other take's pitch at each frame of take `onto`. NaN where the other has none. */
+export function* warpPitch(path: Path, pitches: Pair<Float32Array>, onto: Side): Steps<Float32Array> {
   const from = otherSide(onto);
-  const source = traces[from].midi;
-  const shift = onto === 0 ? -semitones : semitones;
-  const warped = new Float32Array(traces[onto].midi.length).fill(NaN);
+  const source = pitches[from];
+  const warped = new Float32Array(pitches[onto].length).fill(NaN);
 
   function cornerAt(index: number, side: Side): number {
     if (index < 0) return frameAt(path[0][side]) - MARGIN_FRAMES;
@@ -34,7 +27,7 @@ export function* warpPitch(
     const sourceCount = cornerAt(index, from) - sourceFirst;
     if (Math.abs(count - sourceCount) > Math.max(LEFT_OUT_FRAMES, Math.min(count, sourceCount))) return;
     for (let i = 0; i < count; i++)
-      warped[first + i] = source[sourceFirst + ((((i + 0.5) * sourceCount) / count) | 0)] + shift;
+      warped[first + i] = source[sourceFirst + ((((i + 0.5) * sourceCount) / count) | 0)];
   }
 
   for (let index = 0; index <= path.length; index++) {

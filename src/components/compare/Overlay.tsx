@@ -16,7 +16,7 @@ import { PairReadout } from './PairReadout';
 import { PhraseControls } from './PhraseControls';
 import { useLayers } from './useLayers';
 import { useTimelines } from './useTimelines';
-import { describeKeyChange, SIDE_NAMES } from './wording';
+import { describeKeyChange } from './wording';
 
 /** Leaves the readout and the phrases in view on a small phone. */
 const SHARE_OF_WINDOW = 0.27;
@@ -52,12 +52,12 @@ export function Overlay({ takes, comparison, linedUp }: Props): ReactNode {
       <View className="flex-row items-center">
         <View className="flex-1">
           <Text kind="label">{describeKeyChange(linedUp.semitones)}</Text>
-          {linedUp.semitones !== 0 && <Text kind="caption">{`Both drawn in ${SIDE_NAMES[side]}’s key`}</Text>}
+          {linedUp.semitones !== 0 && <Text kind="caption">Drawn in A’s key</Text>}
         </View>
         <ZoomButtons timeline={timeline} />
       </View>
       <View style={{ height: height + TIME_AXIS_HEIGHT }}>
-        {layers && <OverlayChart key={side} {...{ linedUp, side, timeline, layers, height, onTap }} />}
+        {layers && <OverlayChart {...{ linedUp, side, timeline, layers, height, onTap }} />}
       </View>
       <PairReadout linedUp={linedUp} side={side} playback={timeline.playback} />
       <PhraseControls comparison={comparison} phrases={linedUp.phrases} onPlay={playPair} />

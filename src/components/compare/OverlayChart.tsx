@@ -1,9 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { otherSide, type Side } from '@/analysis';
-import { sungPitches } from '@/components/charts/geometry/axes';
 import { ribbonPath } from '@/components/charts/geometry/paths';
-import { extremesOf } from '@/components/charts/geometry/pyramid';
 import { PitchPlot } from '@/components/charts/PitchPlot';
 import { Shading } from '@/components/charts/Shading';
 import { TracePath } from '@/components/charts/TracePath';
@@ -15,9 +13,12 @@ import { STROKES } from './strokes';
 import type { Layers } from './useLayers';
 import { SIDE_NAMES } from './wording';
 
+/** A creak or a thump this far under both ranges may fall off the chart. */
+const STRAY_SEMITONES = 7;
+
 interface Props {
   linedUp: LinedUp;
-  /** The take in front. The times and the note names are its own. */
+  /** The take in front. The times are its own, and the note names are always A's. */
   side: Side;
   timeline: Timeline;
   layers: Layers;
@@ -28,7 +29,8 @@ interface Props {
 /** Both takes' pitch traces, over the phrases that they share. */
 export function OverlayChart({ linedUp, side, layers, ...plot }: Props): ReactNode {
   const palette = usePalette();
-  const analysis = linedUp.analyses[side];
+  const [ofA, ofB] = linedUp.analyses;
+  const lowestMidi = Math.min(ofA.summary.lowMidi, ofB.summary.lowMidi - linedUp.semitones);
   const phrases = useMemo(() => linedUp.phrases.map((pair) => pair[side]), [linedUp, side]);
   const stretch = useStore(plot.timeline.playback.state, ({ loop, passage }) => loop ?? passage);
   return (
@@ -36,8 +38,8 @@ export function OverlayChart({ linedUp, side, layers, ...plot }: Props): ReactNo
       {...plot}
       summary={`Pitch traces: ${SIDE_NAMES[side]} in front of ${SIDE_NAMES[otherSide(side)]}, lined up over ${countOf(phrases.length, 'phrase')}`}
       pitches={[layers.front, layers.behind]}
-      floorMidi={sungPitches(extremesOf(layers.front), analysis).low - 3}
-      spelling={analysis.spelling}
+      floorMidi={lowestMidi - STRAY_SEMITONES}
+      spelling={ofA.spelling}
     >
       {(canvas, axis) => (
         <>

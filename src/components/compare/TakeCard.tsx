@@ -22,12 +22,17 @@ interface Props {
   comparison: Comparison;
 }
 
-/** One take's player. The one that a swap would start from has the strong border. */
-export function TakeCard({ take, side, comparison }: Props): ReactNode {
+/** The take that a swap would start from has the strong border. A swap draws only this again, not its contents. */
+function Frame({ side, comparison, children }: Omit<Props, 'take'> & { children: ReactNode }): ReactNode {
   const inFront = useStore(comparison.state, (state) => state.side === side);
+  return <Card className={classes('gap-2 py-3', inFront && 'border-primary')}>{children}</Card>;
+}
+
+/** One take's player, under its date, number, star and note. */
+export function TakeCard({ take, side, comparison }: Props): ReactNode {
   const name = SIDE_NAMES[side];
   return (
-    <Card className={classes('gap-2 py-3', inFront && 'border-primary')}>
+    <Frame side={side} comparison={comparison}>
       <View className="flex-row items-center gap-3">
         <Tag label={name} />
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
@@ -49,6 +54,6 @@ export function TakeCard({ take, side, comparison }: Props): ReactNode {
       ) : null}
       <Scrubber take={take} playback={comparison.sides[side]} label={`Position ${name}`} height={56} />
       <Transport playback={comparison.sides[side]} name={name} />
-    </Card>
+    </Frame>
   );
 }

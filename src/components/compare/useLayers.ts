@@ -9,10 +9,10 @@ export interface Layers {
   behind: Pyramid;
 }
 
-function* layersOf({ analyses, otherPitches }: LinedUp): Generator<void, Layers[]> {
+function* layersOf({ pitches, otherPitches }: LinedUp): Generator<void, Layers[]> {
   const layers: Layers[] = [];
   for (const side of [0, 1]) {
-    const front = buildPyramid(analyses[side].traces.midi);
+    const front = buildPyramid(pitches[side]);
     yield;
     layers.push({ front, behind: buildPyramid(otherPitches[side]) });
     yield;

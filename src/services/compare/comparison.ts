@@ -3,21 +3,8 @@ import { otherSide, type Pair, type Path, type Side, type Span } from '@/analysi
 import { isWithin } from '@/rules/listening';
 import type { Playback } from '@/services/playback/playback';
 import type { PlaybackState } from '@/services/playback/playbackState';
+import { type CompareMode, type ComparisonState, OPENING } from './comparisonState';
 import { type Correspondence, loopAcross, swapTarget, syncStarts } from './places';
-
-export type CompareMode = 'single' | 'sync';
-
-interface ComparisonState {
-  mode: CompareMode;
-  /** The take that is sounding, or was last played or moved. A swap starts from it. */
-  side: Side;
-  /** Known once both takes are analyzed and line up. */
-  path: Path | null;
-  /** Off, the path is set aside. */
-  byNote: boolean;
-  /** A pair of phrases starts over when B's has ended. */
-  loopsPair: boolean;
-}
 
 export interface Comparison {
   state: StoreApi<ComparisonState>;
@@ -27,24 +14,19 @@ export interface Comparison {
   setMode(mode: CompareMode): void;
   set(settings: Partial<Pick<ComparisonState, 'path' | 'byNote' | 'loopsPair'>>): void;
   /** Moves the other take to the same place, and hands the playing over to it. */
-  swap(): void;
+  swap(): Promise<void>;
   /** Plays a phrase from A and then from B. Resolves to false if that is cut short. */
   playPair(phrases: Pair<Span>): Promise<boolean>;
 }
 
 export function createComparison(players: Pair<Playback>, durationsMs: Pair<number>): Comparison {
-  const state = createStore<ComparisonState>(() => ({
-    mode: 'single',
-    side: 0,
-    path: null,
-    byNote: true,
-    loopsPair: false,
-  }));
-  /** What carries on after a wait. Any other command replaces it. */
-  let plan: { starts?: Pair<number>; phrases?: Pair<Span> } = {};
+  const state = createStore(() => OPENING);
+  /** What is to happen after a wait. Any other command replaces it. */
+  let plan: { plays?: boolean; phrases?: Pair<Span> } = {};
 
   const stateOf = (side: Side): PlaybackState => players[side].state.getState();
   const isSync = (): boolean => state.getState().mode === 'sync';
+  const isPlaying = (): boolean => plan.plays || stateOf(0).playing || stateOf(1).playing;
 
   function correspondence(): Correspondence {
     const { path, byNote } = state.getState();
@@ -74,15 +56,21 @@ export function createComparison(players: Pair<Playback>, durationsMs: Pair<numb
     return players[side].seek(loop && !isWithin(loop, tMs) ? loop.startMs : tMs);
   }
 
+  /** Resolves to false if another command came during the seeks. */
+  async function awaitSeeks(seeks: Promise<void>[], plays: boolean): Promise<boolean> {
+    const own = (plan = { plays });
+    await Promise.all(seeks);
+    own.plays = false;
+    return plan === own;
+  }
+
   /** The players share no clock, so both are put in place before either starts. */
   async function startBoth(side: Side, tMs: number): Promise<void> {
     turnTo(side);
-    const starts = syncStarts(correspondence(), side, tMs);
-    plan = { starts };
+    const starts = syncStarts(correspondence(), side, Math.max(0, tMs));
     const both = [side, otherSide(side)];
-    await Promise.all(both.map((each) => seekInLoop(each, starts[each])));
-    if (plan.starts !== starts) return;
-    plan = {};
+    const seeks = both.map((each) => seekInLoop(each, starts[each]));
+    if (!(await awaitSeeks(seeks, true))) return;
     for (const each of both) if (stateOf(each).positionMs < durationsMs[each]) players[each].play();
   }
 
@@ -93,6 +81,19 @@ export function createComparison(players: Pair<Playback>, durationsMs: Pair<numb
     const completed = await players[side].playPassage({ ...phrases[side], startMs });
     const goesOn = completed && (side === 0 || state.getState().loopsPair);
     return goesOn ? takeTurn(phrases, otherSide(side)) : completed;
+  }
+
+  async function swap(): Promise<void> {
+    const { side } = state.getState();
+    const other = otherSide(side);
+    const targetMs = swapTarget(correspondence(), side, players[side].exactPositionMs());
+    if (stateOf(side).passage && plan.phrases) return void takeTurn(plan.phrases, other, targetMs);
+    const plays = isPlaying();
+    pause();
+    if (!(await awaitSeeks([seekInLoop(other, targetMs)], plays))) return;
+    // The sound comes first, since a change of side draws the whole chart again.
+    if (plays) players[other].play();
+    state.setState({ side: other });
   }
 
   const sideOf = (side: Side): Playback => ({
@@ -107,9 +108,8 @@ export function createComparison(players: Pair<Playback>, durationsMs: Pair<numb
     seek(tMs) {
       const { loop } = stateOf(side);
       if (loop && !isWithin(loop, tMs)) setLoop(side, null);
-      const otherPlays = stateOf(otherSide(side)).playing;
-      if (plan.starts || (isSync() && (otherPlays || stateOf(side).playing))) return startBoth(side, tMs);
-      if (!otherPlays) state.setState({ side });
+      if (isSync() && isPlaying()) return startBoth(side, tMs);
+      if (!isPlaying()) state.setState({ side });
       return players[side].seek(tMs);
     },
     setLoop: (loop) => setLoop(side, loop),
@@ -136,17 +136,7 @@ export function createComparison(players: Pair<Playback>, durationsMs: Pair<numb
       state.setState({ mode });
     },
     set: state.setState,
-    swap() {
-      const { side } = state.getState();
-      const other = otherSide(side);
-      const { playing, passage } = stateOf(side);
-      const targetMs = swapTarget(correspondence(), side, players[side].exactPositionMs());
-      if (passage && plan.phrases) return void takeTurn(plan.phrases, other, targetMs);
-      const playsOn = playing || plan.starts;
-      turnTo(other);
-      void seekInLoop(other, targetMs);
-      if (playsOn) players[other].play();
-    },
+    swap,
     playPair(phrases) {
       setLoop(0, null);
       return takeTurn(phrases, 0);

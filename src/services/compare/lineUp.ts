@@ -1,23 +1,26 @@
 import { align, type Alignment, type Pair, type VoiceAnalysis, warpPitch } from '@/analysis';
 import type { SavedAnalysis } from '@/services/studio/savedAnalysis';
-import { runPaced } from '@/utils/pacer';
 
 /** Two analyzed takes of one melody. */
 export interface LinedUp<Analysis = SavedAnalysis> extends Alignment {
   analyses: Pair<Analysis>;
-  /** For each take, the other's pitch at its frames and in its key. */
+  /** Each take's pitch trace, in A's key. */
+  pitches: Pair<Float32Array>;
+  /** For each take, the other's pitch at its frames. */
   otherPitches: Pair<Float32Array>;
 }
 
-/** Null when the takes aren't the same melody. It doesn't block the JS thread, and rejects once `signal` is aborted. */
-export async function lineUp<Analysis extends Omit<VoiceAnalysis, 'summary'>>(
-  analyses: Pair<Analysis>,
-  signal?: AbortSignal,
-): Promise<LinedUp<Analysis> | null> {
-  const [a, b] = analyses;
-  const alignment = await runPaced(align(a, b), signal);
+/** Steps for `runPaced`. Null means that the takes aren't the same melody. */
+export function* lineUp<Analysis extends Omit<VoiceAnalysis, 'summary'>>(
+  a: Analysis,
+  b: Analysis,
+): Generator<void, LinedUp<Analysis> | null, void> {
+  const alignment = yield* align(a, b);
   if (!alignment) return null;
-  const ontoA = await runPaced(warpPitch(alignment, [a.traces, b.traces], 0), signal);
-  const ontoB = await runPaced(warpPitch(alignment, [a.traces, b.traces], 1), signal);
-  return { ...alignment, analyses, otherPitches: [ontoA, ontoB] };
+  yield;
+  const { path, semitones } = alignment;
+  const pitches: Pair<Float32Array> = [a.traces.midi, b.traces.midi.map((midi) => midi - semitones)];
+  const ontoA = yield* warpPitch(path, pitches, 0);
+  const ontoB = yield* warpPitch(path, pitches, 1);
+  return { ...alignment, analyses: [a, b], pitches, otherPitches: [ontoA, ontoB] };
 }

@@ -16,11 +16,6 @@ async function play(side, ms: number) {
   await phone.wait(ms);
 }
 
-async function swap() {
-  comparison.swap();
-  await phone.flush();
-}
-
 /** A is 4 s long and B is 8 s. */
 beforeEach(async () => {
   phone.setSampleRate(8_000);
@@ -38,16 +33,16 @@ test('one plays at a time', async () => {
 
 test('the swap goes to the same fraction of the other take, and keeps playing', async () => {
   await play(a, 1_000);
-  await swap();
+  await comparison.swap();
   await phone.wait(2_000);
   expect(heard()).toEqual([null, 4_000]);
-  await swap();
+  await comparison.swap();
   expect(heard()).toEqual([2_000, null]);
 });
 
 test('a swap while paused moves without playing', async () => {
   await b.seek(6_000);
-  await swap();
+  await comparison.swap();
   expect([heard(), a.state.getState().positionMs]).toEqual([[null, null], 3_000]);
 });
 
@@ -55,7 +50,7 @@ test('the speed and the loop go along with a swap, and leaving the loop ends it 
   a.setSpeed(0.5);
   a.setLoop({ startMs: 1_000, endMs: 2_000 });
   await play(a, 1_000);
-  await swap();
+  await comparison.swap();
   expect(heard()).toEqual([null, 3_000]);
   await phone.wait(3_000);
   expect(heard()).toEqual([null, about(2_500)]);
@@ -67,7 +62,7 @@ test('"First compare" is earned once both takes have played', async () => {
   const earned = () => noticesOf(journal).includes('Milestone: First compare');
   countWhenHeard(comparison.sides, journal.habit);
   await b.seek(1_000);
-  await swap();
+  await comparison.swap();
   await play(a, 1_000);
   expect(earned()).toBe(false);
   await play(b, 500);
@@ -91,7 +86,7 @@ describe('in sync', () => {
 
   test('once A has ended, a swap goes from B to the same fraction of A', async () => {
     await play(a, 6_000);
-    await swap();
+    await comparison.swap();
     expect(heard()).toEqual([3_000, null]);
   });
 
@@ -126,10 +121,10 @@ describe('lined up', () => {
 
   test('the swap lands on the same note, until that is switched off', async () => {
     await play(a, 2_000);
-    await swap();
+    await comparison.swap();
     expect(heard()).toEqual([null, 5_500]);
     comparison.set({ byNote: false });
-    await swap();
+    await comparison.swap();
     expect(heard()).toEqual([2_750, null]);
   });
 
@@ -155,7 +150,7 @@ describe('lined up', () => {
     comparison.playPair(phrases);
     await phone.wait(6_000);
     expect(heard()).toEqual([about(2_000), null]);
-    await swap();
+    await comparison.swap();
     await phone.wait(2_000);
     expect(heard()).toEqual([about(1_500), null]);
     a.pause();

@@ -157,16 +157,16 @@ describe('along a path', () => {
     expect(startTogether(path, 0, 4_000)).toEqual([4_000, 18_500]);
   });
 
-  test('a trace moves by whole semitones, and has a gap where its take leaves something out', () => {
-    const traces = [
-      { midi: new Float32Array(400).fill(60) },
-      { midi: new Float32Array(2_000).fill(62).fill(62.25, frameAt(6_000)) },
+  test('a trace is stretched with it, and has a gap where its take leaves something out', () => {
+    const pitches = [
+      new Float32Array(400).fill(60),
+      new Float32Array(2_000).fill(62).fill(64, frameAt(6_000)),
     ];
     const warpedAt = (onto, times) => {
-      const warped = runToEnd(warpPitch({ path, semitones: 2 }, traces, onto));
+      const warped = runToEnd(warpPitch(path, pitches, onto));
       return times.map((tMs) => warped[frameAt(tMs)]);
     };
-    expect(warpedAt(0, [1_480, 1_520])).toEqual([60, 60.25]);
-    expect(warpedAt(1, [2_000, 6_000, 12_000, 17_500])).toEqual([NaN, 62, NaN, 62]);
+    expect(warpedAt(0, [1_480, 1_520])).toEqual([62, 64]);
+    expect(warpedAt(1, [2_000, 6_000, 12_000, 17_500])).toEqual([NaN, 60, NaN, 60]);
   });
 });

@@ -49,9 +49,17 @@ test('Swap lands on the same note of a take with another lead-in, tempo and key'
 
 test('a tap on a phrase plays it from A and then from B, round and round if looped', async ({ page }) => {
   await analyzeBoth(page, A, B);
-  await page.getByRole('checkbox', { name: 'Loop pair' }).click();
-  await chart(page).click({ position: { x: 100, y: 50 } });
+  const loopPair = page.getByRole('checkbox', { name: 'Loop pair' });
+  await loopPair.click();
+  await chart(page).click({ position: { x: 150, y: 50 } });
   for (const side of ['A', 'B', 'A']) await expect(button(page, `Pause ${side}`)).toBeVisible();
+
+  await loopPair.click();
+  await expect(button(page, 'Pause B')).toBeVisible();
+  await expect(button(page, 'Play')).toBeVisible();
+  await expect(readout(page, 'A'), 'It rests on the note that was tapped').toHaveAccessibleName(
+    /^A: C4 · .* · 0\.8 s/,
+  );
 });
 
 test('takes of two melodies get one plain line, and no chart', async ({ page }) => {

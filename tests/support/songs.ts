@@ -1,5 +1,5 @@
 /** Made-up melodies, and takes of them with a singer's liberties. Everything is repeatable. */
-import type { SungNote, Span } from '@/analysis';
+import { frameAt, type Span, type SungNote, type VoiceAnalysis } from '@/analysis';
 import { hzOfMidi } from '@/audio/noteNames';
 
 import { vibrato, voice } from './signals';
@@ -64,6 +64,17 @@ export function perform(score: ScoreNote[], manner: Manner = {}): Performance {
     return { ...span, midi: midi + semitones + (drift * index) / score.length + slip(0.3), vibrato: null };
   });
   return { notes, phrases };
+}
+
+/** Adds a level pitch trace through each note. The phrases' pitches and the levels are of no interest. */
+export function withTraces({ notes, phrases }: Performance): Omit<VoiceAnalysis, 'summary'> {
+  const midi = new Float32Array(frameAt(notes[notes.length - 1].endMs)).fill(NaN);
+  for (const note of notes) midi.fill(note.midi, frameAt(note.startMs), frameAt(note.endMs));
+  return {
+    notes,
+    phrases: phrases.map((phrase) => ({ ...phrase, lowMidi: 0, highMidi: 0 })),
+    traces: { midi, dbfs: new Float32Array() },
+  };
 }
 
 const SLIDE_MS = 60;

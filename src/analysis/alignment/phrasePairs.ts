@@ -1,3 +1,4 @@
+import { lastStarted } from '@/analysis/measures/lookup';
 import type { Span } from '@/analysis/types';
 import { firstWhere } from '@/utils/numbers';
 import type { Pair, Side } from './timeMap';
@@ -5,34 +6,23 @@ import type { Pair, Side } from './timeMap';
 /** Unmatched singing this brief, at the edge of a phrase, is a pickup or a fall that belongs to it. */
 const MAX_EDGE_MS = 800;
 
-/** The same stretch of the melody in both takes, cut wherever the take that breathes more often does. */
+/** From one note to another, and out to the edges of their phrases where those are near. */
+function spanOver(first: Span, last: Span, phrases: Span[]): Span {
+  const [opening, closing] = [first, last].map((note) => phrases[lastStarted(phrases, note.startMs)] ?? note);
+  const edge = (ms: number): number => (ms > 0 && ms <= MAX_EDGE_MS ? ms : 0);
+  return {
+    startMs: first.startMs - edge(first.startMs - opening.startMs),
+    endMs: last.endMs + edge(closing.endMs - last.endMs),
+  };
+}
+
+/** What both takes sing of each of A's phrases, given the matched notes. */
 export function pairPhrases(notes: Pair<Span>[], phrases: Pair<Span[]>): Pair<Span>[] {
-  const phraseOf = (side: Side, note: Span): Span | undefined =>
-    phrases[side][firstWhere(phrases[side].length, (at) => phrases[side][at].endMs > note.startMs)];
-
-  function groupedByPhrase(side: Side): Pair<Span>[][] {
-    const groups: Pair<Span>[][] = [];
-    let endMs = -Infinity;
-    for (const pair of notes) {
-      if (pair[side].startMs >= endMs) {
-        groups.push([]);
-        endMs = phraseOf(side, pair[side])?.endMs ?? Infinity;
-      }
-      groups[groups.length - 1].push(pair);
-    }
-    return groups;
-  }
-
-  function spanOf(group: Pair<Span>[], side: Side): Span {
-    const [first, last] = [group[0][side], group[group.length - 1][side]];
-    const widened = (tMs: number, edgeMs = tMs): number =>
-      Math.abs(edgeMs - tMs) <= MAX_EDGE_MS ? edgeMs : tMs;
-    return {
-      startMs: Math.min(first.startMs, widened(first.startMs, phraseOf(side, first)?.startMs)),
-      endMs: widened(last.endMs, phraseOf(side, last)?.endMs),
-    };
-  }
-
-  const [byA, byB] = [groupedByPhrase(0), groupedByPhrase(1)];
-  return (byB.length > byA.length ? byB : byA).map((group) => [spanOf(group, 0), spanOf(group, 1)]);
+  const firstFrom = (tMs: number): number => firstWhere(notes.length, (at) => notes[at][0].startMs >= tMs);
+  return phrases[0].flatMap(({ startMs, endMs }): Pair<Span>[] => {
+    const first = firstFrom(startMs);
+    const last = firstFrom(endMs) - 1;
+    const spanIn = (side: Side): Span => spanOver(notes[first][side], notes[last][side], phrases[side]);
+    return first <= last ? [[spanIn(0), spanIn(1)]] : [];
+  });
 }

@@ -48,7 +48,7 @@ export function Overlay({ takes, comparison, linedUp }: Props): ReactNode {
   }
 
   return (
-    <View className="gap-1.5">
+    <View className="gap-2">
       <View className="flex-row items-center">
         <View className="flex-1">
           <Text kind="label">{describeKeyChange(linedUp.semitones)}</Text>
@@ -60,7 +60,7 @@ export function Overlay({ takes, comparison, linedUp }: Props): ReactNode {
         {layers && <OverlayChart {...{ linedUp, side, timeline, layers, height, onTap }} />}
       </View>
       <PairReadout linedUp={linedUp} side={side} playback={timeline.playback} />
-      <PhraseControls comparison={comparison} phrases={linedUp.phrases} onPlay={playPair} />
+      <PhraseControls comparison={comparison} linedUp={linedUp} onPlay={playPair} />
     </View>
   );
 }

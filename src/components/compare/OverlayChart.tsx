@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { otherSide, type Side } from '@/analysis';
+import { sungPitches } from '@/components/charts/geometry/axes';
 import { ribbonPath } from '@/components/charts/geometry/paths';
 import { PitchPlot } from '@/components/charts/PitchPlot';
 import { Shading } from '@/components/charts/Shading';
@@ -13,8 +14,11 @@ import { STROKES } from './strokes';
 import type { Layers } from './useLayers';
 import { SIDE_NAMES } from './wording';
 
-/** A creak or a thump this far under both ranges may fall off the chart. */
-const STRAY_SEMITONES = 7;
+/** Under this, in A's key, either take has only stray sounds. */
+function floorOf({ analyses, semitones }: LinedUp): number {
+  const [ofA, ofB] = analyses.map((analysis) => sungPitches({ low: 0, high: Infinity }, analysis).low);
+  return Math.min(ofA, ofB - semitones);
+}
 
 interface Props {
   linedUp: LinedUp;
@@ -29,8 +33,7 @@ interface Props {
 /** Both takes' pitch traces, over the phrases that they share. */
 export function OverlayChart({ linedUp, side, layers, ...plot }: Props): ReactNode {
   const palette = usePalette();
-  const [ofA, ofB] = linedUp.analyses;
-  const lowestMidi = Math.min(ofA.summary.lowMidi, ofB.summary.lowMidi - linedUp.semitones);
+  const floorMidi = useMemo(() => floorOf(linedUp), [linedUp]);
   const phrases = useMemo(() => linedUp.phrases.map((pair) => pair[side]), [linedUp, side]);
   const stretch = useStore(plot.timeline.playback.state, ({ loop, passage }) => loop ?? passage);
   return (
@@ -38,8 +41,8 @@ export function OverlayChart({ linedUp, side, layers, ...plot }: Props): ReactNo
       {...plot}
       summary={`Pitch traces: ${SIDE_NAMES[side]} in front of ${SIDE_NAMES[otherSide(side)]}, lined up over ${countOf(phrases.length, 'phrase')}`}
       pitches={[layers.front, layers.behind]}
-      floorMidi={lowestMidi - STRAY_SEMITONES}
-      spelling={ofA.spelling}
+      floorMidi={floorMidi}
+      spelling={linedUp.analyses[0].spelling}
     >
       {(canvas, axis) => (
         <>

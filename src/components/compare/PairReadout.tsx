@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Side, SungNote } from '@/analysis';
@@ -13,6 +13,9 @@ import type { Playback } from '@/services/playback/playback';
 import { STROKES } from './strokes';
 import { SIDE_NAMES } from './wording';
 
+/** With or without a line for vibrato, so that the players under it hold still. */
+const TWO_LINES_HEIGHT = 40;
+
 interface LineProps {
   name: string;
   inFront: boolean;
@@ -20,7 +23,7 @@ interface LineProps {
   spelling: Spelling;
 }
 
-/** Always two lines high, so that the players under it hold still. It is also the chart's legend. */
+/** One take's note, beside a sample of its trace as the chart's legend. */
 function NoteLine({ name, inFront, note, spelling }: LineProps): ReactNode {
   const { color, weight } = inFront ? STROKES.front : STROKES.behind;
   const words = note ? noteWords(note, spelling) : ['No note here'];
@@ -30,6 +33,7 @@ function NoteLine({ name, inFront, note, spelling }: LineProps): ReactNode {
       role="group"
       aria-label={`${name}: ${words.join(' · ')}`}
       className="flex-row items-center gap-3"
+      style={{ minHeight: TWO_LINES_HEIGHT * useWindowDimensions().fontScale }}
     >
       <View className="items-center">
         <Text kind="label">{name}</Text>
@@ -41,9 +45,11 @@ function NoteLine({ name, inFront, note, spelling }: LineProps): ReactNode {
         <Text kind={note ? 'label' : 'caption'} numberOfLines={1} adjustsFontSizeToFit className="text-sm">
           {words.slice(0, 2).join(' · ')}
         </Text>
-        <Text kind="caption" numberOfLines={1} adjustsFontSizeToFit>
-          {note ? (words[2] ?? 'no vibrato') : ' '}
-        </Text>
+        {words[2] && (
+          <Text kind="caption" numberOfLines={1} adjustsFontSizeToFit>
+            {words[2]}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -53,7 +53,7 @@ export function TakeCard({ take, side, comparison }: Props): ReactNode {
         </Text>
       ) : null}
       <Scrubber take={take} playback={comparison.sides[side]} label={`Position ${name}`} height={56} />
-      <Transport playback={comparison.sides[side]} name={name} />
+      <Transport playback={comparison.sides[side]} name={name} variant="secondary" />
     </Frame>
   );
 }

@@ -8,6 +8,12 @@ import type { Comparison } from '@/services/compare/comparison';
 import type { LinedUp } from '@/services/compare/lineUp';
 import { clamp } from '@/utils/numbers';
 
+const LEAD_IN_SHARE = 0.05;
+
+/** Leaves the lead-in out, since it differs between the takes and its stray sounds would squeeze the singing. */
+const openingOn = ({ durationMs }: Take, firstSharedMs: number): Viewport =>
+  placed(openingView(durationMs, 0), firstSharedMs, LEAD_IN_SHARE);
+
 const sungMs = ({ phrases }: LinedUp, side: Side): number =>
   phrases.reduce((sum, pair) => sum + pair[side].endMs - pair[side].startMs, 0);
 
@@ -23,8 +29,8 @@ function sameNotes(linedUp: LinedUp, from: Side, timeline: Timeline, otherView: 
 /** A timeline for each take. The chart runs on the one in front, and holds still when they change places. */
 export function useTimelines([a, b]: Pair<Take>, comparison: Comparison, linedUp: LinedUp): Pair<Timeline> {
   const [firstOfA, firstOfB] = linedUp.path[0];
-  const ofA = useTimeline(comparison.sides[0], openingView(a.durationMs, firstOfA));
-  const ofB = useTimeline(comparison.sides[1], openingView(b.durationMs, firstOfB));
+  const ofA = useTimeline(comparison.sides[0], openingOn(a, firstOfA));
+  const ofB = useTimeline(comparison.sides[1], openingOn(b, firstOfB));
   useEffect(
     () =>
       comparison.state.subscribe(({ side }, before) => {

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { otherSide, type Pair, type Path, type Side, type Span } from '@/analysis';
+import { otherSide, type Pair, type Side, type Span } from '@/analysis';
 import { isWithin } from '@/rules/listening';
 import type { Playback } from '@/services/playback/playback';
 import type { PlaybackState } from '@/services/playback/playbackState';

@@ -23,8 +23,8 @@ export function notesAt(
   side: Side,
   tMs: number,
 ): Pair<SungNote | undefined> {
-  const ownNotes = analyses[side].notes;
-  const own = noteAt(ownNotes, Math.max(tMs, ownNotes[0].startMs));
+  // At rest at the start, it shows the first note that both takes sing.
+  const own = noteAt(analyses[side].notes, tMs > 0 ? tMs : path[0][side]);
   if (!own) return [undefined, undefined];
   const matched = pairAt(notes, side, own.startMs);
   if (matched) return matched;

@@ -64,7 +64,7 @@ export function Screen({ title, subtitle, tab, actions, footer, ...body }: Scree
             className={classes(COLUMN, 'min-h-14 flex-row items-center gap-1', tab ? 'px-4 pt-3' : 'px-1')}
           >
             {!tab && <BackButton />}
-            <View className="flex-1">
+            <View className={classes('flex-1', subtitle && 'py-2')}>
               <Heading aria-level={1} kind={tab ? 'title' : 'section'} numberOfLines={2}>
                 {title}
               </Heading>

@@ -16,7 +16,7 @@ async function alignFiles(files: string[]): Promise<Outcome> {
     analyses.push(analysis);
   }
   const alignment = await runPaced(align(analyses[0], analyses[1]));
-  if (!alignment) return { path: null, reason: 'These are not the same melody.' };
+  if (!alignment) return { path: null, reason: 'These don’t line up as one melody.' };
   return { path: alignment.path, semitones: alignment.semitones };
 }
 

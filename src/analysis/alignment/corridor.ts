@@ -1,8 +1,8 @@
 import type { Steps } from '@/analysis/steps';
 import type { HeldNote } from '@/analysis/types';
+import { firstWhere } from '@/utils/numbers';
 import { type Chain, createLeaders, linksOf } from './chains';
 import { findLandmarks, type Landmark } from './landmarks';
-import { firstWhere } from '@/utils/numbers';
 
 /** The notes of the longer melody that are worth trying against a note of the shorter, in order. */
 export type Corridor = (a: number) => number[];
@@ -16,7 +16,7 @@ const REACH = 12;
 /** Up to this many pairs of notes are always tried, which for short takes is all of them. */
 const MIN_PAIRS = 10_000;
 
-/** The landmarks that are likest in sum, of those that come in the same order in both melodies. */
+/** The chain of landmarks, in order in both melodies, with the most likeness in all. */
 function* findRoute(shorter: HeldNote[], longer: HeldNote[]): Steps<Chain[]> {
   const leaders = createLeaders<Chain>(longer.length);
   /** Landmarks lie on one diagonal while neither take gains a note on the other. */
@@ -30,7 +30,7 @@ function* findRoute(shorter: HeldNote[], longer: HeldNote[]): Steps<Chain[]> {
     let score = before ? before.score - JUMP_COST : 0;
     for (let drift = -MAX_DRIFT, diagonal = diagonalOf(landmark); drift <= MAX_DRIFT; drift++) {
       const near = latestOnDiagonal[diagonal + drift];
-      const reached = near && near.b < b ? near.score - DRIFT_COST * (drift < 0 ? -drift : drift) : 0;
+      const reached = near && near.b < b ? near.score - DRIFT_COST * Math.abs(drift) : 0;
       if (reached <= score) continue;
       before = near;
       score = reached;

@@ -16,8 +16,7 @@ const LENGTH_FLOOR = -0.5;
 export const MAX_EVIDENCE = PITCH_PEAK + TIMING_PEAK;
 
 /** A singer may take a note in another octave, and so may the pitch tracker. */
-export const withinOctave = (semitones: number): number =>
-  semitones > -6 && semitones < 6 ? semitones : semitones - 12 * Math.round(semitones / 12);
+export const withinOctave = (semitones: number): number => semitones - 12 * Math.round(semitones / 12);
 
 export function pitchEvidence(offSemitones: number): number {
   const widths = offSemitones / PITCH_WIDTH_SEMITONES;
@@ -32,10 +31,7 @@ export function timingEvidence(lateness: number, afterPause: boolean): number {
 }
 
 /** `excess` is the logarithm of a note's length over the length expected. */
-export function lengthEvidence(excess: number): number {
-  const size = excess < 0 ? -excess : excess;
-  return LENGTH_FLOOR * (size < 1 ? size : 1);
-}
+export const lengthEvidence = (excess: number): number => LENGTH_FLOOR * Math.min(1, Math.abs(excess));
 
 const MIN_EVIDENCE = 3.5;
 /** The more pairs of notes there are, the better the best stretch that matches by chance. */

@@ -15,8 +15,10 @@ const MIN_MOVE_SEMITONES = 0.7;
 const LEAP_SEMITONES = 2.6;
 /** A landmark is this many moves long. */
 const MOVES = 8;
-/** What an interval loses of its likeness for each semitone that it differs by. */
+/** Two equal moves count 1, less a loss for each difference. A place is given up at a hopeless sum. */
 const LOSS_PER_SEMITONE = 0.5;
+const MAX_LOSS = 1.5;
+const HOPELESS = -1;
 /** How many places with a like contour are tried, which keeps the search linear. */
 const PLACES_TRIED = 12;
 const PLACES_PER_STEP = 400;
@@ -49,15 +51,13 @@ function movesOf(notes: HeldNote[]): Move[] {
 /** Up to 1 where the intervals and the rhythm are the same, and under 0 for most unrelated places. */
 function likenessOf(first: Move[], a: number, second: Move[], b: number): number {
   const count = Math.min(MOVES, first.length - a, second.length - b);
-  let tempo = second[b].logMs - first[a].logMs;
+  let logTempo = second[b].logMs - first[a].logMs;
   let sum = 0;
-  for (let i = 0; i < count && sum > -1; i++) {
-    const stretch = second[b + i].logMs - first[a + i].logMs;
-    const off =
-      LOSS_PER_SEMITONE * Math.abs(second[b + i].semitones - first[a + i].semitones) +
-      Math.abs(stretch - tempo);
-    sum += off < 1.5 ? 1 - off : -0.5;
-    tempo = stretch;
+  for (let i = 0; i < count && sum > HOPELESS; i++) {
+    const offSemitones = second[b + i].semitones - first[a + i].semitones;
+    const lateness = second[b + i].logMs - first[a + i].logMs - logTempo;
+    sum += 1 - Math.min(MAX_LOSS, LOSS_PER_SEMITONE * Math.abs(offSemitones) + Math.abs(lateness));
+    logTempo += lateness;
   }
   return sum / MOVES;
 }

@@ -1,18 +1,24 @@
 import { frameAt } from '@/analysis/framing';
 import type { Steps } from '@/analysis/steps';
-import { otherSide, type Pair, type Path, type Side } from './timeMap';
+import type { Alignment } from './align';
+import { otherSide, type Pair, type Side } from './timeMap';
 
-/** A stretch this much longer in one take, and more than twice as long, is one that the other leaves out. */
+/** Between notes, a stretch this much longer in one take is one that the other leaves out. */
 const LEFT_OUT_FRAMES = 200;
 /** Drawn beyond the first and last matched notes, for their scoops and falls. */
 const MARGIN_FRAMES = 50;
 const STRETCHES_PER_STEP = 64;
 
 /** The other take's pitch at each frame of take `onto`. NaN where the other has none. */
-export function* warpPitch(path: Path, pitches: Pair<Float32Array>, onto: Side): Steps<Float32Array> {
+export function* warpPitch(
+  { path, notes }: Alignment,
+  pitches: Pair<Float32Array>,
+  onto: Side,
+): Steps<Float32Array> {
   const from = otherSide(onto);
   const source = pitches[from];
   const warped = new Float32Array(pitches[onto].length).fill(NaN);
+  const onsets = new Set(notes.map((pair) => frameAt(pair[onto].startMs)));
 
   function cornerAt(index: number, side: Side): number {
     if (index < 0) return frameAt(path[0][side]) - MARGIN_FRAMES;
@@ -25,7 +31,7 @@ export function* warpPitch(path: Path, pitches: Pair<Float32Array>, onto: Side):
     const count = cornerAt(index, onto) - first;
     const sourceFirst = cornerAt(index - 1, from);
     const sourceCount = cornerAt(index, from) - sourceFirst;
-    if (Math.abs(count - sourceCount) > Math.max(LEFT_OUT_FRAMES, Math.min(count, sourceCount))) return;
+    if (Math.abs(count - sourceCount) > LEFT_OUT_FRAMES && !onsets.has(first)) return;
     for (let i = 0; i < count; i++)
       warped[first + i] = source[sourceFirst + ((((i + 0.5) * sourceCount) / count) | 0)];
   }

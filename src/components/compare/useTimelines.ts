@@ -35,7 +35,7 @@ export function useTimelines([a, b]: Pair<Take>, comparison: Comparison, linedUp
     () =>
       comparison.state.subscribe(({ side }, before) => {
         const [from, to] = side === 1 ? [ofA, ofB] : [ofB, ofA];
-        if (side !== before.side) to.steer((view) => sameNotes(linedUp, before.side, from, view));
+        if (side !== before.side) to.view.setState((view) => sameNotes(linedUp, before.side, from, view));
       }),
     [comparison, linedUp, ofA, ofB],
   );

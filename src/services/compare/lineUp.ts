@@ -18,9 +18,9 @@ export function* lineUp<Analysis extends Omit<VoiceAnalysis, 'summary'>>(
   const alignment = yield* align(a, b);
   if (!alignment) return null;
   yield;
-  const { path, semitones } = alignment;
+  const { semitones } = alignment;
   const pitches: Pair<Float32Array> = [a.traces.midi, b.traces.midi.map((midi) => midi - semitones)];
-  const ontoA = yield* warpPitch(path, pitches, 0);
-  const ontoB = yield* warpPitch(path, pitches, 1);
+  const ontoA = yield* warpPitch(alignment, pitches, 0);
+  const ontoB = yield* warpPitch(alignment, pitches, 1);
   return { ...alignment, analyses: [a, b], pitches, otherPitches: [ontoA, ontoB] };
 }

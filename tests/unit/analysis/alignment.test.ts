@@ -40,6 +40,13 @@ describe('two takes of one melody', () => {
     expect(alignment.semitones).toBe(semitones);
   });
 
+  test('a long pause stretches neither the note before it nor the attack after it', () => {
+    const [a, b] = [perform(SONG), perform(SONG, { breathMs: 6_000 })];
+    const { path } = lineUp(a, b);
+    expect(timeInOther(path, 0, a.notes[7].endMs)).toBe(b.notes[7].endMs);
+    expect(timeInOther(path, 0, a.notes[8].startMs - 50)).toBe(b.notes[8].startMs - 50);
+  });
+
   test('wrong notes keep their places', () => {
     const slips = { 5: 3, 17: -2, 18: -2, 30: 12, 41: 1 };
     const missung = SONG.map((note, index) => ({ ...note, midi: note.midi + (slips[index] ?? 0) }));
@@ -157,16 +164,18 @@ describe('along a path', () => {
     expect(startTogether(path, 0, 4_000)).toEqual([4_000, 18_500]);
   });
 
-  test('a trace is stretched with it, and has a gap where its take leaves something out', () => {
+  test('a trace stretches over a held note, but not over what its take leaves out', () => {
     const pitches = [
       new Float32Array(400).fill(60),
       new Float32Array(2_000).fill(62).fill(64, frameAt(6_000)),
     ];
-    const warpedAt = (onto, times) => {
-      const warped = runToEnd(warpPitch(path, pitches, onto));
+    const warpedAt = (onto, times, onsets = [path[0], path[2]]) => {
+      const notes = onsets.map((onset) => onset.map((startMs) => ({ startMs })));
+      const warped = runToEnd(warpPitch({ path, notes }, pitches, onto));
       return times.map((tMs) => warped[frameAt(tMs)]);
     };
     expect(warpedAt(0, [1_480, 1_520])).toEqual([62, 64]);
     expect(warpedAt(1, [2_000, 6_000, 12_000, 17_500])).toEqual([NaN, 60, NaN, 60]);
+    expect(warpedAt(1, [12_000], path)).toEqual([60]);
   });
 });

@@ -1,8 +1,7 @@
 import { summarize } from './measures/summary';
-import { measureLevels } from './pitch/levels';
-import { choosePath } from './pitch/path';
+import { profileOf } from './pitch/profile';
+import { traceVoice } from './pitch/trace';
 import { createTracker } from './pitch/tracker';
-import { voicingCosts } from './pitch/voicing';
 import type { Steps } from './steps';
 import type { VoiceAnalysis } from './types';
 
@@ -20,9 +19,9 @@ export function createEngine(sampleCount: number, fullScale = 1): Engine {
     push: tracker.push,
     *finish() {
       const evidence = tracker.finish();
-      const levels = yield* measureLevels(evidence);
-      const midi = yield* choosePath(evidence, yield* voicingCosts(evidence, levels));
-      return yield* summarize({ midi, dbfs: evidence.dbfs }, levels.sungDbfs);
+      const profile = yield* profileOf(evidence);
+      const midi = yield* traceVoice(evidence, profile);
+      return yield* summarize({ midi, dbfs: evidence.dbfs }, profile.sungDbfs, evidence.trebleDbfs);
     },
   };
 }

@@ -13,17 +13,18 @@ export const LEVEL_BINS: HistogramBins = { min: -100, max: 20, perUnit: 10 };
 /** The value that a share of the weight, between 0 and 1, lies under. */
 export type Percentile = (share: number) => number;
 
-/** Percentiles without sorting, which could not be paused. A frame of weight 0 is left out. */
+/** Percentiles without sorting, which could not be paused. Every `stride`th value counts, by its weight. */
 export function* percentilesOf(
   values: Float32Array,
   { min, max, perUnit }: HistogramBins,
   weightOf: (frame: number) => number,
+  stride = 1,
 ): Steps<Percentile> {
   const last = (max - min) * perUnit;
   const bins = new Float64Array(last + 1);
   let total = 0;
-  yield* inSlices(values.length, (from, to) => {
-    for (let frame = from; frame < to; frame++) {
+  yield* inSlices(Math.ceil(values.length / stride), (from, to) => {
+    for (let frame = from * stride; frame < to * stride; frame += stride) {
       const weight = weightOf(frame);
       if (weight === 0) continue;
       const bin = ((values[frame] - min) * perUnit + 0.5) | 0;

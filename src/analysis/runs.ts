@@ -16,15 +16,29 @@ export const spanOf = ({ from, to }: Run): Span => ({
 
 export const lengthMsOf = ({ from, to }: Run): number => (to - from) * HOP_MS;
 
-/** The unbroken stretches of voice, in order. */
-export function* voicedRuns(midi: Float32Array): Steps<Run[]> {
+export const totalMsOf = (runs: Run[]): number => runs.reduce((sum, run) => sum + lengthMsOf(run), 0);
+
+const MAX_SAMPLED = 30;
+
+/** The mean over a run, from an even sample, so any length takes the same time. */
+export function sampledMean(values: Float32Array, { from, to }: Run): number {
+  const stride = Math.ceil((to - from) / MAX_SAMPLED);
+  let sum = 0;
+  for (let frame = from; frame < to; frame += stride) sum += values[frame];
+  return sum / Math.ceil((to - from) / stride);
+}
+
+/** The unbroken stretches of voice, in order. A step of `maxStep` semitones between two frames is a break too. */
+export function* voicedRuns(midi: Float32Array, maxStep = Infinity): Steps<Run[]> {
   const runs: Run[] = [];
-  let run: Run | undefined;
+  let run: Run = { from: 0, to: 0 };
+  let last = NaN;
   yield* inSlices(midi.length, (from, to) => {
     for (let frame = from; frame < to; frame++) {
-      if (!(midi[frame] > 0)) continue;
-      if (run?.to !== frame) runs.push((run = { from: frame, to: frame }));
-      run.to++;
+      const pitch = midi[frame] || NaN;
+      if (pitch - last < maxStep && last - pitch < maxStep) run.to++;
+      else if (pitch > 0) runs.push((run = { from: frame, to: frame + 1 }));
+      last = pitch;
     }
   });
   return runs;

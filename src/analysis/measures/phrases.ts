@@ -1,6 +1,6 @@
 import { HOP_MS, QUIET_DBFS } from '@/analysis/framing';
 import { sampledPercentiles } from '@/analysis/percentiles';
-import { lengthMsOf, type Run, spanOf } from '@/analysis/runs';
+import { type Run, spanOf } from '@/analysis/runs';
 import type { Steps } from '@/analysis/steps';
 import type { Phrase } from '@/analysis/types';
 
@@ -8,9 +8,7 @@ const PAUSE_MS = 300;
 /** Frames that overlap the notes on either side hide this much of a pause. */
 const HIDDEN_MS = 20;
 /** Breaths and room noise this far under the singing are silence too. */
-const UNDER_SINGING_DB = 8;
-/** Anything shorter, alone between two pauses, is a stray sound. */
-const MIN_PHRASE_MS = 100;
+const UNDER_SINGING_DB = 4;
 /** Left off each end of a phrase's note span, for scoops and falls. */
 const TRIMMED_SHARE = 0.03;
 
@@ -37,7 +35,6 @@ export function* findPhrases(
     if (i + 1 < runs.length && !isPause(dbfs, runs[i].to, runs[i + 1].from, silenceDbfs)) continue;
     const phrase = { from: runs[first].from, to: runs[i].to };
     first = i + 1;
-    if (lengthMsOf(phrase) < MIN_PHRASE_MS) continue;
     const pitch = sampledPercentiles(centre, phrase.from, phrase.to);
     phrases.push({ ...spanOf(phrase), lowMidi: pitch(TRIMMED_SHARE), highMidi: pitch(1 - TRIMMED_SHARE) });
   }

@@ -6,79 +6,48 @@ export interface Peak {
   clarity: number;
 }
 
-const PHASES = 8;
-const KERNELS = Array.from({ length: PHASES }, (_, phase) =>
-  sincKernel({ taps: 10, cutoff: 1, beta: 6.5 }, phase / PHASES),
-);
+/** The weights that read a curve halfway between two samples, from the outermost pair in. */
+const [W5, W4, W3, W2, W1] = sincKernel({ taps: 10, cutoff: 1, beta: 6.5 }, 0.5);
 /** Interpolation reads this far past a peak's sample. */
-const MARGIN_LAGS = 6;
+export const MARGIN_LAGS = 5;
 const MIN_CLARITY = 0.2;
-/** A longer lag than this is precise enough as it is. */
-const PRECISE_LAG = 24;
-/** Peaks beyond this many clear ones neither rank nor add precision. That is half of a soprano's. */
-const ENOUGH_CLEAR = 7;
-const CLEAR = 0.95;
 
-/** The curve between its samples, at `position / PHASES`. It is mirrored around lag 0. */
-function interpolate(curve: Float64Array, position: number): number {
-  const kernel = KERNELS[position & 7];
-  const lag = position >> 3;
-  return (
-    kernel[0] * curve[lag < 4 ? 4 - lag : lag - 4] +
-    kernel[1] * curve[lag < 3 ? 3 - lag : lag - 3] +
-    kernel[2] * curve[lag < 2 ? 2 - lag : lag - 2] +
-    kernel[3] * curve[lag - 1] +
-    kernel[4] * curve[lag] +
-    kernel[5] * curve[lag + 1] +
-    kernel[6] * curve[lag + 2] +
-    kernel[7] * curve[lag + 3] +
-    kernel[8] * curve[lag + 4] +
-    kernel[9] * curve[lag + 5]
-  );
+/**
+ * A high note's peak is only a few samples wide, too narrow for a parabola through them. So the curve, mirrored
+ * around lag 0, is interpolated at the half samples beside the peak, and a quartic is laid through the five points.
+ */
+// prettier-ignore
+function peakNear(curve: Float64Array, lag: number, left: number, middle: number, right: number): Peak {
+  const l2 = curve[lag - 2], l3 = curve[lag < 3 ? 3 - lag : lag - 3];
+  const l4 = curve[lag < 4 ? 4 - lag : lag - 4], l5 = curve[lag < 5 ? 5 - lag : lag - 5];
+  const r2 = curve[lag + 2], r3 = curve[lag + 3], r4 = curve[lag + 4], r5 = curve[lag + 5];
+  const halfLeft = W1 * (left + middle) + W2 * (l2 + right) + W3 * (l3 + r2) + W4 * (l4 + r3) + W5 * (l5 + r4);
+  const halfRight = W1 * (middle + right) + W2 * (left + r2) + W3 * (l2 + r3) + W4 * (l3 + r4) + W5 * (l4 + r5);
+
+  const even = (halfRight + halfLeft) / 2 - middle, odd = (halfRight - halfLeft) / 2;
+  const a4 = ((right + left) / 2 - middle - 4 * even) / 12, a2 = even - a4;
+  const a3 = ((right - left) / 2 - 2 * odd) / 6, a1 = odd - a3;
+  // In half samples: the parabola's vertex, then one step of Newton's method.
+  const vertex = (right - left) / (2 * middle - left - right);
+  const slope = a1 + vertex * (2 * a2 + vertex * (3 * a3 + vertex * 4 * a4));
+  const step = slope / (2 * a2 + vertex * (6 * a3 + vertex * 12 * a4));
+  const x = step * step < 1 ? vertex - step : vertex;
+  const clarity = middle + x * (a1 + x * (a2 + x * (a3 + x * a4)));
+  return { lag: lag + x / 2, clarity: clarity < 1 ? clarity : 1 };
 }
 
-/** Where a parabola through three evenly spaced values peaks, in steps from the middle one, within ±1. */
-function vertex(before: number, middle: number, after: number): number {
-  const bend = 2 * middle - before - after;
-  const offset = bend > 0 ? (after - before) / (2 * bend) : 0;
-  return offset > 1 ? 1 : offset < -1 ? -1 : offset;
-}
-
-/** A high note's peak is only a few samples wide, too narrow for a parabola through the samples themselves. */
-function peakNear(curve: Float64Array, lag: number): Peak {
-  const position = (lag * PHASES + 0.5) | 0;
-  const before = interpolate(curve, position - 2);
-  const middle = interpolate(curve, position);
-  const after = interpolate(curve, position + 2);
-  const offset = vertex(before, middle, after);
-  const clarity = middle + ((after - before) * offset) / 4;
-  return { lag: (position + 2 * offset) / PHASES, clarity: clarity < 1 ? clarity : 1 };
-}
-
-/** The peaks of a clarity curve from `minLag` (2 or more) on, shortest lag first. */
-export function findPeaks(curve: Float64Array, minLag: number): Peak[] {
+/** The peaks among a clarity curve's first `lagCount` lags, from `minLag` (2 or more) on, shortest first. */
+export function findPeaks(curve: Float64Array, minLag: number, lagCount: number): Peak[] {
   const peaks: Peak[] = [];
   const least = MIN_CLARITY;
-  let clearCount = 0;
-  let before = curve[minLag - 1];
+  let left = curve[minLag - 1];
   let middle = curve[minLag];
-  for (let lag = minLag, end = curve.length - MARGIN_LAGS; lag < end; lag++) {
-    const after = curve[lag + 1];
-    if (middle > least && middle > before && middle >= after) {
-      const peak = peakNear(curve, lag + vertex(before, middle, after));
-      peaks.push(peak);
-      if (peak.clarity > CLEAR && ++clearCount === ENOUGH_CLEAR) break;
-    }
-    before = middle;
-    middle = after;
+  for (let lag = minLag, end = lagCount - MARGIN_LAGS; lag < end; lag++) {
+    const right = curve[lag + 1];
+    if (middle > least && middle > left && middle >= right)
+      peaks.push(peakNear(curve, lag, left, middle, right));
+    left = middle;
+    middle = right;
   }
   return peaks;
-}
-
-/** A short period, measured again over several cycles, which divides its error by their number. */
-export function preciseLag({ lag }: Peak, peaks: Peak[]): number {
-  const cycles = Math.ceil(PRECISE_LAG / lag);
-  if (cycles === 1) return lag;
-  const multiple = peaks.find((peak) => Math.abs(peak.lag - cycles * lag) < 0.5);
-  return multiple ? multiple.lag / cycles : lag;
 }

@@ -3,29 +3,28 @@ import { inSlices, type Steps } from '@/analysis/steps';
 import { midiOfHz } from '@/audio/noteNames';
 import { MAX_CANDIDATES } from './candidates';
 import type { Evidence } from './evidence';
+import { weighCandidates } from './pitchCosts';
+import type { TakeProfile } from './profile';
+import { voicingCosts } from './voicing';
+
+const { max, min } = Math;
 
 /** A frame's states are its candidates, then this one. */
 const UNVOICED = MAX_CANDIDATES;
 const STATES = MAX_CANDIDATES + 1;
 
 /** For starting or stopping the voice. */
-const SWITCH_COST = 3;
-/** Semitones a frame that cost nothing, enough for the widest vibrato. */
-const FREE_GLIDE = 0.6;
-const COST_PER_SEMITONE = 0.7;
-const MAX_JUMP_COST = 8;
-/**
- * The weights of a candidate's own cost, when it lies below and above the frame's best. After a leap up, the
- * old note still fits as a multiple of the period, so staying under must be costly. A rough voice doubles its
- * period while the note goes on, so staying above must be cheap.
- */
-const BELOW_WEIGHT = 2;
-const ABOVE_WEIGHT = 0.18;
-/** A frame's clarity is compared with the best within this many frames. Less aperiodicity than the floor is error. */
-const NEARBY_FRAMES = 6;
-const APERIODICITY_FLOOR = 0.03;
-/** With no frame this clear nearby, a dip is as likely to be noise as movement. */
-const CLEAN_CLARITY = 0.98;
+const SWITCH_COST = 3.5;
+/** Semitones a frame that cost nothing, enough for a wide vibrato. */
+const FREE_GLIDE = 0.64;
+const COST_PER_SEMITONE = 1.2;
+const MAX_JUMP_COST = 11;
+
+/** A leap blurs the frames around it by more than this aperiodicity (1 − clarity), and is over this soon. */
+const LEAP_APERIODICITY = 0.034;
+const LEAP_FRAMES = 7;
+/** A dip counts once its aperiodicity is this many times that of the notes on both sides. */
+const LEAP_CONTRAST = 5.2;
 
 const LOWEST_MIDI = midiOfHz(MIN_HZ);
 const HIGHEST_MIDI = midiOfHz(MAX_HZ);
@@ -40,57 +39,15 @@ function withinRange(midi: number): number {
 }
 
 /**
- * 1 in a steady note, however noisy, and less where clarity dips because the pitch moves fast. Movement blurs
- * long periods most, so there a strong harmonic may rank over the note itself, and that means little.
+ * The share of its cost that a jump has at a frame. A sung leap shows as a brief dip in clarity between two clear
+ * notes, and is cheap there. A voice that only turns rough or changes its vowel leaves no such dip.
  */
-function steadinessAt(clarity: Float32Array, frame: number): number {
-  let clearest = 0;
-  for (let near = frame - NEARBY_FRAMES, last = frame + NEARBY_FRAMES; near <= last; near++) {
-    if (clarity[near] > clearest) clearest = clarity[near];
-  }
-  if (clearest < CLEAN_CLARITY) return 1;
-  return (1 - clearest + APERIODICITY_FLOOR) / (1 - clarity[frame] + APERIODICITY_FLOOR);
-}
-
-/**
- * One step of Viterbi's search. From the cheapest `totals` for the states of the frame before, it works out
- * the `next` ones, and notes in `origins` which state each came from.
- */
-function advance(
-  { clarity, candidateCount, candidateMidi, candidateCost }: Evidence,
-  frame: number,
-  voicingCost: number,
-  totals: Float64Array,
-  next: Float64Array,
-  origins: Uint8Array,
-): void {
-  const first = frame * MAX_CANDIDATES;
-  const earlierFirst = first - MAX_CANDIDATES;
-  const earlierCount = frame > 0 ? candidateCount[frame - 1] : 0;
-  const belowWeight = BELOW_WEIGHT * steadinessAt(clarity, frame);
-
-  for (let state = 0, count = candidateCount[frame]; state < count; state++) {
-    const midi = candidateMidi[first + state];
-    let origin = UNVOICED;
-    let least = totals[UNVOICED] + SWITCH_COST;
-    for (let earlier = 0; earlier < earlierCount; earlier++) {
-      let total = totals[earlier];
-      if (total >= least) continue;
-      const move = midi - candidateMidi[earlierFirst + earlier];
-      const jumpCost = COST_PER_SEMITONE * ((move < 0 ? -move : move) - FREE_GLIDE);
-      if (jumpCost > 0) total += jumpCost < MAX_JUMP_COST ? jumpCost : MAX_JUMP_COST;
-      if (total >= least) continue;
-      least = total;
-      origin = earlier;
-    }
-    const weight = midi < candidateMidi[first] ? belowWeight : ABOVE_WEIGHT;
-    next[state] = least + voicingCost + weight * candidateCost[first + state];
-    origins[frame * STATES + state] = origin;
-  }
-
-  const origin = cheapestState(totals, earlierCount, SWITCH_COST);
-  next[UNVOICED] = totals[origin] + (origin === UNVOICED ? 0 : SWITCH_COST);
-  origins[frame * STATES + UNVOICED] = origin;
+function jumpWeightAt(clarity: Float32Array, frame: number): number {
+  const dip = 1 - clarity[frame];
+  if (dip < LEAP_APERIODICITY || frame < LEAP_FRAMES || frame + LEAP_FRAMES >= clarity.length) return 1;
+  const before = max(clarity[frame - LEAP_FRAMES], clarity[frame - LEAP_FRAMES + 3]);
+  const after = max(clarity[frame + LEAP_FRAMES], clarity[frame + LEAP_FRAMES - 3]);
+  return min(1, (LEAP_APERIODICITY + LEAP_CONTRAST * (1 - min(before, after))) / (LEAP_APERIODICITY + dip));
 }
 
 function cheapestState(totals: Float64Array, candidateCount: number, voicedExtra: number): number {
@@ -104,18 +61,62 @@ function cheapestState(totals: Float64Array, candidateCount: number, voicedExtra
   return cheapest;
 }
 
+/**
+ * One step of Viterbi's search. `next` holds the costs of the frame's candidates. It adds the cheapest way to each
+ * from the `totals` of the frame before, and notes in `origins` which state that came from.
+ */
+function advance(
+  { clarity, candidateCount, candidateMidi }: Evidence,
+  frame: number,
+  voicingCost: number,
+  totals: Float64Array,
+  next: Float64Array,
+  origins: Uint8Array,
+): void {
+  const first = frame * MAX_CANDIDATES;
+  const earlierFirst = first - MAX_CANDIDATES;
+  const earlierCount = frame > 0 ? candidateCount[frame - 1] : 0;
+  const jumpWeight = jumpWeightAt(clarity, frame);
+  const fromUnvoiced = totals[UNVOICED] + SWITCH_COST;
+
+  for (let state = 0, count = candidateCount[frame]; state < count; state++) {
+    const midi = candidateMidi[first + state];
+    let origin = UNVOICED;
+    let least = fromUnvoiced;
+    for (let earlier = 0; earlier < earlierCount; earlier++) {
+      let total = totals[earlier];
+      if (total >= least) continue;
+      const move = midi - candidateMidi[earlierFirst + earlier];
+      const jumpCost = COST_PER_SEMITONE * ((move < 0 ? -move : move) - FREE_GLIDE);
+      if (jumpCost > 0) total += jumpWeight * (jumpCost < MAX_JUMP_COST ? jumpCost : MAX_JUMP_COST);
+      if (total >= least) continue;
+      least = total;
+      origin = earlier;
+    }
+    next[state] += least + voicingCost;
+    origins[frame * STATES + state] = origin;
+  }
+
+  const origin = cheapestState(totals, earlierCount, SWITCH_COST);
+  next[UNVOICED] = totals[origin] + (origin === UNVOICED ? 0 : SWITCH_COST);
+  origins[frame * STATES + UNVOICED] = origin;
+}
+
 function copyToEdge(midi: Float32Array, outer: number, inner: number): void {
   if (midi[outer] > 0 && midi[inner] > 0) midi[outer] = midi[inner];
 }
 
 /** The pitch of each frame, NaN where unvoiced: the cheapest way through the whole take's candidates. */
-export function* choosePath(evidence: Evidence, voicingCosts: Float32Array): Steps<Float32Array> {
+export function* choosePath(evidence: Evidence, profile: TakeProfile): Steps<Float32Array> {
   const { frameCount, candidateCount, candidateMidi } = evidence;
+  const voicing = yield* voicingCosts(evidence, profile);
   const origins = new Uint8Array(frameCount * STATES);
   const totals = [new Float64Array(STATES), new Float64Array(STATES)];
   yield* inSlices(frameCount, (from, to) => {
     for (let frame = from; frame < to; frame++) {
-      advance(evidence, frame, voicingCosts[frame], totals[frame & 1], totals[~frame & 1], origins);
+      const next = totals[~frame & 1];
+      weighCandidates(evidence, profile, frame, next);
+      advance(evidence, frame, voicing[frame], totals[frame & 1], next, origins);
     }
   });
 

@@ -1,61 +1,82 @@
+/**
+ * Whether a frame is sung is weighed as in a logistic model: each cue adds to the cost of calling it voiced. The
+ * cues are its aperiodicity (1 − clarity) and its level against the singing, the background and the note before.
+ */
 import { SILENCE_DBFS } from '@/analysis/framing';
 import { inSlices, type Steps } from '@/analysis/steps';
 import type { Evidence } from './evidence';
-import { isHum } from './hum';
-import type { TakeLevels } from './levels';
+import type { TakeProfile } from './profile';
 
-/**
- * A frame is voiced when its aperiodicity (1 − clarity) is under a threshold. The threshold is high at the peak
- * of a note, and falls where breaths, echoes and noise are likely: beside a louder sound and near the noise
- * floor. It never reaches zero, so a clear note counts however soft it is.
- */
-const MAX_THRESHOLD = 0.85;
-const MIN_THRESHOLD = 0.03;
+const { log } = Math;
+
+const VOICED_BIAS = 2.4;
+const APERIODICITY_WEIGHT = 3;
+const LOG_APERIODICITY_WEIGHT = 0.31;
 /** Limits how much one very clear frame can outweigh its neighbours. */
-const APERIODICITY_FLOOR = 0.1;
+const APERIODICITY_FLOOR = 0.013;
 
-/** The peak envelope falls by this many decibels a frame, in both directions. */
-const RELEASE_DB = 0.35;
-/** How far the threshold's logarithm falls for each decibel under the envelope of earlier and of later frames. */
-const PENALTY_AFTER_PEAK = 0.12;
-const PENALTY_BEFORE_PEAK = 0.04;
-/** The same at the noise floor. It ends this many decibels above it. */
-const FLOOR_PENALTY = 0.4;
-const FLOOR_MARGIN_DB = 8;
+/** Each of these costs is for a decibel, up to its limit. The limits let a clear note count however soft it is. */
+const UNDER_SINGING_COST = 0.067;
+const UNDER_SINGING_LIMIT_DB = 18;
+const NEAR_FLOOR_COST = 0.49;
+const NEAR_FLOOR_LIMIT_DB = 6;
+/** In a take without pauses the floor is the voice itself, so it counts as at least this far under the singing. */
+const MIN_FLOOR_DEPTH_DB = 4.4;
+/** Between these signal-to-noise ratios, softness stops counting against a frame. */
+const POOR_SNR_DB = 23;
+const GOOD_SNR_DB = 26;
 
-const HUM_COST = 3;
+/** An echo lies under the envelope of the earlier peaks, which falls by this many decibels a frame. */
+const RELEASE_DB = 0.73;
+/** In a room it falls at this share of the measured decay instead. */
+const RELEASE_SHARE = 0.51;
+const DRY_DECAY_COST = 0.13;
+const REVERB_DECAY_COST = 0.69;
+const DECAY_LIMIT_DB = 10;
+/** Reverberation makes the voice itself less clear. */
+const REVERB_BONUS = 0.23;
+/** For each decibel that the level is about to fall: the voice has stopped before its last frame ends. */
+const FALL_COST = 0.046;
+const FALL_FRAMES = 2;
+const FALL_LIMIT_DB = 16;
 
-/** How many decibels each frame lies under the peak envelope of earlier (1) or later (−1) frames. */
-function* depthUnderEnvelope(levels: Float32Array, direction: 1 | -1): Steps<Float32Array> {
-  const depths = new Float32Array(levels.length);
-  let frame = direction > 0 ? 0 : levels.length - 1;
-  let envelope = SILENCE_DBFS;
-  yield* inSlices(levels.length, (from, to) => {
-    for (let step = from; step < to; step++, frame += direction) {
-      const level = levels[frame];
-      envelope -= RELEASE_DB;
-      if (level > envelope) envelope = level;
-      depths[frame] = envelope - level;
-    }
-  });
-  return depths;
+/** Within 0 and `limit`. NaN, which a read past the take gives, becomes 0. */
+const limited = (value: number, limit: number): number => (value > limit ? limit : value > 0 ? value : 0);
+
+function softnessCost(
+  level: number,
+  frame: number,
+  { sungBandDbfs, noiseDbfs, floorDbfs }: TakeProfile,
+): number {
+  const noisiness = (GOOD_SNR_DB - level + noiseDbfs[frame]) / (GOOD_SNR_DB - POOR_SNR_DB);
+  if (noisiness <= 0) return 0;
+  const overFloorDb = level - Math.min(floorDbfs[frame], sungBandDbfs - MIN_FLOOR_DEPTH_DB);
+  const underSinging = UNDER_SINGING_COST * limited(sungBandDbfs - level, UNDER_SINGING_LIMIT_DB);
+  const nearFloor = NEAR_FLOOR_COST * limited(NEAR_FLOOR_LIMIT_DB - overFloorDb, NEAR_FLOOR_LIMIT_DB);
+  return limited(noisiness, 1) * (underSinging + nearFloor);
 }
 
 /** The cost of calling each frame sung rather than unvoiced. It is negative where singing is likelier. */
-export function* voicingCosts(evidence: Evidence, levels: TakeLevels): Steps<Float32Array> {
+export function* voicingCosts(evidence: Evidence, profile: TakeProfile): Steps<Float32Array> {
   const { frameCount, bandDbfs, clarity } = evidence;
-  const after = yield* depthUnderEnvelope(bandDbfs, 1);
-  const before = yield* depthUnderEnvelope(bandDbfs, -1);
+  const { amount, decayDb } = profile.reverb;
+  const releaseDb = (1 - amount) * RELEASE_DB + amount * RELEASE_SHARE * decayDb;
+  const decayCost = DRY_DECAY_COST + amount * REVERB_DECAY_COST;
+  const bias = VOICED_BIAS + amount * REVERB_BONUS;
   const costs = new Float32Array(frameCount);
+  let envelope = SILENCE_DBFS;
   yield* inSlices(frameCount, (from, to) => {
-    const { exp, log, max } = Math;
     for (let frame = from; frame < to; frame++) {
-      const nearFloor = max(0, 1 - (bandDbfs[frame] - levels.floorDbfs) / FLOOR_MARGIN_DB);
-      const penalty =
-        PENALTY_AFTER_PEAK * after[frame] + PENALTY_BEFORE_PEAK * before[frame] + FLOOR_PENALTY * nearFloor;
-      const threshold = max(MIN_THRESHOLD, MAX_THRESHOLD * exp(-penalty));
-      const cost = log((1 - clarity[frame] + APERIODICITY_FLOOR) / (threshold + APERIODICITY_FLOOR));
-      costs[frame] = isHum(evidence, levels, frame) ? HUM_COST : cost;
+      const level = bandDbfs[frame];
+      const aperiodicity = 1 - clarity[frame];
+      envelope = level > envelope - releaseDb ? level : envelope - releaseDb;
+      costs[frame] =
+        APERIODICITY_WEIGHT * aperiodicity +
+        LOG_APERIODICITY_WEIGHT * log(aperiodicity + APERIODICITY_FLOOR) +
+        softnessCost(level, frame, profile) +
+        decayCost * limited(envelope - level, DECAY_LIMIT_DB) +
+        FALL_COST * limited(level - bandDbfs[frame + FALL_FRAMES], FALL_LIMIT_DB) -
+        bias;
     }
   });
   return costs;

@@ -1,6 +1,6 @@
 import type { RateFilter } from './rateFilter';
 import { sincFilter } from './sincFilter';
-import { splineFilter } from './splineFilter';
+import { halvingFilter, splineFilter } from './splineFilter';
 
 export interface Resampler {
   /** The output that these samples complete. */
@@ -18,8 +18,9 @@ const ANALYSIS_SPAN = 10;
 
 function filterFor(purpose: Purpose, up: number, down: number): RateFilter {
   if (purpose === 'listening') return sincFilter(up, down, LISTENING_SPAN);
+  if (down === 2 * up) return halvingFilter;
   // Between closer rates the spline leaves images strong enough to beat with a whistle, like a low note.
-  return down >= 2 * up ? splineFilter(up, down) : sincFilter(up, down, ANALYSIS_SPAN);
+  return down > 2 * up ? splineFilter(up, down) : sincFilter(up, down, ANALYSIS_SPAN);
 }
 
 const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));

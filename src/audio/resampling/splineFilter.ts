@@ -5,6 +5,23 @@ const LIFT = 0.165;
 /** In outputs, to each side: 1.5 for the spline and 1 for the lift. */
 const SPREAD = 2.5;
 
+/** The spline for a ratio of 2, where it is the binomial filter 1 4 6 4 1. Takes are recorded at that ratio. */
+export const halvingFilter: RateFilter = {
+  reach: 2 * SPREAD,
+  // prettier-ignore
+  fill(signal, position, output) {
+    const middle = (1 + 2 * LIFT) / 16, side = LIFT / 16;
+    let i = position - 1;
+    let x0 = signal[i - 3], x1 = signal[i - 2], x2 = signal[i - 1], y1 = 0, y2 = 0;
+    for (let at = -2, count = output.length; at < count; at++) {
+      const x3 = signal[i++], x4 = signal[i++];
+      const y = x0 + x4 + 4 * (x1 + x3) + 6 * x2;
+      if (at >= 0) output[at] = middle * y1 - side * (y + y2);
+      x0 = x2; x1 = x3; x2 = x4; y2 = y1; y1 = y;
+    }
+  },
+};
+
 /**
  * Lowers the rate by any ratio of 2 or more, for measuring rather than listening. It is flat within 0.3 dB to a quarter of
  * the new rate. At 16 kHz, what would fold to under 1100 Hz, and pass for a pitch, is at least 65 dB down.

@@ -1,5 +1,13 @@
 import { analyze } from '@/analysis';
 
+import { join, mix, noise, silence } from '../../support/signals';
+
+/** With half a second of a quiet room before and after. */
+export function recorded(samples) {
+  const take = join(silence(0.5), samples, silence(0.5));
+  return mix(take, noise({ seconds: take.length / 16_000, dbfs: -72 }));
+}
+
 export function analyzeSinging(samples) {
   const report = analyze(samples);
   if (report.status !== 'done') throw new Error(report.message);

@@ -1,0 +1,62 @@
+/**
+ * The low band finds nearly every pitch, at a fraction of the full band's cost. The full band is searched as well
+ * where the low band may be wrong: when it is weak, or when the pitch is so high that it holds only one partial.
+ */
+import { midiOfHz } from '@/audio/noteNames';
+import { type Candidate, fullBandCandidate } from './candidates';
+import { createFullBandCorrelator } from './correlators';
+
+/** The low band is weak when it lies this far under the frame's whole level. */
+const WEAK_BAND_DB = 12;
+const SINGLE_PARTIAL_MIDI = midiOfHz(750);
+/** Up to this far under, a clear pitch in it is precise. Beyond, it may be the alias of a partial near 2 kHz. */
+const PRECISE_BAND_DB = 25;
+const PRECISE_CLARITY = 0.95;
+const CONFIRMED_FRAMES = 8;
+
+/** A higher pitch from the full band may have this share of the low band's aperiodicity (1 − clarity). */
+const HIGHER_APERIODICITY_SHARE = 0.15;
+/** Lets a pure whistle win against its own, equally pure, subharmonics. */
+const CLARITY_MARGIN = 0.01;
+
+const isSameNote = (midi: number, other: number): boolean => Math.abs(midi - other) < 1;
+
+/** True for a whistle above the range, or a high note whose strong harmonics lie above the low band. */
+function isFullBandBetter(full: Candidate, low: Candidate | undefined, lowIsPrecise: boolean): boolean {
+  if (!low) return true;
+  if (isSameNote(full.midi, low.midi)) return !lowIsPrecise && full.clarity > low.clarity;
+  if (full.midi < low.midi) return true;
+  // A soprano's second harmonic or a formant can mask the rest, so a higher pitch has to be far clearer.
+  return 1 - full.clarity < HIGHER_APERIODICITY_SHARE * (1 - low.clarity) + CLARITY_MARGIN;
+}
+
+/** Takes the low band's best candidate, and how many decibels that band lies under the frame's whole level. */
+type FullBandSearch = (
+  frame: number,
+  centre: number,
+  low: Candidate | undefined,
+  underDb: number,
+) => Candidate | undefined;
+
+/**
+ * Gives the full band's pitch for each frame in turn where it is the better one. Once the full band has confirmed
+ * the low band's note, it is not searched again while that note lasts, for up to 80 ms.
+ */
+export function createFullBandSearch(signal: Float32Array): FullBandSearch {
+  const curveAround = createFullBandCorrelator(signal);
+  let confirmedMidi = 0;
+  let confirmedUntil = 0;
+  return (frame, centre, low, underDb) => {
+    if (underDb <= WEAK_BAND_DB && !(low && low.midi > SINGLE_PARTIAL_MIDI)) return undefined;
+    const precise = low !== undefined && underDb < PRECISE_BAND_DB && low.clarity > PRECISE_CLARITY;
+    if (precise && frame < confirmedUntil && isSameNote(low.midi, confirmedMidi)) return undefined;
+
+    const full = fullBandCandidate(curveAround(centre));
+    if (full && isFullBandBetter(full, low, precise)) return full;
+    if (precise) {
+      confirmedMidi = low.midi;
+      confirmedUntil = frame + CONFIRMED_FRAMES;
+    }
+    return undefined;
+  };
+}

@@ -65,12 +65,7 @@ export function SongScreen({ route: { params } }: ScreenProps<'Song'>): ReactNod
         search={search}
         header={<SongHeader song={song.data} search={search} onSearch={setSearch} />}
         row={(take) => (
-          <SelectableTake
-            take={take}
-            query={search.query}
-            selected={picked.includes(take.id)}
-            onToggle={() => toggle(take.id)}
-          />
+          <SelectableTake take={take} selected={picked.includes(take.id)} onToggle={() => toggle(take.id)} />
         )}
         empty={
           search.query || search.starredOnly ? (

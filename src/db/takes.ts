@@ -10,6 +10,8 @@ export type Take = StoredTake & {
   title: string | null;
   /** In search results: the text of its first mark that holds a word of the query. */
   foundMark?: string | null;
+  /** In search results: the part of its note or of that mark that matches. */
+  excerpt?: string;
 };
 export type StoredLabel = Pick<StoredTake, 'songId' | 'kind' | 'note'> & { starred?: boolean };
 type NewTake = StoredLabel &

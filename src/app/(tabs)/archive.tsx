@@ -14,20 +14,16 @@ import { MAX_SEARCH_LENGTH } from '@/constants/limits';
 import { useStack } from '@/context/routes';
 import { useTakePages } from '@/context/takes';
 import type { TakeSearch } from '@/db/search';
+import type { Take } from '@/db/takes';
 import { Library, Mic } from '@/lib/icons';
 import { formatTime } from '@/utils/format';
 
 const VIEWS = { date: 'By date', song: 'By song' };
 
+const takeRow = (take: Take): ReactNode => <TakeRow take={take} when={formatTime(take.recordedAt)} />;
+
 function TakeList({ search, empty }: { search: TakeSearch; empty: ReactNode }): ReactNode {
-  return (
-    <TakesByDay
-      pages={useTakePages(search)}
-      search={search}
-      empty={empty}
-      row={(take) => <TakeRow take={take} when={formatTime(take.recordedAt)} query={search.query} />}
-    />
-  );
+  return <TakesByDay pages={useTakePages(search)} search={search} empty={empty} row={takeRow} />;
 }
 
 export function ArchiveScreen(): ReactNode {

@@ -8,7 +8,6 @@ import { TAKE_KINDS, UNLABELED } from '@/constants/vocabulary';
 import { useStack } from '@/context/routes';
 import type { Take } from '@/db/takes';
 import { Chart, type Glyph, Star } from '@/lib/icons';
-import { excerptOf } from '@/rules/excerpt';
 import { takeName } from '@/rules/takeNumber';
 import { formatClock } from '@/utils/format';
 
@@ -36,24 +35,16 @@ interface Props {
   inSong?: boolean;
   /** The part of its date that the list doesn't already show. */
   when: string;
-  /** The search that found it. The row shows the part of its note or mark that matches. */
-  query?: string;
   className?: string;
 }
 
-export const TakeRow = memo(function TakeRow({
-  take,
-  inSong,
-  when,
-  query = '',
-  className,
-}: Props): ReactNode {
+export const TakeRow = memo(function TakeRow({ take, inSong, when, className }: Props): ReactNode {
   const stack = useStack();
   return (
     <RowCard
       title={inSong ? takeName(take) : (take.title ?? UNLABELED)}
       detail={[when, formatClock(take.durationMs), TAKE_KINDS[take.kind]].join(' · ')}
-      extra={excerptOf([take.note, take.foundMark ?? ''], query) ?? take.note}
+      extra={take.excerpt ?? take.note}
       leading={
         <View className="h-14 w-14 items-center justify-center rounded-md bg-secondary">
           <Waveform peaks={take.peaks} width={41} height={30} />

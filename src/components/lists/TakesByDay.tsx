@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { type ListRenderItem, View } from 'react-native';
 import { Heading } from '@/components/ui/text';
 import type { TakePages } from '@/context/takes';
 import { useToday } from '@/context/today';
@@ -22,6 +22,18 @@ interface Props {
 /** Takes under a heading for each day, newest first, read a page at a time. */
 export function TakesByDay({ pages: { takes, readOn }, search, header, empty, row }: Props): ReactNode {
   const today = useToday();
+  // Stable, so that a keystroke in the search draws no row until its results arrive.
+  const renderItem = useCallback<ListRenderItem<Take>>(
+    ({ item, index }) => (
+      <View className="gap-3">
+        {item.localDay !== takes.data?.[index - 1]?.localDay && (
+          <Heading className="pt-2">{formatDay(item.localDay, today)}</Heading>
+        )}
+        {row(item)}
+      </View>
+    ),
+    [takes.data, today, row],
+  );
   return (
     <JournalList
       query={takes}
@@ -31,14 +43,7 @@ export function TakesByDay({ pages: { takes, readOn }, search, header, empty, ro
       keyExtractor={({ id }) => id}
       onEndReached={readOn}
       onEndReachedThreshold={2}
-      renderItem={({ item, index }) => (
-        <View className="gap-3">
-          {item.localDay !== takes.data?.[index - 1]?.localDay && (
-            <Heading className="pt-2">{formatDay(item.localDay, today)}</Heading>
-          )}
-          {row(item)}
-        </View>
-      )}
+      renderItem={renderItem}
     />
   );
 }

@@ -10,12 +10,11 @@ import { formatTime, formatWhenSung } from '@/utils/format';
 
 interface Props {
   take: Take;
-  query?: string;
   selected: boolean;
   onToggle(): void;
 }
 
-export function SelectableTake({ take, query, selected, onToggle }: Props): ReactNode {
+export function SelectableTake({ take, selected, onToggle }: Props): ReactNode {
   return (
     <View className="flex-row items-center">
       <Touchable
@@ -25,7 +24,7 @@ export function SelectableTake({ take, query, selected, onToggle }: Props): Reac
       >
         <Checkmark on={selected} />
       </Touchable>
-      <TakeRow take={take} inSong when={formatTime(take.recordedAt)} query={query} className="flex-1" />
+      <TakeRow take={take} inSong when={formatTime(take.recordedAt)} className="flex-1" />
     </View>
   );
 }

@@ -17,6 +17,7 @@ export function List<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Ite
       initialNumToRender={8}
       maxToRenderPerBatch={6}
       windowSize={5}
+      strictMode
       {...props}
     />
   );

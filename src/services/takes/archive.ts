@@ -1,5 +1,6 @@
 import { measurePeaks } from '@/audio/waveform';
 import * as takes from '@/db/takes';
+import { excerptOf } from '@/rules/excerpt';
 import type { ServiceDeps } from '@/services/deps';
 import type { Habit } from '@/services/habit';
 import { withTakeAudio } from './audioFile';
@@ -21,6 +22,11 @@ export interface Archive extends Songs, Deleting, Sizes {
   ensureWaveform(takeId: string): Promise<void>;
 }
 
+const withExcerpt = (take: takes.Take, query: string): takes.Take => ({
+  ...take,
+  excerpt: excerptOf([take.note, take.foundMark ?? ''], query),
+});
+
 export function createArchive(deps: ServiceDeps, habit: Habit): Archive {
   const { db, device } = deps;
   const drawing = new Set<string>();
@@ -31,7 +37,11 @@ export function createArchive(deps: ServiceDeps, habit: Habit): Archive {
     ...createDeleting(deps, habit),
     ...createSizes(deps),
     take,
-    takes: (filter, limit, after) => db.read((sql) => takes.pageOfTakes(sql, filter, limit, after)),
+    async takes(filter, limit, after) {
+      const { query } = filter;
+      const page = await db.read((sql) => takes.pageOfTakes(sql, filter, limit, after));
+      return query ? page.map((found) => withExcerpt(found, query)) : page;
+    },
     neighbours: (of) => db.read((sql) => takes.findNeighbours(sql, of)),
     relabel: (id, label) => db.write((sql) => relabel(sql, id, label, device.system.newId)),
     starTake: (id, starred) => db.write((sql) => takes.updateTake(sql, id, { starred })),

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { type Column, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Sql } from './database';
 import { analyses, takes, traceBlocks } from './schema';
 import { ofSong, type Take } from './takes';
@@ -48,27 +48,24 @@ export async function resetRunningAnalyses(db: Sql): Promise<void> {
   await db.update(takes).set({ analysisStatus: 'none' }).where(eq(takes.analysisStatus, 'running'));
 }
 
-/** All of a song's takes, oldest first. It is one query because their rows lie all over the file. */
-export const takesWithMeasures = (db: Sql, songId: string): Promise<TakeWithMeasures[]> =>
-  db
-    .select({
-      take: {
-        id: takes.id,
-        filePath: takes.filePath,
-        durationMs: takes.durationMs,
-        localDay: takes.localDay,
-        recordedAtMs: takes.recordedAtMs,
-        number: takes.number,
-        analysisStatus: takes.analysisStatus,
-      },
-      measures: {
-        engineVersion: analyses.engineVersion,
-        summary: analyses.summary,
-        spelling: analyses.spelling,
-        longestPhrase: analyses.longestPhrase,
-      },
-    })
+function jsonObject(columns: Record<string, Column>): SQL {
+  const fields = Object.entries(columns).map(
+    ([name, column]) => sql`${name}, ${column.dataType === 'json' ? sql`json(${column})` : column}`,
+  );
+  return sql`json_object(${sql.join(fields, sql`, `)})`;
+}
+
+/** All of a song's takes, oldest first. They come as one JSON text, which is read faster than thousands of cells. */
+export async function takesWithMeasures(db: Sql, songId: string): Promise<TakeWithMeasures[]> {
+  const { id, filePath, durationMs, localDay, recordedAtMs, number, analysisStatus } = takes;
+  const { engineVersion, summary, spelling, longestPhrase } = analyses;
+  const row = sql`json_object(
+    'take', ${jsonObject({ id, filePath, durationMs, localDay, recordedAtMs, number, analysisStatus })},
+    'measures', iif(${engineVersion}, ${jsonObject({ engineVersion, summary, spelling, longestPhrase })}, null))`;
+  const [{ json }] = await db
+    .select({ json: sql<string>`json_group_array(${row} order by ${localDay}, ${recordedAtMs})` })
     .from(takes)
     .leftJoin(analyses, eq(analyses.takeId, takes.id))
-    .where(ofSong(songId))
-    .orderBy(takes.localDay, takes.recordedAtMs);
+    .where(ofSong(songId));
+  return JSON.parse(json);
+}

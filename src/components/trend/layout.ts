@@ -82,7 +82,7 @@ export function layOut(series: TrendColumn[], measure: Measure, width: number, h
   const timesMs = series.map(({ high }) => high.take.recordedAtMs);
   const xs = placeByDate(timesMs, width - 2 * INSET).map((x) => INSET + x);
   const at = (index: number, value: number): string =>
-    `${xs[index].toFixed(1)} ${yOf(axis, value).toFixed(1)}`;
+    `${Math.round(xs[index])} ${Math.round(yOf(axis, value))}`;
   function lineAlong(end: keyof TrendColumn): string {
     const corners = cornersOf(series.map((column) => column[end].value));
     return `M${corners.map(({ index, value }) => at(index, value)).join(' ')}`;
@@ -100,7 +100,7 @@ export function layOut(series: TrendColumn[], measure: Measure, width: number, h
       columns: series
         .map(({ low, high }, index) => `M${at(index, low.value)} ${at(index, high.value)}`)
         .join(''),
-      dots: dots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`).join(''),
+      dots: dots.map(({ x, y }) => `M${Math.round(x)} ${Math.round(y)}h0.1`).join(''),
       lines: lineAlong('high') + (measure === 'range' ? lineAlong('low') : ''),
     },
   };

@@ -22,9 +22,9 @@ export function SongScreen({ route: { params } }: ScreenProps<'Song'>): ReactNod
     starredOnly: Boolean(params.only),
   });
   const song = useSong(params.songId);
-  const pages = useTakePages({ ...search, songId });
-  // Started here, so that the chart is read while the rows are being drawn.
+  // Read ahead of the takes, so that the chart doesn't arrive late and push them down.
   useSongAnalyses(params.songId);
+  const pages = useTakePages({ ...search, songId });
   const [picked, setPicked] = useState<string[]>([]);
   // From the rows, so that a take which was deleted, moved or filtered out is not selected unseen.
   const selected = pages.takes.data?.filter(({ id }) => picked.includes(id)) ?? [];

@@ -1,8 +1,12 @@
+import { midiOfHz } from '@/audio/noteNames';
+
 export const ANALYSIS_RATE_HZ = 16_000;
 const FRAME_MS = 40;
 export const HOP_MS = 10;
 export const MIN_HZ = 70;
 export const MAX_HZ = 1100;
+export const LOWEST_MIDI = midiOfHz(MIN_HZ);
+export const HIGHEST_MIDI = midiOfHz(MAX_HZ);
 
 /** The centre of a frame. */
 export const frameTimeMs = (frame: number): number => FRAME_MS / 2 + frame * HOP_MS;

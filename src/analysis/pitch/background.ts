@@ -13,9 +13,9 @@ export interface Background {
 const BLOCK = 25;
 const STRIDE = 5;
 /** To each side. */
-const NOISE_BLOCKS = 10;
-const FLOOR_BLOCKS = 24;
-const NOISE_SHARE = 0.33;
+const NOISE_BLOCKS = 12;
+const FLOOR_BLOCKS = 23;
+const NOISE_SHARE = 0.42;
 
 /** The values of the blocks within `reach` of one. */
 const around = (values: Float32Array, perBlock: number, block: number, reach: number): Float32Array =>

@@ -1,7 +1,7 @@
 /**
  * Frame by frame, a backing track or a breath can look like soft singing. A whole contour, a stretch of unbroken
- * pitch, says more: a sung one is long, stands out of the background
- * somewhere, lies in the singer's register and never holds quite still.
+ * pitch, says more: a sung one is long, stands out of the background somewhere, lies in the singer's register and
+ * never holds quite still.
  */
 import { LEVEL_BINS, percentilesOf } from '@/analysis/percentiles';
 import { type Run, voicedRuns } from '@/analysis/runs';
@@ -18,28 +18,28 @@ const MAX_STEP = 0.7;
 const STRIDE = 2;
 const MAX_MEASURED = 100;
 
-const SUNG_THRESHOLD = 2.6;
+const SUNG_THRESHOLD = 3.2;
 /** For each decibel of its peak over the noise, and over the louder pauses. */
-const SNR_WEIGHT = 0.17;
-const OVER_PAUSES_WEIGHT = 0.57;
-const OVER_PAUSES_LIMIT_DB = 22;
-const LOUDER_PAUSES_SHARE = 0.19;
+const SNR_WEIGHT = 0.21;
+const OVER_PAUSES_WEIGHT = 0.49;
+const OVER_PAUSES_LIMIT_DB = 33;
+const LOUDER_PAUSES_SHARE = 0.26;
 /** In a take without pauses, the unvoiced frames are as loud as the voice. */
-const MIN_PAUSE_DEPTH_DB = 5.4;
-const LOG_LENGTH_WEIGHT = 0.15;
+const MIN_PAUSE_DEPTH_DB = 6.3;
+const LOG_LENGTH_WEIGHT = 0.087;
 /** For each semitone by which it lies further than this from the singer's usual pitch. */
-const REGISTER_WEIGHT = 0.19;
+const REGISTER_WEIGHT = 0.2;
 const REGISTER_INTERVAL = 10;
 /** Movement is the change of pitch over 50 ms, in semitones. A voice's is usually over this. */
 const MOVEMENT_SPAN = 5;
-const VOICE_MOVEMENT = 0.13;
-const MOVEMENT_FLOOR = 0.0067;
-const LOG_STILLNESS_WEIGHT = 7.7;
+const VOICE_MOVEMENT = 0.15;
+const MOVEMENT_FLOOR = 0.0052;
+const LOG_STILLNESS_WEIGHT = 4.5;
 /** Between these signal-to-noise ratios, register and stillness stop counting against a contour. */
-const POOR_SNR_DB = 9.3;
+const POOR_SNR_DB = 8.6;
 const GOOD_SNR_DB = 26;
 /** Nor do they count against one as loud as the singing. They count in full from this far under it. */
-const SOFT_DB = 1.5;
+const SOFT_DB = 2.7;
 
 interface Features {
   peakDbfs: number;

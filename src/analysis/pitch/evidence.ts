@@ -1,5 +1,4 @@
-import { MIN_HZ } from '@/analysis/framing';
-import { midiOfHz } from '@/audio/noteNames';
+import { LOWEST_MIDI } from '@/analysis/framing';
 import { type Candidate, MAX_CANDIDATES } from './candidates';
 
 /** What the first pass keeps of each frame, 65 bytes, for the final pass to decide on. */
@@ -17,7 +16,7 @@ export interface Evidence {
   candidateClarity: Float32Array;
 }
 
-const SUB_BASS_MIDI = midiOfHz(MIN_HZ) - 0.5;
+const SUB_BASS_MIDI = LOWEST_MIDI - 0.5;
 
 export const createEvidence = (frameCount: number): Evidence => ({
   frameCount,

@@ -2,6 +2,7 @@
  * The low band finds nearly every pitch, at a fraction of the full band's cost. The full band is searched as well
  * where the low band may be wrong: when it is weak, or when the pitch is so high that it holds only one partial.
  */
+import { HIGHEST_MIDI } from '@/analysis/framing';
 import { midiOfHz } from '@/audio/noteNames';
 import { type Candidate, fullBandCandidate } from './candidates';
 import { createFullBandCorrelator } from './correlators';
@@ -30,33 +31,38 @@ function isFullBandBetter(full: Candidate, low: Candidate | undefined, lowIsPrec
   return 1 - full.clarity < HIGHER_APERIODICITY_SHARE * (1 - low.clarity) + CLARITY_MARGIN;
 }
 
-/** Takes the low band's best candidate, and how many decibels that band lies under the frame's whole level. */
+/** Takes the low band's candidates, and how many decibels that band lies under the frame's whole level. */
 type FullBandSearch = (
   frame: number,
   centre: number,
-  low: Candidate | undefined,
+  candidates: Candidate[],
   underDb: number,
-) => Candidate | undefined;
+) => Candidate[];
 
 /**
- * Gives the full band's pitch for each frame in turn where it is the better one. Once the full band has confirmed
+ * Corrects each frame's candidates in turn where the full band has a better pitch. Once the full band has confirmed
  * the low band's note, it is not searched again while that note lasts, for up to 80 ms.
  */
 export function createFullBandSearch(signal: Float32Array): FullBandSearch {
   const curveAround = createFullBandCorrelator(signal);
   let confirmedMidi = 0;
   let confirmedUntil = 0;
-  return (frame, centre, low, underDb) => {
-    if (underDb <= WEAK_BAND_DB && !(low && low.midi > SINGLE_PARTIAL_MIDI)) return undefined;
+  return (frame, centre, candidates, underDb) => {
+    const low: Candidate | undefined = candidates[0];
+    if (underDb <= WEAK_BAND_DB && !(low && low.midi > SINGLE_PARTIAL_MIDI)) return candidates;
     const precise = low !== undefined && underDb < PRECISE_BAND_DB && low.clarity > PRECISE_CLARITY;
-    if (precise && frame < confirmedUntil && isSameNote(low.midi, confirmedMidi)) return undefined;
+    if (precise && frame < confirmedUntil && isSameNote(low.midi, confirmedMidi)) return candidates;
 
     const full = fullBandCandidate(curveAround(centre));
-    if (full && isFullBandBetter(full, low, precise)) return full;
+    if (full && isFullBandBetter(full, low, precise)) {
+      // Within the range, what both bands agree on may still be a strong second harmonic.
+      const mayBeHarmonic = low && isSameNote(full.midi, low.midi) && full.midi < HIGHEST_MIDI;
+      return mayBeHarmonic ? [full].concat(candidates.slice(1)) : [full];
+    }
     if (precise) {
       confirmedMidi = low.midi;
       confirmedUntil = frame + CONFIRMED_FRAMES;
     }
-    return undefined;
+    return candidates;
   };
 }

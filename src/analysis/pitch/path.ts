@@ -1,6 +1,5 @@
-import { MAX_HZ, MIN_HZ } from '@/analysis/framing';
+import { HIGHEST_MIDI, LOWEST_MIDI } from '@/analysis/framing';
 import { inSlices, type Steps } from '@/analysis/steps';
-import { midiOfHz } from '@/audio/noteNames';
 import { MAX_CANDIDATES } from './candidates';
 import type { Evidence } from './evidence';
 import { weighCandidates } from './pitchCosts';
@@ -14,20 +13,18 @@ const UNVOICED = MAX_CANDIDATES;
 const STATES = MAX_CANDIDATES + 1;
 
 /** For starting or stopping the voice. */
-const SWITCH_COST = 3.5;
+const SWITCH_COST = 3.1;
 /** Semitones a frame that cost nothing, enough for a wide vibrato. */
-const FREE_GLIDE = 0.64;
+const FREE_GLIDE = 0.51;
 const COST_PER_SEMITONE = 1.2;
-const MAX_JUMP_COST = 11;
+const MAX_JUMP_COST = 13;
 
 /** A leap blurs the frames around it by more than this aperiodicity (1 − clarity), and is over this soon. */
-const LEAP_APERIODICITY = 0.034;
+const LEAP_APERIODICITY = 0.032;
 const LEAP_FRAMES = 7;
 /** A dip counts once its aperiodicity is this many times that of the notes on both sides. */
-const LEAP_CONTRAST = 5.2;
+const LEAP_CONTRAST = 4.9;
 
-const LOWEST_MIDI = midiOfHz(MIN_HZ);
-const HIGHEST_MIDI = midiOfHz(MAX_HZ);
 /** A note right on the range's edge is measured on both sides of it. */
 const EDGE_TOLERANCE = 0.15;
 

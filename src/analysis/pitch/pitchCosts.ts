@@ -6,31 +6,37 @@ const { abs, log, min } = Math;
 
 /** A voice also repeats at every multiple of its period, so a lower octave has to be clearly better. */
 const OCTAVE_COST = 0.82;
+/** Echo and vibrato blur the multiples most, so that cost shrinks by this much for each unit of aperiodicity. */
+const OCTAVE_FADE = 1.4;
 /** Less aperiodicity (1 − clarity) than this is measurement error. */
-const APERIODICITY_FLOOR = 0.012;
+const APERIODICITY_FLOOR = 0.014;
 
 /**
- * A voice and a tone beside it repeat together at a period longer than either's. So a candidate is excused this
- * many times the floor's share of the frame's power, up to a limit, where the floor is not the voice itself.
+ * A voice and a tone beside it repeat together at a period longer than either's. So a candidate is excused that
+ * tone's share of the frame's power, up to a limit, where the floor is not the voice itself. The tone lies at most
+ * this far over the floor, and over the noise.
  */
-const INTERFERENCE_GAIN = 28;
-const MAX_INTERFERENCE = 0.32;
-const MIN_FLOOR_DEPTH_DB = 12;
+const OVER_FLOOR_DB = 15;
+const OVER_NOISE_DB = 8.5;
+const MAX_INTERFERENCE = 0.26;
+const MIN_FLOOR_DEPTH_DB = 11;
 
 /** From this many semitones above the singer's usual pitch, a less clear candidate is ever likelier a formant. */
-const FORMANT_INTERVAL = 4.8;
-const FORMANT_GAIN = 0.97;
-const FORMANT_COST = 0.22;
+const FORMANT_INTERVAL = 3.6;
+const FORMANT_GAIN = 2.9;
+const FORMANT_COST = 0.17;
+/** Such a candidate is excused at most this many times the frame's aperiodicity, divided by its height. */
+const FORMANT_EXCUSE = 30;
 
 /**
  * A rough voice doubles its period while its note goes on. That is assumed of a clear pitch far under the singer's
  * usual one, if the octave above is nearly as clear though too low for any formant to have made it so.
  */
 const DOUBLING_MAX_MIDI = 50;
-const DOUBLING_INTERVAL = 6.6;
-const DOUBLING_APERIODICITY = 0.18;
-const DOUBLING_CLARITY_GAP = 0.44;
-const DOUBLING_COST = 0.97;
+const DOUBLING_INTERVAL = 6.7;
+const DOUBLING_APERIODICITY = 0.15;
+const DOUBLING_CLARITY_GAP = 0.49;
+const DOUBLING_COST = 0.95;
 const OCTAVE_TOLERANCE = 0.7;
 
 /**
@@ -38,11 +44,11 @@ const OCTAVE_TOLERANCE = 0.7;
  * still fits as a multiple of the period, so staying under must be costly. Staying above must outlast a moment
  * of roughness.
  */
-const BELOW_WEIGHT = 0.96;
-const ABOVE_WEIGHT = 0.4;
-const MAX_ABOVE_COST = 0.39;
+const BELOW_WEIGHT = 1;
+const ABOVE_WEIGHT = 0.27;
+const MAX_ABOVE_COST = 0.28;
 /** Fast movement blurs long periods most, so at this aperiodicity a lower candidate's cost is halved. */
-const BLURRED_APERIODICITY = 0.34;
+const BLURRED_APERIODICITY = 0.2;
 
 function hasClearOctaveAbove(evidence: Evidence, frame: number, midi: number, clarity: number): boolean {
   const first = frame * MAX_CANDIDATES;
@@ -55,12 +61,13 @@ function hasClearOctaveAbove(evidence: Evidence, frame: number, midi: number, cl
 
 function interferenceAt(
   { bandDbfs }: Evidence,
-  { floorDbfs, sungBandDbfs }: TakeProfile,
+  { floorDbfs, noiseDbfs, sungBandDbfs }: TakeProfile,
   frame: number,
 ): number {
   const floor = floorDbfs[frame];
   if (floor > sungBandDbfs - MIN_FLOOR_DEPTH_DB) return 0;
-  return min(MAX_INTERFERENCE, INTERFERENCE_GAIN * 10 ** ((floor - bandDbfs[frame]) / 10));
+  const toneDbfs = min(floor + OVER_FLOOR_DB, noiseDbfs[frame] + OVER_NOISE_DB);
+  return min(MAX_INTERFERENCE, 10 ** ((toneDbfs - bandDbfs[frame]) / 10));
 }
 
 /** Fills `costs` with how much less likely each of a frame's candidates is than the likeliest. */
@@ -77,7 +84,9 @@ export function weighCandidates(
 
   const first = frame * MAX_CANDIDATES;
   const clearest = evidence.clarity[frame];
-  const excused = clearest - interferenceAt(evidence, profile, frame);
+  const interference = interferenceAt(evidence, profile, frame);
+  const octaveCost = OCTAVE_COST / (1 + OCTAVE_FADE * (1 - clearest));
+  const formantExcuse = FORMANT_EXCUSE * (1 - clearest);
   const formantMidi = profile.sungMidi + FORMANT_INTERVAL;
   const doublingMidi = min(DOUBLING_MAX_MIDI, profile.sungMidi - DOUBLING_INTERVAL);
   let bestCost = Infinity;
@@ -87,8 +96,9 @@ export function weighCandidates(
     const clarity = candidateClarity[at];
     const height = midi > formantMidi ? midi - formantMidi : 0;
     const shared = 1 - (clarity > clearest ? clarity : clearest);
+    const excused = clearest - (height > 0 ? min(interference, formantExcuse / height) : interference);
     const own = clarity < excused ? (excused - clarity) * (1 + FORMANT_GAIN * height) : 0;
-    let cost = log(APERIODICITY_FLOOR + shared + own) - (OCTAVE_COST * midi) / 12;
+    let cost = log(APERIODICITY_FLOOR + shared + own) - (octaveCost * midi) / 12;
     cost += FORMANT_COST * height * (1 - clarity);
     const mayBeDoubled = midi < doublingMidi && 1 - clarity < DOUBLING_APERIODICITY;
     if (mayBeDoubled && hasClearOctaveAbove(evidence, frame, midi, clarity)) cost += DOUBLING_COST;

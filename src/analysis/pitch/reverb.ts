@@ -15,22 +15,22 @@ export interface Reverb {
 }
 
 /** A note's decay: this far under the singing, and falling by this much in 40 ms. No room is faster than the most. */
-const MIN_DECAY_DEPTH_DB = 4.5;
+const MIN_DECAY_DEPTH_DB = 5.5;
 const MAX_DECAY_DEPTH_DB = 32;
-const MIN_FALL_DB = 2.9;
-const MAX_FALL_DB = 13;
+const MIN_FALL_DB = 3.2;
+const MAX_FALL_DB = 10;
 /** Less movement than this, in semitones a frame, is measurement error. */
-const MOVEMENT_FLOOR = 0.23;
+const MOVEMENT_FLOOR = 0.22;
 /** A take is dry until shown otherwise: it starts with this many frames of a dry decay. */
-const DRY_PRIOR = 2;
+const DRY_PRIOR = 1.6;
 /** The geometric mean of the movement in a dry take's decays, and in a bare room's. */
-const DRY_MOVEMENT = 0.67;
+const DRY_MOVEMENT = 0.78;
 const WET_MOVEMENT = 0.14;
 
 /** An echo's tail: this far under the singing, and falling for this long to each side, by this much a frame. */
 const TAIL_DEPTH_DB = 9;
 const TAIL_FRAMES = 10;
-const SLOWEST_DECAY_DB = 0.63;
+const SLOWEST_DECAY_DB = 0.65;
 
 /** A note's body: this clear, and no further under the singing. */
 const BODY_APERIODICITY = 0.1;

@@ -52,8 +52,7 @@ export function createTracker(sampleCount: number, fullScale: number): Tracker {
     if (dbfs <= FAINTEST_DBFS) return;
     const underDb = dbfs - lowDbfs;
     const candidates = underDb < EMPTY_BAND_DB ? searchLowBand(frame, (end + LEAD) / DECIMATION) : [];
-    const better = searchFullBand(frame, end - FRAME_SAMPLES / 2, candidates[0], underDb);
-    keepCandidates(evidence, frame, better ? [better] : candidates);
+    keepCandidates(evidence, frame, searchFullBand(frame, end - FRAME_SAMPLES / 2, candidates, underDb));
   }
 
   let filled = HISTORY;

@@ -10,35 +10,35 @@ import type { TakeProfile } from './profile';
 const { log } = Math;
 
 const VOICED_BIAS = 2.4;
-const APERIODICITY_WEIGHT = 3;
-const LOG_APERIODICITY_WEIGHT = 0.31;
+const APERIODICITY_WEIGHT = 2.8;
+const LOG_APERIODICITY_WEIGHT = 0.25;
 /** Limits how much one very clear frame can outweigh its neighbours. */
-const APERIODICITY_FLOOR = 0.013;
+const APERIODICITY_FLOOR = 0.018;
 
 /** Each of these costs is for a decibel, up to its limit. The limits let a clear note count however soft it is. */
-const UNDER_SINGING_COST = 0.067;
-const UNDER_SINGING_LIMIT_DB = 18;
-const NEAR_FLOOR_COST = 0.49;
-const NEAR_FLOOR_LIMIT_DB = 6;
+const UNDER_SINGING_COST = 0.071;
+const UNDER_SINGING_LIMIT_DB = 21;
+const NEAR_FLOOR_COST = 0.45;
+const NEAR_FLOOR_LIMIT_DB = 6.4;
 /** In a take without pauses the floor is the voice itself, so it counts as at least this far under the singing. */
-const MIN_FLOOR_DEPTH_DB = 4.4;
+const MIN_FLOOR_DEPTH_DB = 3.7;
 /** Between these signal-to-noise ratios, softness stops counting against a frame. */
-const POOR_SNR_DB = 23;
-const GOOD_SNR_DB = 26;
+const POOR_SNR_DB = 24;
+const GOOD_SNR_DB = 29;
 
 /** An echo lies under the envelope of the earlier peaks, which falls by this many decibels a frame. */
-const RELEASE_DB = 0.73;
+const RELEASE_DB = 0.81;
 /** In a room it falls at this share of the measured decay instead. */
-const RELEASE_SHARE = 0.51;
-const DRY_DECAY_COST = 0.13;
-const REVERB_DECAY_COST = 0.69;
-const DECAY_LIMIT_DB = 10;
+const RELEASE_SHARE = 0.39;
+const DRY_DECAY_COST = 0.14;
+const REVERB_DECAY_COST = 0.48;
+const DECAY_LIMIT_DB = 12;
 /** Reverberation makes the voice itself less clear. */
-const REVERB_BONUS = 0.23;
+const REVERB_BONUS = 0.2;
 /** For each decibel that the level is about to fall: the voice has stopped before its last frame ends. */
-const FALL_COST = 0.046;
+const FALL_COST = 0.044;
 const FALL_FRAMES = 2;
-const FALL_LIMIT_DB = 16;
+const FALL_LIMIT_DB = 19;
 
 /** Within 0 and `limit`. NaN, which a read past the take gives, becomes 0. */
 const limited = (value: number, limit: number): number => (value > limit ? limit : value > 0 ? value : 0);

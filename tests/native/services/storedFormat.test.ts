@@ -71,6 +71,14 @@ test('its analysis opens', async () => {
   expect(await journal.studio.isFreeAnalysisUsed()).toBe(true);
 });
 
+test('its analysis gains its notes without a subscription', async () => {
+  await journal.subscription.clearSample();
+  expect(await journal.studio.load(take.id)).toMatchObject({ outdated: true, notes: [] });
+  await phone.until(journal.studio.update(take.id));
+  const { outdated, notes } = await journal.studio.load(take.id);
+  expect([outdated, notes.map(({ midi }) => noteName(midi))]).toEqual([false, ['A3', 'E4']]);
+});
+
 test('its habit, subscription, reminder and feedback are there', async () => {
   const { habit, onboarded, subscription, reminders, outbox } = journal;
   expect(habit.state.getState().practiceDays).toEqual(['2027-03-09', '2027-03-10']);

@@ -11,22 +11,22 @@ export interface Consonant extends Run {
   strengthDb: number;
 }
 
-const MIN_STRENGTH_DB = 8.5;
+const MIN_STRENGTH_DB = 8;
 /** A shallower dip is not worth weighing. */
-const MIN_DEPTH_DB = 4;
+const MIN_DEPTH_DB = 4.7;
 /** A dip counts this much more when the pitch moves by a semitone across it. */
-const STEP_BONUS = 0.8;
+const STEP_BONUS = 0.6;
 /** A dip, or the edge of a run, still shows in this many frames beside it. */
-const SKIRT_FRAMES = 3;
+const SKIRT_FRAMES = 2;
 
 /** Roughness is how much the level changes from frame to frame, this far around a dip. */
-const ROUGHNESS_FRAMES = 40;
+const ROUGHNESS_FRAMES = 33;
 const USUAL_ROUGHNESS_DB = 0.4;
 /** So that other consonants nearby don't count as roughness. */
-const MAX_CHANGE_DB = 1;
+const MAX_CHANGE_DB = 1.5;
 /** A short run shows little, so this many frames of the usual roughness are counted in. */
-const ASSUMED_FRAMES = 5;
-const ROUGHNESS_EXPONENT = 0.4;
+const ASSUMED_FRAMES = 6;
+const ROUGHNESS_EXPONENT = 0.5;
 
 /** No period of vibrato holds more dips than this. */
 const DIPS_PER_PERIOD = 4;

@@ -13,17 +13,15 @@ export interface Levels {
   vowelDb: Float32Array;
 }
 
-/** An "m" or an "l" is nearly as loud as a vowel, but duller. */
-const TREBLE_SHARE = 0.6;
 /** Treble that is less far than this under the whole is hiss: an "s" over the echo of a note. */
-const HISS_DB = -9;
-const HISS_SHARE = 0.5;
+const HISS_DB = -7.5;
+const HISS_SHARE = 0.3;
 
 /** A rise is looked at if it gains this much between the frames this far to either side. */
 const MIN_RISE_DB = 1.5;
 const SLOPE_FRAMES = 2;
 /** How far before its steepest frame a rise may have its foot. */
-const FOOT_FRAMES = 6;
+const FOOT_FRAMES = 8;
 
 /** How many frames a fall may take down to the foot, and a rise on from its steepest frame. */
 interface Reach {
@@ -33,20 +31,20 @@ interface Reach {
 const CONSONANT_REACH: Reach = { fall: 20, rise: 6 };
 /** A notch is a break so brief that the frames show little of its depth, and none in the treble if it clicks. */
 const NOTCH_REACH: Reach = { fall: 4, rise: 4 };
-const NOTCH_WEIGHT = 1.5;
+const NOTCH_WEIGHT = 1.2;
 /** A rise counts for what is left of it after this long. A click leaves nothing. */
-const LASTING_FRAMES = 7;
+const LASTING_FRAMES = 8;
 /** No syllable begins this close to the end of a run. */
-const TAIL_FRAMES = 12;
+const TAIL_FRAMES = 13;
 
-/** A level that is high in vowels and dips in consonants. */
+/** A level that dips in consonants. It follows the treble, as an "m" or an "l" is nearly as loud as a vowel but duller. */
 export function* vowelLevels(dbfs: Float32Array, trebleDbfs: Float32Array): Steps<Float32Array> {
   const vowelDb = new Float32Array(dbfs.length);
   yield* inSlices(dbfs.length, (from, to) => {
     for (let frame = from; frame < to; frame++) {
       const level = dbfs[frame];
       const overDb = trebleDbfs[frame] - level - HISS_DB;
-      vowelDb[frame] = level + (overDb < 0 ? TREBLE_SHARE : -HISS_SHARE) * overDb;
+      vowelDb[frame] = level + (overDb < 0 ? overDb : -HISS_SHARE * overDb);
     }
   });
   return vowelDb;

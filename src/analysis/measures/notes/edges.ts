@@ -5,18 +5,18 @@ import type { Cues } from './consonants';
 
 /** A run's first note starts once the level climbs by less than this each frame, or after this many frames. */
 const ATTACK_DB = 1;
-const ATTACK_FRAMES = 4;
+const ATTACK_FRAMES = 3;
 /** A note is over once it lies this far under its level of the last few frames. */
-const RELEASE_DB = 10;
-const RECENT_FRAMES = 25;
+const RELEASE_DB = 11;
+const RECENT_FRAMES = 28;
 
 /** An onset is looked for this far to either side of a dip's end. */
 const ONSET_FRAMES = 10;
 /** What a rise in the vowel level and a move in pitch count for, beside a decibel's rise in the whole level. */
-const VOWEL_WEIGHT = 0.5;
+const VOWEL_WEIGHT = 0.7;
 const SEMITONE_WEIGHT = 4;
 /** Semitones a frame. A leap counts for no more than a step. */
-const MAX_MOVE = 0.3;
+const MAX_MOVE = 0.5;
 
 /** Where the vowel after a consonant begins: the centre of gravity of the rise in level and the move in pitch. */
 export function onsetAfter({ centre, dbfs, vowelDb }: Cues, run: Run, consonant: Run): number {

@@ -8,21 +8,24 @@ export interface NoteRun extends Run {
 }
 
 /** Two notes lie this many semitones apart, and this many times their spreads. A drift's halves reach 1.7 times. */
-const MIN_STEP = 0.6;
-const MIN_SPREADS = 3;
+const MIN_STEP = 0.55;
+const MIN_SPREADS = 4;
 /** These are steps at any spread. At either end of a syllable it takes more, as scoops and falls lie there. */
-const SURE_STEP = 0.7;
+const SURE_STEP = 0.8;
 const SURE_OUTER_STEP = 0.9;
 
-const MIN_NOTE_FRAMES = 9;
+/** A small step has to last, or it is a waver: its square times the lighter side's weight is at least this. */
+const MIN_STEP_WEIGHT = 7;
+
+const MIN_NOTE_FRAMES = 8;
 /** The weight that makes a plateau a note and not the way to one. A scoop into a syllable takes longest. */
-const SCOOP_WEIGHT = 12;
-const PASSING_WEIGHT = 7;
+const SCOOP_WEIGHT = 13;
+const PASSING_WEIGHT = 8;
 /** Scoops and consonants pull the pitch down, so a plateau this far above its neighbours needs less. */
-const CREST_SEMITONES = 1.5;
-const CREST_WEIGHT = 4;
+const CREST_SEMITONES = 1.3;
+const CREST_WEIGHT = 3;
 /** In a quick run every note is light, so this share of its neighbours' weight is enough. */
-const NEIGHBOUR_SHARE = 0.7;
+const NEIGHBOUR_SHARE = 0.4;
 /** The move from one note to the next takes this long on each side, and belongs to neither. */
 const MOVE_FRAMES = 2;
 
@@ -31,9 +34,11 @@ const meanOf = ({ sum, weight }: Plateau): number => sum / weight;
 const spreadOf = (plateau: Plateau): number =>
   Math.sqrt(Math.max(0, plateau.squares / plateau.weight - meanOf(plateau) ** 2));
 
-const isStep = (a: Plateau, b: Plateau, sureStep: number): boolean =>
-  Math.abs(meanOf(a) - meanOf(b)) >=
-  Math.min(sureStep, Math.max(MIN_STEP, MIN_SPREADS * (spreadOf(a) + spreadOf(b))));
+function isStep(a: Plateau, b: Plateau, sureStep: number): boolean {
+  const step = Math.abs(meanOf(a) - meanOf(b));
+  if (step * step * Math.min(a.weight, b.weight) < MIN_STEP_WEIGHT) return false;
+  return step >= Math.min(sureStep, Math.max(MIN_STEP, MIN_SPREADS * (spreadOf(a) + spreadOf(b))));
+}
 
 const join = (a: Plateau, b: Plateau): Plateau => ({
   from: a.from,

@@ -21,9 +21,9 @@ interface Cut extends Moments {
 }
 
 /** In squared semitones, summed over frames: what a cut has to save. */
-const CUT_COST = 1.2;
+const CUT_COST = 1.6;
 /** A frame has half weight when the pitch moves this many semitones in the 40 ms around it. */
-const HALF_WEIGHT_MOVE = 0.32;
+const HALF_WEIGHT_MOVE = 0.35;
 /** A cut is only considered once the pitch has moved this many semitones since the last one. */
 const MIN_MOVE = 0.2;
 /** Keeps the search linear in a long, wavering note. */

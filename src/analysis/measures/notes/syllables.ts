@@ -3,14 +3,14 @@ import type { Steps } from '@/analysis/steps';
 import { type Cues, findConsonants } from './consonants';
 import { attackEnd, onsetAfter, withoutRelease } from './edges';
 
-/** Less voice than this before a run's first consonant belongs to that consonant. */
-const MIN_LEAD_FRAMES = 10;
+/** A dip this early in a run is part of its first attack. */
+const MIN_LEAD_FRAMES = 11;
 /** Of two consonants with less than this between them, the stronger one starts the syllable. */
-const MIN_VOWEL_FRAMES = 6;
-const MIN_SYLLABLE_FRAMES = 8;
+const MIN_VOWEL_FRAMES = 4;
+const MIN_SYLLABLE_FRAMES = 7;
 
 /** A vowel sounds on this far into the dip after it. */
-const FADE_FRAMES = 2;
+const FADE_FRAMES = 3;
 
 /** A dip this long, on a pitch of its own, is a softer note and no consonant. */
 const SOFT_NOTE_FRAMES = 15;
@@ -37,7 +37,7 @@ export function* findSyllables(cues: Cues, run: Run): Steps<Run[]> {
   };
 
   let earliestEnd = run.from + MIN_LEAD_FRAMES;
-  let openingDb = 0;
+  let openingDb = Infinity;
   for (const consonant of yield* findConsonants(cues, run)) {
     const end = isSoftNote(cues.centre, consonant) ? consonant.to - FADE_FRAMES : consonant.from;
     if (end < earliestEnd && consonant.strengthDb <= openingDb) continue;

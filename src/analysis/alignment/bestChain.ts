@@ -1,7 +1,7 @@
 import type { Steps } from '@/analysis/steps';
 import { type Chain, createLeaders } from './chains';
 import type { Corridor } from './corridor';
-import { MAX_EVIDENCE } from './evidence';
+import { edgeEvidence, MAX_EVIDENCE } from './evidence';
 import { continueIfBetter, type Match, startRun } from './match';
 import { MAX_SKIPPED, type MelodyNote } from './melody';
 
@@ -37,6 +37,9 @@ function reused({ matches: stale, at }: Row, matches: Match[]): Row {
   return { matches, at };
 }
 
+const skipCostAfter = (note: MelodyNote, melody: MelodyNote[]): number =>
+  melody[melody.length - 1].skipCostToEnd - note.skipCostToEnd;
+
 /** Local alignment, as in Smith–Waterman, over the pairs of notes in the corridor. */
 export function* findBestChain(
   shorter: MelodyNote[],
@@ -49,6 +52,12 @@ export function* findBestChain(
     at: longer.map(() => undefined),
   }));
 
+  let best: Chain | undefined;
+  const tryAsEnd = ({ a, b, score, before, note, other }: Match): void => {
+    const total = score + edgeEvidence(skipCostAfter(note, shorter), skipCostAfter(other, longer));
+    if (!best || total > best.score) best = { a, b, score: total, before };
+  };
+
   for (const note of shorter) {
     const tried = corridor(note.index);
     const matches: Match[] = [];
@@ -58,7 +67,8 @@ export function* findBestChain(
       yield;
     }
     matches.forEach(leaders.add);
+    matches.forEach(tryAsEnd);
     rows.unshift(reused(rows.pop()!, matches));
   }
-  return leaders.bestBefore(longer.length);
+  return best;
 }

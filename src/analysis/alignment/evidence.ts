@@ -33,10 +33,18 @@ export function timingEvidence(lateness: number, afterPause: boolean): number {
 /** `excess` is the logarithm of a note's length over the length expected. */
 export const lengthEvidence = (excess: number): number => LENGTH_FLOOR * Math.min(1, Math.abs(excess));
 
-const MIN_EVIDENCE = 3.5;
+/** A passage lies wholly within its song, and most takes begin and end at the same place in it. */
+const SHORTER_EDGE = 1;
+const BOTH_EDGES = 4;
+
+/** For the start or the end of a chain, given the costs of skipping what each melody has beyond it. */
+export const edgeEvidence = (beyondShorter: number, beyondLonger: number): number =>
+  Math.max(0, SHORTER_EDGE - beyondShorter, BOTH_EDGES - beyondShorter - beyondLonger);
+
+const MIN_EVIDENCE = 7;
 /** The more pairs of notes there are, the better the best stretch that matches by chance. */
-const CHANCE_PER_LOG_PAIR = 1.2;
-const CHANCE_PER_NOTE = 0.15;
+const CHANCE_PER_LOG_PAIR = 1;
+const CHANCE_PER_NOTE = 0.3;
 /** Long songs in one style share many short stretches, which add up. A poorly sung melody still has twice this. */
 const MIN_PER_NOTE = 0.4;
 

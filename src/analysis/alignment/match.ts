@@ -1,6 +1,13 @@
 import { clamp } from '@/utils/numbers';
 import type { Chain } from './chains';
-import { lengthEvidence, pitchEvidence, TIMING_PEAK, timingEvidence, withinOctave } from './evidence';
+import {
+  edgeEvidence,
+  lengthEvidence,
+  pitchEvidence,
+  TIMING_PEAK,
+  timingEvidence,
+  withinOctave,
+} from './evidence';
 import type { MelodyNote } from './melody';
 
 /** A chain of matched notes. It carries how the takes have lately differed, and expects them to go on so. */
@@ -17,9 +24,7 @@ export interface Match extends Chain {
 
 /** For going on anywhere later, as after a verse that is left out or a line that is sung again. */
 const JUMP_COST = 10;
-/** These settle ties between repeats: takes tend to begin on the melody, at its start, and in one key. */
-const FIRST_NOTE_BONUS = 1;
-const BOTH_FIRST_BONUS = 3;
+/** Settles ties between repeats: takes tend to be in one key. */
 const SAME_KEY_WEIGHT = 0.25;
 /** The share of each surprise that the expected key and tempo take up, and the most that counts as one. */
 const KEY_GAIN = 0.5;
@@ -34,11 +39,11 @@ const logRatio = (ms: number, ofMs: number): number => Math.log((ms + SLACK_MS) 
 /** A pair that continues no run: it follows `leader` after a jump, or begins a chain if that isn't worth it. */
 export function startRun(note: MelodyNote, other: MelodyNote, leader: Match | undefined): Match {
   const keySemitones = other.midi - note.midi;
-  const bonus = note.index > 0 ? 0 : other.index > 0 ? FIRST_NOTE_BONUS : BOTH_FIRST_BONUS;
   const before = leader && leader.score > JUMP_COST ? leader : undefined;
   const score = before
     ? before.score - JUMP_COST + pitchEvidence(withinOctave(keySemitones - before.keySemitones))
-    : bonus + SAME_KEY_WEIGHT * pitchEvidence(withinOctave(keySemitones));
+    : edgeEvidence(note.skipCostToStart, other.skipCostToStart) +
+      SAME_KEY_WEIGHT * pitchEvidence(withinOctave(keySemitones));
   // One note's length is a weak guess at the tempo, so only half of it is believed.
   const logTempo = before ? before.logTempo : logRatio(other.lengthMs, note.lengthMs) / 2;
   return { a: note.index, b: other.index, score, before, note, other, keySemitones, logTempo, run: 1 };

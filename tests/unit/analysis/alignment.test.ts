@@ -53,6 +53,12 @@ describe('two takes of one melody', () => {
     expectNoteForNote(perform(SONG), perform(missung, OTHER_DAY));
   });
 
+  test('a missung ending still meets its own notes', () => {
+    const slips = { 45: 4, 46: -3, 47: 3 };
+    const missung = SONG.map((note, index) => ({ ...note, midi: note.midi + (slips[index] ?? 0) }));
+    expectNoteForNote(perform(SONG), perform(missung, OTHER_DAY));
+  });
+
   test.each([0, 13, 32])('a passage is found from note %i on', (first) => {
     const whole = perform(SONG);
     const passage = perform(SONG.slice(first, first + 16), OTHER_DAY);

@@ -3,6 +3,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -10,12 +11,27 @@ import type { Neighbours, Take, TakeFilter } from '@/db/takes';
 import type { Archive } from '@/services/takes/archive';
 import { LIVE, useJournal } from './journal';
 import { useLive } from './liveQuery';
+import { useStack } from './routes';
 
 export const useArchive = (): Archive => useJournal().archive;
 
+const takeKey = (id: string): string[] => ['take', id];
+
 /** Null once the take is gone. */
 export const useTake = (id: string): UseQueryResult<Take | null> =>
-  useLive(['take', id], ({ archive }) => archive.take(id));
+  useLive(takeKey(id), ({ archive }) => archive.take(id));
+
+/** Opens a take that is already known. Its screen shows at once, and then reads the take again. */
+export function useOpenTake(): (take: Take) => void {
+  const client = useQueryClient();
+  const stack = useStack();
+  return (take) => {
+    const queryKey = [LIVE, ...takeKey(take.id)];
+    client.setQueryData(queryKey, take);
+    void client.invalidateQueries({ queryKey, refetchType: 'none' });
+    stack.navigate('Take', { takeId: take.id });
+  };
+}
 
 export const useNeighbours = (take: Take): UseQueryResult<Neighbours> =>
   useLive(['neighbours', take.id, take.songId], ({ archive }) => archive.neighbours(take));

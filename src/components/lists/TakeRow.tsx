@@ -5,7 +5,7 @@ import { RowCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { FIXED_BOX_FONT_SCALE, Text } from '@/components/ui/text';
 import { TAKE_KINDS, UNLABELED } from '@/constants/vocabulary';
-import { useStack } from '@/context/routes';
+import { useOpenTake } from '@/context/takes';
 import type { Take } from '@/db/takes';
 import { Chart, type Glyph, Star } from '@/lib/icons';
 import { takeName } from '@/rules/takeNumber';
@@ -39,7 +39,7 @@ interface Props {
 }
 
 export const TakeRow = memo(function TakeRow({ take, inSong, when, className }: Props): ReactNode {
-  const stack = useStack();
+  const openTake = useOpenTake();
   return (
     <RowCard
       title={inSong ? takeName(take) : (take.title ?? UNLABELED)}
@@ -60,7 +60,7 @@ export const TakeRow = memo(function TakeRow({ take, inSong, when, className }: 
         </Badges>
       }
       className={className}
-      onPress={() => stack.navigate('Take', { takeId: take.id })}
+      onPress={() => openTake(take)}
     />
   );
 });

@@ -5,7 +5,6 @@ import { runToEnd } from './steps';
 /** Analyzes mono samples at 16 kHz, within ±1, in one synchronous call. NaN and ±Infinity count as 0. */
 export function analyze(samples: Float32Array): Report {
   const engine = createEngine(samples.length);
-  const damaged = [NaN, Infinity, -Infinity].some((value) => samples.includes(value));
-  engine.push(damaged ? samples.map((sample) => (Number.isFinite(sample) ? sample : 0)) : samples);
+  engine.push(samples);
   return reportOf(runToEnd(engine.finish()));
 }

@@ -12,7 +12,7 @@ const WEAK_BAND_DB = 12;
 const SINGLE_PARTIAL_MIDI = midiOfHz(750);
 /** Up to this far under, a clear pitch in it is precise. Beyond, it may be the alias of a partial near 2 kHz. */
 const PRECISE_BAND_DB = 25;
-const PRECISE_CLARITY = 0.95;
+const PRECISE_CLARITY = 0.9;
 const CONFIRMED_FRAMES = 8;
 
 /** A higher pitch from the full band may have this share of the low band's aperiodicity (1 − clarity). */

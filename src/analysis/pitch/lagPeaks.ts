@@ -39,13 +39,14 @@ function peakNear(curve: Float64Array, lag: number, left: number, middle: number
 /** The peaks among a clarity curve's first `lagCount` lags, from `minLag` (2 or more) on, shortest first. */
 export function findPeaks(curve: Float64Array, minLag: number, lagCount: number): Peak[] {
   const peaks: Peak[] = [];
+  let count = 0;
   const least = MIN_CLARITY;
   let left = curve[minLag - 1];
   let middle = curve[minLag];
   for (let lag = minLag, end = lagCount - MARGIN_LAGS; lag < end; lag++) {
     const right = curve[lag + 1];
     if (middle > least && middle > left && middle >= right)
-      peaks.push(peakNear(curve, lag, left, middle, right));
+      peaks[count++] = peakNear(curve, lag, left, middle, right);
     left = middle;
     middle = right;
   }

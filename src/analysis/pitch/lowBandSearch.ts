@@ -9,6 +9,9 @@ const { ceil, max, min } = Math;
 
 /** No longer period can outrank one this clear, so the search may stop there, as YIN's does. */
 const DECISIVE_CLARITY = 0.985;
+/** From this pitch up the shortest search holds three periods, and no more are ranked when they are this clear. */
+const HIGH_MIDI = 70;
+const HIGH_DECISIVE_CLARITY = 0.95;
 /** Enough cycles of a short period to measure it precisely. */
 const MIN_LAGS = 32;
 /** Leaves room for a falling pitch. */
@@ -21,9 +24,12 @@ const SUB_BASS_CLARITY = 0.8;
 const SUB_BASS_APERIODICITY_SHARE = 0.3;
 const SUB_BASS_INTERVAL_FRAMES = 6;
 
+const isDecisive = (best: Candidate | undefined): best is Candidate =>
+  best !== undefined && best.clarity >= (best.midi > HIGH_MIDI ? HIGH_DECISIVE_CLARITY : DECISIVE_CLARITY);
+
 /** How many lags the next frame probably needs, after a frame with this best candidate. */
 function lagCountAfter(best: Candidate | undefined): number {
-  if (!best || best.clarity < DECISIVE_CLARITY) return LOW_LAGS;
+  if (!isDecisive(best)) return LOW_LAGS;
   const needed = LOW_RATE_HZ / hzOfMidi(best.midi) + MARGIN_LAGS + SPARE_LAGS;
   return max(MIN_LAGS, min(LOW_LAGS, TILE_LAGS * ceil(needed / TILE_LAGS)));
 }
@@ -49,7 +55,7 @@ export function createLowBandSearch(signal: Float64Array): (frame: number, end: 
 
   return (frame, end) => {
     let candidates = lowBandCandidates(curveOf(frame, end, lagCount), lagCount);
-    if (lagCount < LOW_LAGS && !(candidates[0]?.clarity >= DECISIVE_CLARITY)) {
+    if (lagCount < LOW_LAGS && !isDecisive(candidates[0])) {
       candidates = lowBandCandidates(curveOf(frame, end, LOW_LAGS), LOW_LAGS);
     }
     lagCount = lagCountAfter(candidates[0]);

@@ -23,7 +23,7 @@ const TOPICS = {
     'How strong the recording is, in dBFS: 0 is the most that the microphone can take. The dotted lines are your softest and loudest singing. Compare levels within a take, since they change with distance and from phone to phone.',
   Phrases:
     'Stretches of singing between pauses of more than 0.3 seconds. They are shaded on the trace. Tap one to hear it, or loop it.',
-  Limits: `The analysis follows one voice from ${MIN_HZ} to ${MAX_HZ} Hz, about D2 to C6, and notes beyond that are gaps. It leaves out a fan, an echo, and a piano or backing track that is clearly softer than you. A second singer, or music nearly as loud as you, can still be traced, so use headphones for a backing track. It describes what you sang, and doesn’t know what you meant to sing.`,
+  Limits: `The analysis follows one voice from ${MIN_HZ} to ${MAX_HZ} Hz, about D2 to C6, and notes beyond that are gaps. It leaves out a fan, an echo, and a piano or backing track that is clearly softer than you. A second singer, or music nearly as loud as you, can still be traced, so use headphones for a backing track. In a very echoing room, sing close to the phone, or soft low notes can be misread and long ones split. It describes what you sang, and doesn’t know what you meant to sing.`,
 };
 
 /** A header button, and the sheet that it opens. */

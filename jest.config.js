@@ -31,6 +31,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core free, which on a small machine is half of it.
+  maxWorkers: '100%',
   projects: [
     { displayName: 'unit', testMatch: ['<rootDir>/tests/unit/**/*.test.ts'], moduleNameMapper },
     phone('ios'),

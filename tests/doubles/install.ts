@@ -46,6 +46,10 @@ jest
   .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
   .mockImplementation((text) => void screenReader.said.push(text));
 
+// Tests look for these failures on the screen, so their entries in the log would only hide other warnings.
+const { warn } = console;
+console.warn = (...parts) => void (parts[0] === 'Shown to the singer:' || warn(...parts));
+
 /** A Wednesday morning, local time. */
 const START = new Date(2027, 2, 10, 9, 0);
 

@@ -45,6 +45,8 @@ async function openTone(page: Page) {
   await leaveRecordings(page, { tone });
   await page.goto('/');
   await takeRows(page).click();
+  // A click that has to wait scrolls the page, which would move the waveform from under a drag.
+  await expect(button(page, 'Loop')).toBeEnabled();
 }
 
 async function pressKey(page: Page, slider: string, key: string, times: number) {

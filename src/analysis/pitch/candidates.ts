@@ -25,7 +25,7 @@ const FULL_BAND_FLOOR = 0.2;
 
 /** Peaks beyond this many clear ones are only further subharmonics. That is half of a soprano's. */
 const ENOUGH_CLEAR = 3;
-const CLEAR = 0.95;
+export const CLEAR = 0.95;
 
 const MIN_FULL_BAND_CLARITY = 0.75;
 

@@ -39,6 +39,7 @@ function peakNear(curve: Float64Array, lag: number, left: number, middle: number
 /** The peaks among a clarity curve's first `lagCount` lags, from `minLag` (2 or more) on, shortest first. */
 export function findPeaks(curve: Float64Array, minLag: number, lagCount: number): Peak[] {
   const peaks: Peak[] = [];
+  // On Hermes, `push` is a call into native code.
   let count = 0;
   const least = MIN_CLARITY;
   let left = curve[minLag - 1];

@@ -1,6 +1,6 @@
 import { hzOfMidi } from '@/audio/noteNames';
 import { LOW_RATE_HZ } from './bandSplitter';
-import { type Candidate, lowBandCandidates, subBassCandidate } from './candidates';
+import { type Candidate, CLEAR, lowBandCandidates, subBassCandidate } from './candidates';
 import { TILE_LAGS } from './correlation';
 import { createLowBandCorrelator, createSubBassCorrelator, LOW_LAGS } from './correlators';
 import { MARGIN_LAGS } from './lagPeaks';
@@ -9,9 +9,8 @@ const { ceil, max, min } = Math;
 
 /** No longer period can outrank one this clear, so the search may stop there, as YIN's does. */
 const DECISIVE_CLARITY = 0.985;
-/** From this pitch up the shortest search holds three periods, and no more are ranked when they are this clear. */
+/** From this pitch up the shortest search holds three periods, and no more are ranked when they are clear. */
 const HIGH_MIDI = 70;
-const HIGH_DECISIVE_CLARITY = 0.95;
 /** Enough cycles of a short period to measure it precisely. */
 const MIN_LAGS = 32;
 /** Leaves room for a falling pitch. */
@@ -25,7 +24,7 @@ const SUB_BASS_APERIODICITY_SHARE = 0.3;
 const SUB_BASS_INTERVAL_FRAMES = 6;
 
 const isDecisive = (best: Candidate | undefined): best is Candidate =>
-  best !== undefined && best.clarity >= (best.midi > HIGH_MIDI ? HIGH_DECISIVE_CLARITY : DECISIVE_CLARITY);
+  best !== undefined && best.clarity >= (best.midi > HIGH_MIDI ? CLEAR : DECISIVE_CLARITY);
 
 /** How many lags the next frame probably needs, after a frame with this best candidate. */
 function lagCountAfter(best: Candidate | undefined): number {

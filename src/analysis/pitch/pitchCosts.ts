@@ -40,11 +40,9 @@ const DOUBLING_COST = 0.95;
 const OCTAVE_TOLERANCE = 0.7;
 
 /**
- * The weights of a cost when the candidate lies below and above the frame's best. After a leap up, the old note
- * still fits as a multiple of the period, so staying under must be costly. Staying above must outlast a moment
- * of roughness.
+ * After a leap up, the old note still fits as a multiple of the period, so a candidate under the frame's best pays
+ * its whole cost. One above must outlast a moment of roughness, and pays only this share.
  */
-const BELOW_WEIGHT = 1;
 const ABOVE_WEIGHT = 0.27;
 const MAX_ABOVE_COST = 0.28;
 /** Fast movement blurs long periods most, so at this aperiodicity a lower candidate's cost is halved. */
@@ -107,7 +105,7 @@ export function weighCandidates(
     bestCost = cost;
     bestMidi = midi;
   }
-  const belowWeight = BELOW_WEIGHT / (1 + (1 - clearest) / BLURRED_APERIODICITY);
+  const belowWeight = 1 / (1 + (1 - clearest) / BLURRED_APERIODICITY);
   for (let state = 0; state < count; state++) {
     const extra = costs[state] - bestCost;
     costs[state] =

@@ -2,10 +2,10 @@ import { analyze } from '@/analysis';
 
 import { join, mix, noise, silence } from '../../support/signals';
 
-/** With half a second of a quiet room before and after. */
-export function recorded(samples) {
-  const take = join(silence(0.5), samples, silence(0.5));
-  return mix(take, noise({ seconds: take.length / 16_000, dbfs: -72 }));
+/** With a quiet room before and after. */
+export function recorded(samples, { seconds = 0.5, dbfs = -72 } = {}) {
+  const take = join(silence(seconds), samples, silence(seconds));
+  return mix(take, noise({ seconds: take.length / 16_000, dbfs }));
 }
 
 export function analyzeSinging(samples) {

@@ -1,8 +1,7 @@
 import { hzOfMidi } from '@/audio/noteNames';
 
 import { vowel, VOWELS } from '../../support/scenes';
-import { join, mix, noise, silence } from '../../support/signals';
-import { analyzeSinging, expectWithin } from './helpers';
+import { analyzeSinging, expectWithin, recorded } from './helpers';
 
 const { PI, abs, floor, max, min, round, sin } = Math;
 
@@ -32,10 +31,7 @@ export function line(seconds, parts, { on = 'ah', gain = () => 1 } = {}) {
 }
 
 /** The report on samples that start at `START_MS`, in a quiet room. */
-export function hear(samples) {
-  const take = join(silence(START_MS / 1000), samples, silence(0.2));
-  return analyzeSinging(mix(take, noise({ seconds: take.length / 16_000, dbfs: -70 })));
-}
+export const hear = (samples) => analyzeSinging(recorded(samples, { seconds: START_MS / 1000, dbfs: -70 }));
 
 export function expectNotes(notes, midis, secondsEach, cents = 5) {
   expect(notes.map(({ midi }) => round(midi))).toEqual(midis.map(round));
